@@ -1,0 +1,18 @@
+export type * from './clipboard';
+export type * from './device';
+export type * from './files';
+export type * from './images';
+export type * from './keychain';
+export type * from './links';
+export type * from './network';
+export type * from './notifications';
+export type * from './permissions';
+export type * from './pickers';
+export type * from './sharing';
+export type * from './socket';
+export type * from './speech';
+export type * from './storage';
+export type * from './subscription';
+export type * from './uploader';
+export type * from './views';
+export { DeviceProvider, useDevice } from './DeviceProvider';
