@@ -1,1 +1,9 @@
-export {};
+export * from './accounts';
+export * from './errorCodes';
+export * from './errors';
+export * from './limits';
+export * from './paging';
+export * from './query';
+export * from './route';
+export * from './transitions';
+export * from './values';

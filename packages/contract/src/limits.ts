@@ -1,0 +1,32 @@
+const MB = 1024 * 1024;
+
+export const limits = {
+  fileBytes: 100 * MB,
+  videoBytes: 1024 * MB,
+  videoSeconds: 60 * 60,
+  imageBytes: 10 * MB,
+  jsonBytes: 256 * 1024,
+
+  nameLength: 60,
+  titleLength: 150,
+  bioLength: 300,
+  reasonLength: 500,
+  captionLength: 2000,
+  messageLength: 4000,
+  descriptionLength: 8000,
+
+  postPhotos: 10,
+  groupMembers: 500,
+  /** Small enough that sums of many amounts stay exact in a JSON number. */
+  rials: 10_000_000_000_000,
+
+  pageSize: 20,
+  maxPageSize: 50,
+  /** Values of one repeated query parameter. */
+  queryValues: 30,
+
+  codeLength: 6,
+  codeSeconds: 5 * 60,
+  codeTries: 5,
+  codeResendSeconds: 60,
+} as const;
