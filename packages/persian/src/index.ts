@@ -1,1 +1,34 @@
-export {};
+export {
+  JALALI_MONTHS,
+  WEEKDAYS,
+  addDays,
+  addJalaliMonths,
+  daysBetween,
+  endOfTehranDay,
+  fromJalali,
+  isValidJalali,
+  jalaliMonthLength,
+  startOfTehranDay,
+  tehranClock,
+  tehranDay,
+  toJalali,
+  weekday,
+  type Instant,
+  type IsoDay,
+  type JalaliDate,
+} from './calendar';
+export * from './collation';
+export * from './digits';
+export * from './direction';
+export * from './fields';
+export { foldKey, foldText, stripInvisible } from './fold';
+export * from './formatDate';
+export * from './formatNumber';
+export * from './money';
+export * from './numberWords';
+export * from './parseDate';
+export * from './parseNumber';
+export * from './phone';
+export * from './places';
+export * from './search/match';
+export * from './skills';

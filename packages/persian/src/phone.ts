@@ -1,0 +1,24 @@
+import { toLatinDigits, toPersianDigits } from './digits';
+import { ltr } from './direction';
+import { stripInvisible } from './fold';
+
+/** Any spelling of an Iranian mobile number as +989…. There is no list of operators to go stale. */
+export function parsePhone(text: string): string | null {
+  const compact = toLatinDigits(stripInvisible(text)).replace(/[\s().\u2010-\u2015-]/g, '');
+  const national = /^(?:\+98|0098|98)?0?(9\d{9})$/.exec(compact)?.[1];
+  return national ? `+98${national}` : null;
+}
+
+function display(phone: string, pattern: string): string {
+  return ltr(toPersianDigits((parsePhone(phone) ?? phone).replace(/^\+98(\d{3})(\d{3})(\d{4})$/, pattern)));
+}
+
+/** «۰۹۱۲ ۳۴۵ ۶۷۸۹», isolated so that the groups keep their order. */
+export function formatPhone(phone: string): string {
+  return display(phone, '0$1 $2 $3');
+}
+
+/** «۰۹۱۲ ••• ۶۷۸۹», isolated. */
+export function maskPhone(phone: string): string {
+  return display(phone, '0$1 ••• $3');
+}
