@@ -22,6 +22,22 @@ export const errorStatus = {
   sms_not_set_up: 400,
   contact_taken: 409,
   account_suspended: 403,
+
+  // Files
+  file_empty: 400,
+  file_cut_off: 400,
+  file_damaged: 400,
+  file_locked: 400,
+  file_mislabelled: 415,
+  file_unsupported: 415,
+  file_too_large: 413,
+  image_too_large: 413,
+  video_too_large: 413,
+  video_too_long: 400,
+  storage_full: 503,
+
+  // Submissions
+  version_changed: 409,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatus;
@@ -44,6 +60,9 @@ export const fieldReasonCodes = [
   'invalid_email',
   'invalid_phone',
   'invalid_code',
+  'upload_missing',
+  'wrong_file_type',
+  'taken',
 ] as const;
 
 export type FieldReason = (typeof fieldReasonCodes)[number];
