@@ -12,7 +12,7 @@ export type * from './sharing';
 export type * from './socket';
 export type * from './speech';
 export type * from './storage';
-export type * from './subscription';
+export type { Unsubscribe } from './subscription';
 export type * from './uploader';
 export type * from './views';
 export { DeviceProvider, useDevice } from './DeviceProvider';

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { VideoProps } from '../../../mobile/src/device';
+
+export function Video({
+  uri,
+  accessibilityLabel,
+  posterUri,
+  autoPlay,
+  onError,
+  style,
+}: VideoProps): ReactElement {
+  return (
+    <View style={[{ overflow: 'hidden' }, style]}>
+      <video
+        controls
+        playsInline
+        preload="metadata"
+        src={uri}
+        poster={posterUri}
+        autoPlay={autoPlay}
+        aria-label={accessibilityLabel}
+        onError={onError}
+        style={{ position: 'absolute', width: '100%', height: '100%' }}
+      />
+    </View>
+  );
+}
