@@ -1,1 +1,11 @@
-export {};
+export * from './accounting';
+export * from './catalogue';
+export * from './civil';
+export * from './converter';
+export * from './demography';
+export * from './economics';
+export * from './electrical';
+export * from './maths';
+export * from './mechanical';
+export * from './model';
+export * from './planning';

@@ -1,0 +1,76 @@
+import { f, formatAmount, formatValue, makeEntries, typedText, valueText } from '..';
+import type { Preset } from '..';
+import { same } from './cases';
+import type { Case } from './cases';
+import { sampleTool } from './sampleTool';
+import { errorsOf, resultOf, TODAY, typeInto } from './typeInto';
+
+const result = (typed: Preset) => resultOf(sampleTool, { ...sampleTool.example, ...typed });
+const errors = (typed: Preset) => errorsOf(sampleTool, { ...sampleTool.example, ...typed });
+
+const checks: Record<string, () => void> = {
+  'a choice fills other fields, which stay editable'() {
+    same(result({}).value('دما'), -13);
+    same(result({ city: 'ahvaz' }).value('دما'), 3);
+    same(result({ city: 'ahvaz', outside: '۵-' }).value('دما'), -5);
+  },
+  'a unit is converted without noise, and a limit is told in it'() {
+    same(result({ outside: '32', outsideUnit: 'fahrenheit' }).value('دما'), 0);
+    same(result({ outside: '122', outsideUnit: 'fahrenheit' }).value('دما'), 50);
+    same(errors({ outside: '123', outsideUnit: 'fahrenheit' }), {
+      outside: 'نباید بیشتر از \u2066۱۲۲ °F\u2069 باشد.',
+    });
+  },
+  'a default follows the date'() {
+    same(makeEntries(sampleTool.fields, { ...TODAY, year: 1410 }).year, '۱۴۱۰');
+  },
+  'a hidden field is not read'() {
+    same(errors({ price: 'abc' }), {});
+    same(Object.keys(errors({ priced: true })), ['price']);
+  },
+  'money is whole rials, shown in the typed currency'() {
+    same(result({ priced: true, price: '۲۵۰/۰۰۰', priceUnit: 'toman' }).figure.note, '۲۵۰٬۰۰۰ تومان');
+    same(result({ priced: true, price: '1.500' }).figure.note, '۱٬۵۰۰ ریال');
+    same(result({ priced: true, price: 12345n, priceUnit: 'toman' }).figure.note, '۱٬۲۳۴٫۵ تومان');
+    same(errors({ priced: true, price: '1.5' }), { price: 'مبلغ را بدون اعشار بنویسید.' });
+    same(formatAmount(-5n, 'toman'), '−۰٫۵');
+  },
+  'a decimal keeps its exact spelling'() {
+    same(result({ rate: '۰/۱۰' }).value('نرخ'), '0.1');
+    same(result({ rate: ' \u200f' }).value('نرخ'), 'ندارد');
+  },
+  'every wrong field and cell gets its own error'() {
+    const typed = { outside: 'x', year: '1.5', line: [['1', '']], rooms: [{ area: 1 }, { area: 0 }] };
+    same(Object.keys(errors(typed)), ['outside', 'year', 'line.0.c1', 'rooms.1.area']);
+    same(Object.keys(errors({ rooms: [] })), ['rooms']);
+    same(Object.keys(errors({ rooms: [{}, {}, {}, {}] })), ['rooms']);
+  },
+  'an ambiguous number offers its readings'() {
+    const outcome = typeInto(sampleTool, { ...sampleTool.example, outside: '۳/۴' });
+    same(outcome.kind === 'errors' && outcome.errors[0]?.readings, ['۳٫۴', '۰٫۷۵']);
+  },
+  'calculate can blame a field'() {
+    same(errors({ city: 'ahvaz', outside: -20 }), { outside: 'برای اهواز دمای بالاتری بنویسید.' });
+  },
+  'NaN, Infinity, −0 and float noise never show'() {
+    same(typeInto(sampleTool, { ...sampleTool.example, line: [[0, 0]] }).kind, 'outOfRange');
+    same(typeInto(sampleTool, { ...sampleTool.example, line: [[0, 1]] }).kind, 'outOfRange');
+    same(valueText(result({}).figure, 'rial'), '۰٫۳');
+    same([formatValue({ value: -0 }), formatValue({ value: -0.001, decimals: 1 })], ['۰', '۰']);
+    same([typedText(0.1 + 0.2), typedText(1.83e-9)], ['۰٫۳', '۱٫۸۳e-۹']);
+  },
+  'working brackets negatives and keeps names Latin'() {
+    same(f`R20 = ${-2}² − 4.5 × ${-3} = ${-1}`, 'R20 = (−۲)² − ۴٫۵ × (−۳) = −۱');
+  },
+  'saved entries reopen unchanged, and unknown parts are dropped'() {
+    const typed = { ...sampleTool.example, city: 'ahvaz', outside: '40', outsideUnit: 'fahrenheit' };
+    const entries = makeEntries(sampleTool.fields, TODAY, typed);
+    same(makeEntries(sampleTool.fields, TODAY, entries), entries);
+    same(
+      makeEntries(sampleTool.fields, TODAY, { gone: '1', city: 'gone', outsideUnit: 'gone' }),
+      makeEntries(sampleTool.fields, TODAY),
+    );
+  },
+};
+
+export const cases: Case[] = Object.entries(checks).map(([name, run]) => ({ name, run }));
