@@ -103,7 +103,7 @@ export function tehranDay(instant: Instant): IsoDay {
 
 export function startOfTehranDay(day: IsoDay): Date {
   const midnight = toMillis(day);
-  return new Date(midnight - tehranOffset(midnight - STANDARD_OFFSET_MS));
+  return new Date(midnight - tehranOffset(midnight - STANDARD_OFFSET_MS - 1));
 }
 
 /** The first instant that is no longer this day: something lasts while `now < endOfTehranDay(day)`. */
