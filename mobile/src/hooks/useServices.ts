@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+import type { Services } from '../services/services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesContext above it.');
+  return services;
+}
+
+/** Makes an address in a reply absolute, for a picture or a player. */
+export function useMediaUrl(address: string | null | undefined): string | undefined {
+  const { http } = useServices();
+  return address ? http.resolve(address) : undefined;
+}

@@ -1,0 +1,29 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import type { z } from 'zod';
+import { api } from '../services/api';
+import { connectionSlice } from './slices/connection';
+import { draftsSlice, draftsState } from './slices/drafts';
+import { preferencesSlice, preferencesState } from './slices/preferences';
+import { sessionSlice, sessionState } from './slices/session';
+import { unansweredWritesSlice, unansweredWritesState } from './slices/unansweredWrites';
+import { unsavedSlice } from './slices/unsaved';
+
+export const rootReducer = combineSlices(
+  api,
+  connectionSlice,
+  draftsSlice,
+  preferencesSlice,
+  sessionSlice,
+  unansweredWritesSlice,
+  unsavedSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+/** The slices that survive a restart, each with the schema that its stored form must satisfy. */
+export const keptSlices: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
+  drafts: draftsState,
+  preferences: preferencesState,
+  session: sessionState,
+  unansweredWrites: unansweredWritesState,
+};

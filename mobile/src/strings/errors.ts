@@ -1,0 +1,85 @@
+import { type FieldReason, fieldReasonCodes, limits } from '@pargar/contract';
+import { formatBytes, formatNumber } from '@pargar/persian';
+import type { Failure, FailureCode } from '../services/failure';
+
+const failures: Record<FailureCode, string> = {
+  offline: 'به سرور دسترسی نداریم. اینترنت را بررسی کنید و دوباره تلاش کنید.',
+  timeout: 'پاسخی از سرور نرسید. دوباره تلاش کنید.',
+  cancelled: 'این کار لغو شد.',
+
+  invalid_input: 'بخشی از اطلاعات درست نیست. آن را اصلاح کنید و دوباره بفرستید.',
+  invalid_cursor: 'این فهرست قدیمی شده است. آن را تازه کنید.',
+  unauthorized: 'برای ادامه وارد حساب خود شوید.',
+  forbidden: 'حساب شما به این بخش دسترسی ندارد.',
+  not_found: 'این مورد حذف شده یا دیگر در دسترس نیست. به صفحهٔ قبل برگردید.',
+  conflict: 'این مورد همین حالا تغییر کرد. صفحه را تازه کنید و دوباره تلاش کنید.',
+  wrong_status: 'وضعیت این مورد عوض شده و این کار دیگر ممکن نیست. وضعیت تازه را ببینید.',
+  idempotency_key_reused: 'درخواست ثبت نشد. دوباره تلاش کنید.',
+  too_large: 'متن بیش از اندازه بلند است. آن را کوتاه‌تر کنید.',
+  rate_limited: 'درخواست‌هایتان زیاد بوده است.',
+  internal: 'مشکلی پیش آمد. کمی بعد دوباره تلاش کنید.',
+  unavailable: 'سرور فعلاً در دسترس نیست. کمی بعد دوباره تلاش کنید.',
+
+  // Accounts
+  code_wrong: 'کد درست نیست. آن را دوباره بنویسید.',
+  code_expired: 'این کد دیگر اعتبار ندارد. کد تازه بگیرید.',
+  code_tries_exceeded: 'کد چند بار اشتباه وارد شد. کد تازه بگیرید.',
+  code_not_sent: 'کد فرستاده نشد. کمی بعد دوباره تلاش کنید.',
+  sms_not_set_up: 'ورود با پیامک فعال نیست. با ایمیل وارد شوید.',
+  contact_taken: 'این شماره یا ایمیل برای حساب دیگری ثبت شده است. یکی دیگر بنویسید.',
+  account_suspended: 'حساب شما تعلیق شده است و فقط می‌توانید محتوا را ببینید.',
+
+  // Files
+  file_empty: 'این فایل خالی است. فایل دیگری انتخاب کنید.',
+  file_cut_off: 'این فایل ناقص است. نسخهٔ کامل آن را بفرستید.',
+  file_damaged: 'این فایل خراب است و باز نمی‌شود. نسخهٔ سالم آن را بفرستید.',
+  file_locked: 'این فایل رمز دارد. نسخهٔ بدون رمز آن را بفرستید.',
+  file_mislabelled: 'محتوای فایل با پسوندش نمی‌خواند. فایل اصلی را با پسوند درست بفرستید.',
+  file_unsupported: 'این نوع فایل پذیرفته نمی‌شود. فایل دیگری انتخاب کنید.',
+  file_too_large: `حجم فایل بیش از ${formatBytes(limits.fileBytes)} است. فایل کوچک‌تری بفرستید.`,
+  image_too_large: `حجم عکس بیش از ${formatBytes(limits.imageBytes)} است. عکس کوچک‌تری بفرستید.`,
+  video_too_large: `حجم ویدئو بیش از ${formatBytes(limits.videoBytes)} است. ویدئوی کوچک‌تری بفرستید.`,
+  video_too_long: `ویدئو بیش از ${formatNumber(limits.videoSeconds / 60)} دقیقه است. آن را کوتاه‌تر کنید.`,
+  storage_full: 'فضای سرور فعلاً پر است. کمی بعد دوباره تلاش کنید.',
+
+  // Submissions
+  version_changed: 'فرستنده این مورد را ویرایش کرده است. نسخهٔ تازه را بررسی کنید.',
+};
+
+const reasons: Record<FieldReason, string> = {
+  required: 'این بخش را پر کنید.',
+  invalid: 'این مقدار درست نیست. آن را اصلاح کنید.',
+  too_short: 'کمی بیشتر بنویسید.',
+  too_long: 'متن بلند است. آن را کوتاه‌تر کنید.',
+  too_small: 'عدد بزرگ‌تری بنویسید.',
+  too_big: 'عدد کوچک‌تری بنویسید.',
+  too_few: 'دست‌کم یک مورد انتخاب کنید.',
+  too_many: 'تعداد زیاد است. چند مورد را بردارید.',
+  not_whole: 'عدد را بدون اعشار بنویسید.',
+  not_found: 'این مورد پیدا نشد. از فهرست انتخاب کنید.',
+  invalid_characters: 'متن نویسهٔ نامعتبر دارد. آن را دوباره بنویسید.',
+  invalid_date: 'تاریخ درست نیست. آن را از تقویم انتخاب کنید.',
+  in_the_past: 'این تاریخ گذشته است. امروز یا روزی پس از آن را انتخاب کنید.',
+  invalid_email: 'نشانی ایمیل را کامل و درست بنویسید.',
+  invalid_phone: 'شمارهٔ همراه را مانند ۰۹۱۲۳۴۵۶۷۸۹ بنویسید.',
+  invalid_code: 'کد شش‌رقمی را کامل بنویسید.',
+  upload_missing: 'این فایل دیگر روی سرور نیست. آن را دوباره بارگذاری کنید.',
+  wrong_file_type: 'این نوع فایل اینجا پذیرفته نمی‌شود. فایل دیگری انتخاب کنید.',
+  taken: 'این مقدار پیش‌تر ثبت شده است. یکی دیگر بنویسید.',
+};
+
+function describeWait(seconds: number): string {
+  const wait =
+    seconds < 90 ? `${formatNumber(seconds)} ثانیه` : `${formatNumber(Math.ceil(seconds / 60))} دقیقه`;
+  return `${wait} دیگر دوباره تلاش کنید.`;
+}
+
+export function describeFailure({ code, retryAfterSec }: Failure): string {
+  return retryAfterSec === undefined ? failures[code] : `${failures[code]} ${describeWait(retryAfterSec)}`;
+}
+
+/** Words a field's reason code. A form's own rule may give its Persian message directly. */
+export function describeReason(reason: string): string {
+  const code = fieldReasonCodes.find((each) => each === reason);
+  return code ? reasons[code] : reason;
+}
