@@ -1,3 +1,4 @@
+import { parsePhone, stripInvisible, toLatinDigits } from '@pargar/persian';
 import { z } from 'zod';
 import { because } from './errors';
 import { limits } from './limits';
@@ -7,12 +8,21 @@ import { id, line, optionalText, timestamp } from './values';
 export const roles = ['member', 'team', 'moderator'] as const;
 export type Role = (typeof roles)[number];
 
-/** An Iranian mobile number. */
-export const phone = line(40).regex(/^09\d{9}$/, because('invalid_phone'));
+/** An Iranian mobile number in any usual spelling. It comes out as +989…. */
+export const phone = line(40)
+  .refine((typed) => parsePhone(typed) !== null, because('invalid_phone'))
+  .overwrite((typed) => parsePhone(typed) ?? typed);
 
-export const email = line(254).toLowerCase().regex(z.regexes.email, because('invalid_email'));
+const asLatin = (typed: string): string => toLatinDigits(stripInvisible(typed)).trim();
 
-export const signInCode = line(20).regex(/^\d{6}$/, because('invalid_code'));
+export const email = line(254)
+  .overwrite(asLatin)
+  .toLowerCase()
+  .regex(z.regexes.email, because('invalid_email'));
+
+export const signInCode = line(20)
+  .overwrite((typed) => asLatin(typed).replace(/[ -]/g, ''))
+  .regex(/^\d{6}$/, because('invalid_code'));
 
 /** What anyone may see of a person beside something of theirs. */
 export const userSummary = z.object({

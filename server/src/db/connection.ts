@@ -1,0 +1,46 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { SECOND } from '../clock';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+export interface Database {
+  db: Db;
+  /** The pool under `db`, for the libraries that talk to PostgreSQL themselves. */
+  pool: pg.Pool;
+}
+
+// Rows come back as the API spells them. No amount or count that we store passes 2^53.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+
+export function openDatabase(url: string): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: 12,
+    connectionTimeoutMillis: 15 * SECOND,
+    keepAlive: true,
+  });
+  // A cut connection fails its own query and leaves the pool. Unheard, it would also end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return { db, pool };
+}
+
+/** PostgreSQL's five-character SQLSTATE, or '' for any other error. */
+export function sqlState(error: unknown): string {
+  return (error instanceof pg.DatabaseError && error.code) || '';
+}
+
+/** Why a connection failed. Node gives no message of its own when it tried several addresses. */
+export function connectionFault(error: unknown): string {
+  if (error instanceof AggregateError) return connectionFault(error.errors[0]);
+  return error instanceof Error ? error.message : String(error);
+}

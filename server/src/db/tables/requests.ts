@@ -1,0 +1,10 @@
+export interface RequestTables {
+  idempotencyKeys: {
+    userId: string;
+    key: string;
+    requestHash: string;
+    reply: string | null;
+    expiresAt: string;
+  };
+  rateLimits: { key: string; used: number; expiresAt: string };
+}

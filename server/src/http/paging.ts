@@ -1,0 +1,50 @@
+import type { Page, PageQuery } from '@pargar/contract';
+import { type Expression, type SelectQueryBuilder, type Simplify, sql, type StringReference } from 'kysely';
+import { sqlState } from '../db/connection';
+import { ApiError } from './errors';
+
+const SEPARATOR = '\u001f';
+
+const badCursor = (): ApiError => new ApiError('invalid_cursor', 'The cursor is not one that this list gave');
+
+/**
+ * One page of `query`, which must have no order or limit of its own. The `keys` are never null, together unique,
+ * and best covered by one index: `keysetPage(query, page, ['posts.createdAt', 'posts.id'])`.
+ */
+export async function keysetPage<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  { cursor, limit }: PageQuery,
+  keys: (StringReference<DB, Table> | Expression<unknown>)[],
+  direction: 'asc' | 'desc' = 'desc',
+): Promise<Page<Simplify<Row>>> {
+  const columns = keys.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
+  let ordered = query;
+  for (const column of columns) ordered = ordered.orderBy(column, direction);
+
+  if (cursor) {
+    const last = Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
+    if (last.length !== keys.length) throw badCursor();
+    const beyond = sql.raw(direction === 'desc' ? '<' : '>');
+    ordered = ordered.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(last)})`);
+  }
+
+  // PostgreSQL both spells the keys and reads them back, so no precision is lost on the way.
+  const rows = await ordered
+    .select(sql`concat_ws(${sql.lit(SEPARATOR)}, ${sql.join(columns)})`.as('pageKey'))
+    .limit(limit + 1)
+    .$castTo<Row & { pageKey: string }>()
+    .execute()
+    .catch((error: unknown) => {
+      throw cursor && sqlState(error).startsWith('22') ? badCursor() : error;
+    });
+
+  const lastShown = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: lastShown ? Buffer.from(lastShown.pageKey).toString('base64url') : null,
+  };
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map((row) => toItem(row)), nextCursor: page.nextCursor };
+}

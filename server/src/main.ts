@@ -1,0 +1,12 @@
+import { once } from 'node:events';
+import { runCommand } from './runCommand';
+import { startServer } from './server';
+import { loadEnvironment, readSettings } from './settings';
+
+await runCommand(async () => {
+  const askedToStop = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const server = await startServer({ settings: readSettings(loadEnvironment()) });
+  await askedToStop;
+  server.ctx.log.info('stopping');
+  await server.stop();
+});
