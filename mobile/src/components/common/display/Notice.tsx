@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { styled } from 'styled-components/native';
+import { layout, radius, type Hue } from '../../../theme';
+import { Icon, type IconName } from '../base/Icon';
+import { Column, Row } from '../base/Layout';
+import { Text } from '../base/Text';
+import { Button, type Action } from '../controls/Button';
+
+const icons: Partial<Record<Hue, IconName>> = {
+  amber: 'warning-outline',
+  red: 'alert-circle-outline',
+  emerald: 'checkmark-circle-outline',
+};
+
+export interface NoticeProps {
+  message: string;
+  title?: string;
+  /** Amber warns, red reports a failure, blue informs. */
+  hue?: Hue;
+  icon?: IconName;
+  action?: Action;
+  /** A thin strip from edge to edge, as the offline banner is. */
+  banner?: boolean;
+}
+
+export function Notice({
+  message,
+  title,
+  hue = 'amber',
+  icon,
+  action,
+  banner = false,
+}: NoticeProps): ReactElement {
+  return (
+    <Box gap={8} padX={banner ? layout.gutter : 12} $hue={hue} $banner={banner}>
+      <Icon name={icon ?? icons[hue] ?? 'information-circle-outline'} size={18} tone={hue} />
+      <Column
+        accessible
+        role={hue === 'red' ? 'alert' : 'status'}
+        aria-live="polite"
+        flex
+        padY={banner ? 6 : 10}
+      >
+        {title ? (
+          <Text variant="label" weight="bold" tone={hue}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="secondary" tone={hue}>
+          {message}
+        </Text>
+      </Column>
+      {action && <Button {...action} variant="link" hue={hue} />}
+    </Box>
+  );
+}
+
+const Box = styled(Row)<{ $hue: Hue; $banner: boolean }>`
+  background-color: ${({ theme, $hue }) => theme.hues[$hue].tint};
+  border-color: ${({ theme, $hue }) => theme.hues[$hue].border};
+  ${({ $banner }) => ($banner ? 'border-bottom-width: 1px;' : `border-width: 1px; border-radius: ${radius.tile}px;`)}
+`;

@@ -1,0 +1,50 @@
+export { Gradient } from './base/Gradient';
+export { vibrate } from './base/haptics';
+export { Icon, IconTile, Spinner, type IconName } from './base/Icon';
+export { Column, Divider, Grid, Rail, Row, Spacer } from './base/Layout';
+export { Logo } from './base/Logo';
+export { Tap } from './base/Tap';
+export { Text, type TextProps } from './base/Text';
+export { useDigits } from './base/useDigits';
+
+export { Button, type Action, type ButtonProps } from './controls/Button';
+export { Chip, ChipRail, type Option, type OptionValue } from './controls/Chip';
+export { IconButton, type IconButtonProps } from './controls/IconButton';
+export { Segments } from './controls/Segments';
+
+export {
+  Badge,
+  CountBubble,
+  StatusBadge,
+  statusLooks,
+  Tag,
+  type BadgeProps,
+  type Status,
+} from './display/Badge';
+export { Card } from './display/Card';
+export { Collapsible } from './display/Collapsible';
+export { FactTiles, KeyValueRows, ShortcutTile, type Fact } from './display/Facts';
+export { FeatureBanner } from './display/FeatureBanner';
+export { FigureCard } from './display/FigureCard';
+export { joinFacts, ListCard, type ListCardProps } from './display/ListCard';
+export { Notice } from './display/Notice';
+export { OngoingStrip } from './display/OngoingStrip';
+export { Avatar, Picture } from './display/Picture';
+export { PictureCard } from './display/PictureCard';
+export { ProgressBar } from './display/ProgressBar';
+export { SectionTitle } from './display/SectionTitle';
+export { SettingsRow, type SettingsRowProps } from './display/SettingsRow';
+export { Timeline, type TimelineStep } from './display/Timeline';
+
+export { Header, LargeHeader, TabHeader } from './frame/Headers';
+export { useKeyboardOpen } from './frame/keyboard';
+export { Screen, ScreenBanner, type ScreenProps } from './frame/Screen';
+export { TabBar, type TabItem } from './frame/TabBar';
+export { useMeasured } from './frame/useMeasured';
+
+export { EmptyState, ErrorState, type EmptyStateProps } from './states/EmptyState';
+export { ErrorBoundary } from './states/ErrorBoundary';
+export { Loaded } from './states/Loaded';
+export { localList, PagedList, type PagedListProps } from './states/PagedList';
+export type { ListState, QueryState } from './states/remoteState';
+export { Skeleton } from './states/Skeleton';

@@ -1,0 +1,21 @@
+export interface RemoteState {
+  status: 'loading' | 'error' | 'ready';
+  /** Why the last request failed, worded for the user. */
+  error?: string;
+  offline: boolean;
+  /** When the data was fetched, in milliseconds since the epoch. */
+  savedAt?: number;
+  refreshing: boolean;
+  refresh: () => void;
+}
+
+export interface QueryState<T> extends RemoteState {
+  data?: T;
+}
+
+export interface ListState<T> extends RemoteState {
+  items: readonly T[];
+  loadingMore: boolean;
+  hasMore: boolean;
+  loadMore: () => void;
+}
