@@ -1,3 +1,5 @@
+import { formatNumber } from '@pargar/persian';
+
 export const kitStrings = {
   appName: 'پرگار',
   back: 'بازگشت',
@@ -9,10 +11,10 @@ export const kitStrings = {
   retry: 'تلاش دوباره',
   loading: 'در حال بارگذاری',
   hasNews: (label: string): string => `${label}، مورد تازه دارد`,
+  countOf: (count: number, limit: number): string => `${formatNumber(count)} از ${formatNumber(limit)}`,
   optional: '(اختیاری)',
   choose: 'انتخاب کنید',
   search: 'جست‌وجو',
-  clearSearch: 'پاک کردن جست‌وجو',
   noMatch: 'چیزی پیدا نشد',
   noMatchHint: 'املای دیگری را امتحان کنید.',
   loadFailed: 'بارگذاری نشد',
@@ -30,22 +32,26 @@ export const kitStrings = {
   },
   money: {
     unit: 'تومان',
-    invalid: 'مبلغ را با رقم بنویسید، مانند ۲۵۰٬۰۰۰.',
+    problems: {
+      not_a_number: 'مبلغ را با رقم بنویسید، مثل ۲۵۰٬۰۰۰.',
+      negative: 'مبلغ را بدون علامت منفی بنویسید.',
+      fraction: 'مبلغ را به تومان و بدون ممیز بنویسید.',
+      too_large: 'این مبلغ بیش از حد بزرگ است. صفرهایش را بررسی کنید.',
+    },
   },
   date: {
     placeholder: 'روز/ماه/سال',
     openCalendar: (label: string): string => `تقویم ${label}`,
-    invalid: 'این تاریخ درست نیست. آن را مانند ۱۴۰۵/۱۰/۱۸ بنویسید یا از تقویم انتخاب کنید.',
     tooEarly: (date: string): string => `${date} یا روزی پس از آن را انتخاب کنید.`,
     tooLate: (date: string): string => `${date} یا روزی پیش از آن را انتخاب کنید.`,
     previousMonth: 'ماه قبل',
     nextMonth: 'ماه بعد',
     previousYear: 'سال قبل',
     nextYear: 'سال بعد',
-    today: 'امروز',
     weekdays: ['ش', 'ی', 'د', 'س', 'چ', 'پ', 'ج'],
   },
   place: {
+    add: 'افزودن شهر یا استان',
     searchCity: 'جست‌وجوی شهر',
     searchCityOrProvince: 'جست‌وجوی شهر یا استان',
     province: (name: string): string => `استان ${name}`,

@@ -46,7 +46,6 @@ export const shadows = {
 export const motion = {
   fadeMs: 200,
   sheet: { mass: 1, stiffness: 266, damping: 25, overshootClamping: true },
-  pop: { mass: 1, stiffness: 375, damping: 24 },
 } as const;
 
 /** A TextInput is the one part whose alignment is physical on phones as well as in a browser. */

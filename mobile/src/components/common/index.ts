@@ -8,7 +8,7 @@ export { Text, type TextProps } from './base/Text';
 export { useDigits } from './base/useDigits';
 
 export { Button, type Action, type ButtonProps } from './controls/Button';
-export { Chip, ChipRail, type Option, type OptionValue } from './controls/Chip';
+export { Chip, ChipRail, ChipWrap, type Option, type OptionValue } from './controls/Chip';
 export { IconButton, type IconButtonProps } from './controls/IconButton';
 export { Segments } from './controls/Segments';
 
@@ -48,3 +48,26 @@ export { Loaded } from './states/Loaded';
 export { localList, PagedList, type PagedListProps } from './states/PagedList';
 export type { ListState, QueryState } from './states/remoteState';
 export { Skeleton } from './states/Skeleton';
+
+export { ChoiceChips, MultiChoiceChips, toggled } from './fields/ChipFields';
+export { CodeField } from './fields/CodeField';
+export { DateField } from './fields/DateField';
+export { FieldFrame, type FieldProps } from './fields/FieldFrame';
+export { FieldKey } from './fields/FieldKey';
+export { Form, formField } from './fields/Form';
+export { Input, type InputHandle } from './fields/Input';
+export { MoneyField } from './fields/MoneyField';
+export { NumberField, type NumberFieldProps } from './fields/NumberField';
+export { PickerBox } from './fields/PickerBox';
+export { PlaceField, PlacesField, PlaceSheet, type PlaceChoice } from './fields/PlaceField';
+export { SearchButton, SearchField } from './fields/SearchField';
+export { SelectField } from './fields/SelectField';
+export { SwitchField } from './fields/SwitchField';
+export { TextField, type TextFieldProps } from './fields/TextField';
+
+export { ActionSheet } from './overlays/ActionSheet';
+export { Dialog, type Question } from './overlays/Dialog';
+export { OptionRow, OptionSheet } from './overlays/OptionSheet';
+export { OverlayProvider, useConfirm, useToast } from './overlays/OverlayProvider';
+export { ReasonSheet } from './overlays/ReasonSheet';
+export { Sheet, type SheetProps } from './overlays/Sheet';

@@ -86,3 +86,10 @@ const Pill = styled(View)<{ $selected?: boolean; $tinted?: boolean }>`
     return `border-color: ${colors.border}; background-color: ${colors.card};`;
   }}
 `;
+
+/** Chips on as many lines as they need; their touch areas already space the lines. */
+export const ChipWrap = styled(View)`
+  flex-direction: row;
+  flex-wrap: wrap;
+  column-gap: 8px;
+`;
