@@ -9,3 +9,5 @@ export * from './maths';
 export * from './mechanical';
 export * from './model';
 export * from './planning';
+export * from './paste/readPastedTable';
+export * from './searchTools';

@@ -2,6 +2,7 @@ import { defineScreenTool } from '../model';
 import type { Tool } from '../model';
 
 export * from './convertUnit';
+export * from './searchUnits';
 export * from './units';
 
 export const converterTools: readonly Tool[] = [

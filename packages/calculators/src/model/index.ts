@@ -5,4 +5,5 @@ export * from './fields';
 export * from './format';
 export * from './read';
 export * from './run';
+export * from './shareText';
 export * from './tool';

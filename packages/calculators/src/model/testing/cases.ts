@@ -4,6 +4,9 @@ export interface Case {
   run: () => void;
 }
 
+export const casesOf = (checks: Record<string, () => void>): Case[] =>
+  Object.entries(checks).map(([name, run]) => ({ name, run }));
+
 const spell = (value: unknown): string =>
   JSON.stringify(value, (_, part) => (typeof part === 'bigint' ? `${part}n` : part)) ?? 'undefined';
 

@@ -1,14 +1,14 @@
-import { f, formatAmount, formatValue, makeEntries, typedText, valueText } from '..';
+import { f, formatAmount, formatValue, makeEntries, runTool, shareText, typedText, valueText } from '..';
 import type { Preset } from '..';
-import { same } from './cases';
-import type { Case } from './cases';
+import { casesOf, check, same } from './cases';
 import { sampleTool } from './sampleTool';
 import { errorsOf, resultOf, TODAY, typeInto } from './typeInto';
 
+const stripDirection = (text: string) => text.replace(/[\u200e\u200f\u2066-\u2069]/g, '');
 const result = (typed: Preset) => resultOf(sampleTool, { ...sampleTool.example, ...typed });
 const errors = (typed: Preset) => errorsOf(sampleTool, { ...sampleTool.example, ...typed });
 
-const checks: Record<string, () => void> = {
+export const cases = casesOf({
   'a choice fills other fields, which stay editable'() {
     same(result({}).value('دما'), -13);
     same(result({ city: 'ahvaz' }).value('دما'), 3);
@@ -71,6 +71,38 @@ const checks: Record<string, () => void> = {
       makeEntries(sampleTool.fields, TODAY),
     );
   },
-};
-
-export const cases: Case[] = Object.entries(checks).map(([name, run]) => ({ name, run }));
+  'shared text holds the inputs, the answer and the working'() {
+    const entries = makeEntries(sampleTool.fields, TODAY, {
+      ...sampleTool.example,
+      priced: true,
+      price: '2500',
+    });
+    const outcome = runTool(sampleTool, entries, TODAY);
+    check(outcome.kind === 'result', 'a result');
+    same(stripDirection(shareText(sampleTool, entries, outcome)).split('\n'), [
+      'نمونه',
+      '',
+      'شهر: تبریز',
+      'دمای بیرون: −۱۳ °C',
+      'سال: ۱۴۰۵',
+      'با قیمت: بله',
+      'قیمت: ۲۵۰۰ ریال',
+      'ax + b: a = ۲, b = −۳',
+      'اتاق‌ها:',
+      'اتاق ۱: هال، مساحت ۰٫۱ m²',
+      'اتاق ۲: خواب، مساحت ۰٫۲ m²',
+      '',
+      'مساحت: ۰٫۳ m² (۲٬۵۰۰ ریال)',
+      '',
+      'دما: −۱۳ °C',
+      'سال: ۱٬۴۰۵',
+      'نرخ: ندارد',
+      'ریشه: ۱٫۵',
+      '',
+      'ریشه',
+      'x1 = −(−۳) / ۲ × ۱٫۰',
+      '',
+      'محاسبه با پرگار',
+    ]);
+  },
+});
