@@ -1,3 +1,5 @@
 import type { Tool } from '../model';
 
+export { orificeBore, orificeFlow } from './orifice';
+
 export const mechanicalTools: readonly Tool[] = [];

@@ -1,0 +1,58 @@
+import type { SteelSection } from './steelSections';
+
+export interface SteelProperty {
+  key: Exclude<keyof SteelSection, 'id' | 'name' | 'spokenName' | 'family' | 'size'>;
+  label: string;
+  symbol: string;
+  unit: string;
+}
+
+export interface SteelPropertyGroup {
+  title: string;
+  properties: readonly SteelProperty[];
+}
+
+const property = (
+  key: SteelProperty['key'],
+  label: string,
+  unit: string,
+  symbol: string = key,
+): SteelProperty => ({ key, label, symbol, unit });
+
+const about = (axis: 'x' | 'y'): SteelProperty[] => [
+  property(`I${axis}`, 'ممان اینرسی', 'cm⁴'),
+  property(`W${axis}`, 'اساس مقطع الاستیک', 'cm³'),
+  property(`Z${axis}`, 'اساس مقطع پلاستیک', 'cm³'),
+  property(`i${axis}`, 'شعاع ژیراسیون', 'cm'),
+];
+
+export const STEEL_PROPERTY_GROUPS: readonly SteelPropertyGroup[] = [
+  {
+    title: 'سطح و وزن',
+    properties: [
+      property('area', 'سطح مقطع', 'cm²', 'A'),
+      property('mass', 'وزن واحد طول', 'kg/m', 'G'),
+      property('paint', 'سطح رنگ‌خور', 'm²/m', 'U'),
+    ],
+  },
+  { title: 'حول محور قوی', properties: about('x') },
+  { title: 'حول محور ضعیف', properties: [...about('y'), property('ey', 'فاصلهٔ مرکز سطح از پشت جان', 'cm')] },
+  { title: 'پیچش', properties: [property('J', 'ثابت پیچشی', 'cm⁴'), property('Cw', 'ثابت تابیدگی', 'cm⁶')] },
+  {
+    title: 'ابعاد',
+    properties: [
+      property('h', 'ارتفاع', 'mm'),
+      property('b', 'عرض بال', 'mm'),
+      property('tw', 'ضخامت جان', 'mm'),
+      property('tf', 'ضخامت بال', 'mm'),
+      property('r1', 'شعاع گوشه', 'mm'),
+      property('r2', 'شعاع لبهٔ بال', 'mm'),
+    ],
+  },
+];
+
+/** Where our table departs from the printed one. */
+export const steelFootnote = ({ id }: SteelSection): string | undefined =>
+  id === 'UNP350'
+    ? 'اساس پلاستیک ناودانی ۳۵ حول محور قوی در کاتالوگ‌ها ۹۱۸ آمده که ۲٪ بیش از هندسهٔ مقطع است؛ اینجا ۹۰۱ به کار رفته است.'
+    : undefined;
