@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { type InlineConfig, type Plugin, type ProxyOptions, transformWithOxc } from 'vite';
+import { buildReader } from '../mobile/scripts/buildReader.mjs';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -48,6 +49,7 @@ export function apiProxy(apiUrl: string): Record<string, ProxyOptions> {
 
 /** Renders the phone app in a browser. The renderer is the only module that it replaces. */
 export function previewConfig(mode: 'development' | 'production'): InlineConfig {
+  buildReader();
   return {
     configFile: false,
     mode,

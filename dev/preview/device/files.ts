@@ -1,5 +1,6 @@
 import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 import type { Files } from '../../../mobile/src/device';
+import { watchForStall } from '../../../mobile/src/device/stall';
 import type { Phone } from './phone';
 
 // A file is a list of piece ids, so that appending to it does not rewrite what it holds.
@@ -32,11 +33,11 @@ const toBase64 = (blob: Blob): Promise<string> =>
     reader.readAsDataURL(blob);
   });
 
-function counted(response: Response, onProgress?: (bytes: number) => void): Promise<Blob> {
+function counted(response: Response, onProgress: (bytes: number) => void): Promise<Blob> {
   let bytes = 0;
   const counter = new TransformStream<Uint8Array>({
     transform(chunk, stream) {
-      onProgress?.((bytes += chunk.length));
+      onProgress((bytes += chunk.length));
       stream.enqueue(chunk);
     },
   });
@@ -53,8 +54,12 @@ export function createFiles(phone: Phone): Files {
 
   return {
     async fetch({ url, headers, path, signal, onProgress }) {
-      const response = await fetch(url, { headers, signal, cache: 'no-store' });
-      const body = await counted(response, onProgress);
+      const stall = watchForStall(signal);
+      const response = await fetch(url, { headers, signal: stall.signal, cache: 'no-store' });
+      const body = await counted(response, (bytes) => {
+        stall.moved();
+        onProgress?.(bytes);
+      }).finally(stall.stop);
       await remove(path);
       if (response.ok) await addPiece(path, body);
       return { status: response.status, headers: Object.fromEntries(response.headers) };

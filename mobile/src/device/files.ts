@@ -19,7 +19,7 @@ export interface FileReply {
  * iOS moves the folder on an update.
  */
 export interface Files {
-  /** Resolves for any HTTP status. Rejects when aborted or cut off, or when the disk is full. */
+  /** Resolves for any HTTP status. Rejects when aborted, cut off or stalled for 20 s, or if the disk is full. */
   fetch(request: FileRequest): Promise<FileReply>;
   /** In bytes, or null when there is no such file. */
   size(path: string): Promise<number | null>;

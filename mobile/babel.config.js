@@ -1,0 +1,6 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // zod needs the first plugin, and the worklets plugin must come last.
+  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  env: { production: { plugins: [['transform-remove-console', { exclude: ['error', 'warn'] }]] } },
+};

@@ -1,0 +1,26 @@
+import { listen, tell } from './bridge';
+import { openDocument } from './document';
+import { showDocument, type Viewer } from './viewer';
+
+const container = document.body.appendChild(document.createElement('div'));
+container.id = 'container';
+container.tabIndex = 0;
+container.appendChild(document.createElement('div')).className = 'pdfViewer';
+
+let viewer: Viewer | undefined;
+
+async function open(size: number, page: number): Promise<void> {
+  try {
+    viewer = showDocument(container, await openDocument(size), page);
+  } catch (error) {
+    const locked = error instanceof Error && error.name === 'PasswordException';
+    tell({ type: 'failed', reason: locked ? 'locked' : 'damaged' });
+  }
+}
+
+listen((command) => {
+  if (command.type === 'open') void open(command.size, command.page);
+  else if (command.type === 'goTo') viewer?.goTo(command.page);
+  else viewer?.zoomBy(command.factor);
+});
+tell({ type: 'ready' });
