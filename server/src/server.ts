@@ -47,7 +47,11 @@ export async function startServer({
 
   async function stop(): Promise<void> {
     const cutOff = setTimeout(() => app?.server.closeAllConnections(), SHUTDOWN_GRACE);
-    await Promise.all([app?.close(), runner?.stop()]).finally(() => clearTimeout(cutOff));
+    // Node closes only the connections that are idle at the start, and keeps the others alive afterwards.
+    const sweep = setInterval(() => app?.server.closeIdleConnections(), 50);
+    await Promise.all([app?.close(), runner?.stop()]);
+    clearInterval(sweep);
+    clearTimeout(cutOff);
     await database.pool.end();
   }
 

@@ -24,7 +24,10 @@ const variables = z.object({
   PAYMENT_GATEWAY: z.string().optional(),
   TRUST_SEAL_URL: webAddress.optional(),
   TRUST_SEAL_IMAGE_URL: webAddress.optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string(must("the proxy's addresses or ranges, separated by commas"))
+    .regex(/^[\da-f.:/, ]{3,}$/i)
+    .optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], must('debug, info, warn, error or silent'))
     .default('info'),

@@ -13,6 +13,7 @@ export interface LooseInput {
 export function createClient(url: string, token?: string) {
   const request = (path: string, { headers, ...init }: RequestInit & Pick<LooseInput, 'headers'> = {}) =>
     fetch(new URL(path, url), {
+      redirect: 'manual',
       ...init,
       headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
     });

@@ -51,6 +51,18 @@ async function updateUser(
   return toMe(found(await update.returningAll().executeTakeFirst(), 'user'));
 }
 
+export async function findAccount(
+  { db }: Pick<Context, 'db'>,
+  { phone, email }: Contact,
+): Promise<Me | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where(phone ? 'phone' : 'email', '=', phone ?? email ?? '')
+    .executeTakeFirst();
+  return user && toMe(user);
+}
+
 /** The account that has this contact, made now if there is none. */
 export async function ensureAccount(
   { db, clock }: Pick<Context, 'db' | 'clock'>,
