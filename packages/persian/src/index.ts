@@ -30,5 +30,5 @@ export * from './parseDate';
 export * from './parseNumber';
 export * from './phone';
 export * from './places';
-export * from './search/match';
+export * from './search';
 export * from './skills';

@@ -30,7 +30,7 @@ export function formatToman(rials: Rials): string {
 }
 
 function shorten(rials: Rials): [figure: string, unit: string] {
-  const tomans = Number(rials) / RIALS_PER_TOMAN;
+  const tomans = Number(String(rials)) / RIALS_PER_TOMAN;
   // 999,999 rounds to a thousand thousands, which is a million.
   const scale = SCALES.find(({ size }) => Math.abs(tomans) >= size * 0.999995);
   return scale

@@ -1,0 +1,6 @@
+export * from './match';
+export { nameByKey, skillsStartingWith } from './names';
+export * from './phrases';
+export * from './query';
+export * from './respelling';
+export { joinWords, splitWords, type TextRange, type Word } from './words';

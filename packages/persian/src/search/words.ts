@@ -1,0 +1,76 @@
+import { foldKey } from '../fold';
+
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export interface Word extends TextRange {
+  /** Folded: the range points at the spelling in the source. */
+  text: string;
+  script: 'persian' | 'latin' | 'number';
+  /** Only spacing or a hyphen parts it from the word before, so the two may be one compound. */
+  adjoins: boolean;
+}
+
+const MAX_WORD_LENGTH = 40;
+const UNSEEN = '\\u00ad\\u061c\\u200d-\\u200f\\u202a-\\u202e\\u2060-\\u2069\\ufeff';
+const PERSIAN = '\\u0621-\\u065f\\u066e-\\u06d3\\u06d5\\ufb50-\\ufdfc\\ufe70-\\ufefc';
+const LATIN =
+  'a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0300-\\u052f\\ufb00-\\ufb06\\uff21-\\uff3a\\uff41-\\uff5a';
+const DIGIT = '[0-9۰-۹٠-٩０-９²³₀-₉]';
+
+/** Names that splitting would turn into other names. People also type the symbols first, to look right in a Persian line. */
+const UNSPLIT: [word: string, pattern: string][] = [
+  ['c++', 'c ?\\+\\+|\\+\\+c(?![a-z+#])'],
+  ['c#', 'c#|#c(?![a-z\\d+#])'],
+  ['f#', 'f#'],
+  ['.net', '\\.net(?![a-z])(?<=(?:^|[^a-z]|asp|ado|vb)\\.net)'],
+  ['sap2000', 'sap ?(?:2000|۲۰۰۰)'],
+];
+
+const WORD = new RegExp(
+  [
+    `([${PERSIAN}][${PERSIAN}${UNSEEN}]*)`,
+    `(${DIGIT}{1,3}(?:[,٬]${DIGIT}{3})+(?!${DIGIT})|${DIGIT}+)`,
+    ...UNSPLIT.map(([, pattern]) => `(${pattern})`),
+    `[${LATIN}][${LATIN}${UNSEEN}]*`,
+  ].join('|'),
+  'gi',
+);
+const FIRST_UNSPLIT_GROUP = 3;
+const ALREADY_FOLDED = /^[a-z0-9ابت-غفقل-وپچژکگی]+$/;
+// Word's optional hyphen, which Persian typists use as a half-space, is pasted as ¬.
+const SOFT_GAP = /^(?:[^\S\n]|[\u200b-\u200f¬\u2010\u2011_-])*$/;
+
+/** Splits at spaces, half-spaces, punctuation and each change between Persian, Latin and digits. */
+export function splitWords(source: string): Word[] {
+  const words: Word[] = [];
+  let previousEnd = 0;
+  WORD.lastIndex = 0;
+  for (let found = WORD.exec(source); found; found = WORD.exec(source)) {
+    const { 0: raw, 1: persian, 2: number, index: start } = found;
+    const groups = found;
+    const script = persian ? 'persian' : number ? 'number' : 'latin';
+    const unsplit =
+      script === 'latin' ? UNSPLIT.find((_, index) => groups[FIRST_UNSPLIT_GROUP + index]) : undefined;
+    const text = unsplit?.[0] ?? (ALREADY_FOLDED.test(raw) ? raw : foldKey(raw)).slice(0, MAX_WORD_LENGTH);
+    if (text === '') continue;
+
+    const gap = source.slice(previousEnd, start);
+    const adjoins =
+      words.length > 0 && (gap === ' ' || SOFT_GAP.test(gap) || (gap === '.' && script === 'latin'));
+    previousEnd = start + raw.length;
+    words.push({ text, script, start, end: previousEnd, adjoins });
+  }
+  return words;
+}
+
+/** The letters alone, so that every spacing of a phrase gives one key. */
+export function joinWords(words: readonly Word[]): string {
+  return words.map(({ text }) => text).join('');
+}
+
+export function wordSet(list: string): ReadonlySet<string> {
+  return new Set(list.split(/\s+/));
+}
