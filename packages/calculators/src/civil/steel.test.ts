@@ -6,8 +6,9 @@ import { steelOutline } from './steelOutline';
 import { searchSteel } from './steelSearch';
 import { STEEL_SECTIONS } from './steelSections';
 import { cases } from './testing/steel.cases';
+import { cases as toolCases } from './testing/tools.cases';
 
-test.each(cases)('$name', ({ run }) => run());
+test.each([...cases, ...toolCases])('$name', ({ run }) => run());
 
 const edgesOf = (points) => points.map((point, index) => [...point, ...points[(index + 1) % points.length]]);
 const sum = (edges, term) => edges.reduce((total, edge) => total + term(...edge), 0);

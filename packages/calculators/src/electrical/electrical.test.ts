@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sizeBuriedCable } from './buriedCable';
 import { cases, FEEDER } from './testing/electrical.cases';
+import { cases as toolCases } from './testing/tools.cases';
 
-test.each(cases)('$name', ({ run }) => run());
+test.each([...cases, ...toolCases])('$name', ({ run }) => run());
 
 test('harsher conditions never give a smaller cable', () => {
   const runs = fc.record({

@@ -1,10 +1,18 @@
+import type { FieldUnit } from '../model';
+
+export const U_UNITS: readonly FieldUnit[] = [
+  { id: 'si', label: 'W/m²·K', factor: 1 },
+  { id: 'kcal', label: 'kcal/h·m²·°C', factor: 1.163 },
+  { id: 'btu', label: 'Btu/h·ft²·°F', factor: 5.678263 },
+];
+
 export interface Construction {
   id: string;
   name: string;
   /** W/(m²·K) */
   u: number;
   /** What usually lies on its other side. */
-  beyond: 'outside' | 'unheated';
+  beyond: 'outside' | 'unheated' | 'ground';
   /** Our own estimate, with no source. */
   estimated: boolean;
 }
@@ -41,7 +49,7 @@ export const CONSTRUCTIONS: readonly Construction[] = [
   construction('flatRoof25', 'بام تخت با ۲٫۵ سانت عایق', 0.9),
   construction('flatRoof50', 'بام تخت با ۵ سانت عایق', 0.7),
   construction('pitchedRoof', 'سقف شیب‌دار با ۱۰ سانت عایق', 0.3),
-  construction('groundFloor', 'کف بتنی روی خاک', 0.8, sheltered),
+  construction('groundFloor', 'کف بتنی روی خاک', 0.8, { beyond: 'ground' }),
   construction('floorOverParking', 'کف روی پیلوت بدون عایق', 1.5, estimated),
 ];
 

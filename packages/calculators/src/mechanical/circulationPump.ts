@@ -25,7 +25,6 @@ export interface PumpDuty {
   /** m³/s */
   flow: number;
   /** m */
-  pipeHead: number;
   head: number;
   /** W */
   hydraulicPower: number;
@@ -50,7 +49,6 @@ export function circulationPump(loop: WaterLoop): PumpDuty | undefined {
     meanTemperature,
     water,
     flow,
-    pipeHead,
     head,
     hydraulicPower,
     shaftPower: hydraulicPower / loop.efficiency,

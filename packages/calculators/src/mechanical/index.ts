@@ -1,5 +1,11 @@
 import type { Tool } from '../model';
+import { circulationPumpTool } from './circulationPumpTool';
+import { heatLossTool } from './heatLossTool';
+import { orificeTool } from './orificeTool';
+import { uValueTool } from './uValueTool';
 
-export { orificeBore, orificeFlow } from './orifice';
+export { circulationPump } from './circulationPump';
+export { heatLoss, uValue } from './heatLoss';
+export { orificeBore, orificeFlow, type OrificeFlow, type OrificeInput } from './orifice';
 
-export const mechanicalTools: readonly Tool[] = [];
+export const mechanicalTools: readonly Tool[] = [heatLossTool, orificeTool, circulationPumpTool, uValueTool];

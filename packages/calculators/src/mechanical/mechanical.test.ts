@@ -3,8 +3,9 @@ import { expect, test } from 'vitest';
 import { close } from '../model/testing/cases';
 import { gasDensity, orificeBore, orificeFlow } from './orifice';
 import { cases } from './testing/mechanical.cases';
+import { cases as toolCases } from './testing/tools.cases';
 
-test.each(cases)('$name', ({ run }) => run());
+test.each([...cases, ...toolCases])('$name', ({ run }) => run());
 
 const WATER = {
   pipeDiameter: 0.1,

@@ -41,7 +41,7 @@ export const WIDEST_BETA = 0.9;
 const smallPipeTerm = (D: number, beta: number): number => (0.75 - beta) * Math.max(0, 2.8 - D / INCH);
 
 /** The taps' distances from the plate, upstream and downstream, in pipe diameters. */
-export function tapSpacing({ taps, pipeDiameter }: OrificeLine): readonly [L1: number, L2: number] {
+function tapSpacing({ taps, pipeDiameter }: OrificeLine): readonly [L1: number, L2: number] {
   if (taps === 'flange') return [INCH / pipeDiameter, INCH / pipeDiameter];
   return taps === 'corner' ? [0, 0] : [1, 0.47];
 }
