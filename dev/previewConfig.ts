@@ -1,37 +1,14 @@
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { type InlineConfig, type Plugin, type ProxyOptions, transformWithOxc } from 'vite';
 import { buildReader } from '../mobile/scripts/buildReader.mjs';
+import { worklets } from './workletsPlugin';
 
 const { resolve } = createRequire(import.meta.url);
 
 // Libraries ship their browser builds as `.web.*`; our own source has none.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.tsx', '.ts', '.js', '.json'];
-
-/** Without this transform Reanimated's animations silently do nothing. */
-const worklets = (): Plugin => ({
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      id: /(mobile\/src|react-native-(reanimated|worklets|gesture-handler)|bottom-sheet)\/.*\.[jt]sx?$/,
-      code: /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|with(Timing|Spring)|runOnUI|Gesture\.\w+)\(/,
-    },
-    async handler(source, filename) {
-      const result = await transformAsync(source, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-        plugins: [[resolve('react-native-worklets/plugin'), { omitNativeOnlyData: true }]],
-      });
-      return result?.code ? { code: result.code, map: result.map } : null;
-    },
-  },
-});
 
 const jsxInPlainFiles = (): Plugin => ({
   name: 'jsx-in-plain-files',
@@ -63,6 +40,10 @@ export function previewConfig(mode: 'development' | 'production'): InlineConfig 
       alias: [{ find: /^react-native$/, replacement: resolve('react-native-web/dist/index.js') }],
     },
     optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [worklets(), jsxInPlainFiles()] } },
-    build: { chunkSizeWarningLimit: Infinity, reportCompressedSize: false },
+    build: {
+      chunkSizeWarningLimit: Infinity,
+      reportCompressedSize: false,
+      rolldownOptions: { checks: { bundlerTimings: false } },
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useScreenFocused } from '../components/common';
 import { type Failure, isGone } from '../services/failure';
 import { describeFailure } from '../strings/errors';
-import { useScreenFocus } from './useScreenFocus';
 import { useServices } from './useServices';
 import { useAppSelector, useOnline } from './useStore';
 
@@ -48,7 +48,7 @@ export interface LoadState<Data> {
 /** Refetches, while the screen is in front, whatever a write, a reconnection or time has made doubtful. */
 function useFreshness(result: QueryResult<unknown>, { skip, stable }: ReadOptions): void {
   const { store } = useServices();
-  const watching = useScreenFocus() && !skip && (!stable || result.isError);
+  const watching = useScreenFocused() && !skip && (!stable || result.isError);
   const revision = useAppSelector((state) => (watching ? state.connection.revision : null));
   const fetchedRevision = useRef(store.getState().connection.revision);
   const { isFetching, refetch } = result;

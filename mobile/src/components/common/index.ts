@@ -41,6 +41,7 @@ export { useKeyboardOpen } from './frame/keyboard';
 export { Screen, ScreenBanner, type ScreenProps } from './frame/Screen';
 export { TabBar, type TabItem } from './frame/TabBar';
 export { useMeasured } from './frame/useMeasured';
+export { useScreenFocused } from './frame/useScreenFocused';
 
 export { EmptyState, ErrorState, type EmptyStateProps } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountRoutes } from './account';
+import type { ShellRoutes, TabRoutes } from './shell';
+import type { ToolRoutes } from './tools';
+
+// prettier-ignore
+export type Routes =
+  & AccountRoutes
+  & ShellRoutes
+  & ToolRoutes;
+
+export type AppNavigation = NativeStackNavigationProp<Routes>;
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type TabProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
+
+export const useAppNavigation = (): AppNavigation => useNavigation<AppNavigation>();

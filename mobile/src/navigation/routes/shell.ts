@@ -1,0 +1,14 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type LibrarySegment = 'materials' | 'videos' | 'magazines' | 'jobs';
+export type SocialSegment = 'feed' | 'chats' | 'groups';
+
+export type TabRoutes = {
+  Home: undefined;
+  Library: { segment?: LibrarySegment; q?: string } | undefined;
+  Store: undefined;
+  Social: { segment?: SocialSegment } | undefined;
+  ToolsTab: undefined;
+};
+
+export type ShellRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined };

@@ -1,0 +1,14 @@
+import type { Routes } from '../routes';
+import { accountScreens } from './account';
+import { toolScreens } from './tools';
+import type { Screens } from './types';
+
+/** Opened from the Tools tab, these keep the tab bar in view. */
+export const toolsTabScreens = {
+  ...toolScreens,
+};
+
+export const screens: Screens<Omit<Routes, 'Tabs'>> = {
+  ...accountScreens,
+  ...toolsTabScreens,
+};

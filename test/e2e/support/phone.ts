@@ -1,0 +1,48 @@
+import { toLatinDigits } from '@pargar/persian';
+import { expect, type Page, type WebSocketRoute } from '@playwright/test';
+import type { StandIns } from '../../../dev/standIns';
+
+/** Screens beneath the front one stay in the page, so text is looked for among what shows. */
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }).first();
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last();
+
+export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).last().click();
+
+export const field = (page: Page, name: string | RegExp) =>
+  page.getByRole('textbox', { name, exact: true }).last();
+
+/** The newest code that the server sent to an e-mail address or phone. */
+export async function caughtCode({ messages }: StandIns, to: string) {
+  const newest = () => messages.find((message) => message.to === to);
+  await expect.poll(newest).toBeDefined();
+  return /\d{6}/.exec(toLatinDigits(newest()!.text))![0];
+}
+
+const links = new WeakMap<Page, { online: boolean; sockets: WebSocketRoute[] }>();
+
+/** Lets `setOnline` cut the chat socket too. It must precede the page's first load. */
+export async function controlLink(page: Page) {
+  const link = { online: true, sockets: [] as WebSocketRoute[] };
+  links.set(page, link);
+  await page.routeWebSocket('**/api/**', (socket) => {
+    if (link.online) link.sockets.push(socket, socket.connectToServer());
+    else void socket.close();
+  });
+}
+
+/** Cuts or restores the way to the server. The app itself, as on a phone, still restarts. */
+export async function setOnline(page: Page, online: boolean) {
+  const link = links.get(page)!;
+  link.online = online;
+  if (online) await page.unroute('**/api/**');
+  else {
+    await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
+    await Promise.all(link.sockets.splice(0).map((socket) => socket.close()));
+  }
+  await page.evaluate((event) => window.dispatchEvent(new Event(event)), online ? 'online' : 'offline');
+}
