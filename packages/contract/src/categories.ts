@@ -1,3 +1,4 @@
+import { FIELD_IDS } from '@pargar/persian';
 import { z } from 'zod';
 import { defineRoute } from './route';
 
@@ -14,7 +15,7 @@ export const category = z.object({
   name: z.string(),
   sort: z.int(),
   /** The field of study or work that it belongs to, if any. */
-  field: z.string().nullable(),
+  field: z.enum(FIELD_IDS).nullable(),
 });
 export type Category = z.infer<typeof category>;
 

@@ -16,7 +16,7 @@ export const submissionTransitions = defineTransitions<SubmissionStatus>({
   pending: ['pending', 'published', 'rejected', 'withdrawn'],
   published: ['pending', 'rejected', 'withdrawn'],
   rejected: ['pending'],
-  withdrawn: ['pending'],
+  withdrawn: ['pending', 'rejected'],
 });
 
 const version = z.int32().min(1);

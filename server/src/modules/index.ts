@@ -1,9 +1,23 @@
 import type { Module } from '../module';
 import { accountsModule } from './accounts/routes';
+import { categoriesModule } from './categories/routes';
+import { jobsModule } from './jobs/routes';
+import { magazinesModule } from './magazines/routes';
+import { materialsModule } from './materials/routes';
+import { mediaModule } from './media/routes';
+import { submissionsModule } from './submissions/routes';
+import { videosModule } from './videos/routes';
 import { systemModule } from './system/routes';
 
 // prettier-ignore
 export const modules: Module[] = [
   systemModule,
   accountsModule,
+  mediaModule,
+  categoriesModule,
+  submissionsModule,
+  materialsModule,
+  videosModule,
+  magazinesModule,
+  jobsModule,
 ];

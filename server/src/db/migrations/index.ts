@@ -1,8 +1,18 @@
 import { accounts } from './010-accounts';
 import { requests } from './015-requests';
+import { media } from './020-media';
+import { categories } from './030-categories';
+import { submissions } from './040-submissions';
+import { library } from './050-library';
+import { jobs } from './060-jobs';
 
 /** Plain SQL, run once each, in the order of the names. */
 export const migrations: Record<string, string> = {
   '010-accounts': accounts,
   '015-requests': requests,
+  '020-media': media,
+  '030-categories': categories,
+  '040-submissions': submissions,
+  '050-library': library,
+  '060-jobs': jobs,
 };

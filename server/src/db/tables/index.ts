@@ -1,8 +1,18 @@
 import type { AccountTables } from './accounts';
+import type { CategoryTables } from './categories';
+import type { JobTables } from './jobs';
+import type { LibraryTables } from './library';
+import type { MediaTables } from './media';
+import type { SubmissionTables } from './submissions';
 import type { RequestTables } from './requests';
 
 /** Names are camelCase here and snake_case in SQL. Instants and days are ISO strings; `bigint` is a number. */
 // prettier-ignore
 export type Tables =
   & AccountTables
+  & CategoryTables
+  & JobTables
+  & LibraryTables
+  & MediaTables
+  & SubmissionTables
   & RequestTables;

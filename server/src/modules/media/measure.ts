@@ -4,7 +4,9 @@ import pLimit from 'p-limit';
 import type { Measurement, MeasureRequest } from './measureProcess';
 
 // A sibling of this file both in the source (.ts) and in the build (.js).
-const ENTRY = new URL(`measureProcess${extname(import.meta.url)}`, import.meta.url);
+const EXTENSION = extname(import.meta.url);
+const ENTRY = new URL(`measureProcess${EXTENSION}`, import.meta.url);
+const LOADER = EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
 const GIVE_UP_MS = 60_000;
 
 // A 100 MB PDF takes about 300 MB to open, so only two are open at once.
@@ -19,6 +21,7 @@ export function measure(request: MeasureRequest): Promise<Measurement> {
     () =>
       new Promise<Measurement>((resolve, reject) => {
         const child = fork(ENTRY, {
+          execArgv: LOADER,
           serialization: 'advanced',
           timeout: GIVE_UP_MS,
           killSignal: 'SIGKILL',

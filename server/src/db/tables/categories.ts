@@ -1,0 +1,5 @@
+import type { Category } from '@pargar/contract';
+
+export interface CategoryTables {
+  categories: Category;
+}

@@ -1,0 +1,42 @@
+import multipart from '@fastify/multipart';
+import { idParams, mediaRoutes } from '@pargar/contract';
+import { z } from 'zod';
+import { HOUR } from '../../clock';
+import { limitRate, type RateLimit } from '../../http/rateLimit';
+import { type ServedRoute, serveRaw } from '../../http/serve';
+import type { Module } from '../../module';
+import { mediaUrl, toMediaFile, type Use } from './addresses';
+import { deliver } from './deliver';
+import { removeFiles, sweepUploads } from './tasks';
+import { storeUpload } from './uploads';
+
+const UPLOADS: RateLimit = { name: 'uploads', max: 300, perMs: HOUR };
+
+const signatureQuery = z.object({ sig: z.string().max(100).optional() });
+
+function serveFile(path: `/${string}`, use: Use): ServedRoute {
+  return serveRaw(
+    { method: 'GET', path, access: 'guest', params: idParams, query: signatureQuery },
+    (ctx, { params, query, user }, _request, reply) =>
+      deliver(ctx, { id: params.id, use, signature: query.sig, user }, reply),
+  );
+}
+
+export const mediaModule: Module = {
+  async setUp(app) {
+    await app.register(multipart);
+  },
+  routes: [
+    serveRaw(mediaRoutes.upload, async (ctx, { user }, request) => {
+      await limitRate(ctx, UPLOADS, user.id);
+      const file = await storeUpload(ctx, user.id, request);
+      // The thumbnail is signed so that a form can show it. The `url` only names the file.
+      return { ...toMediaFile(ctx, file, 'signed'), url: mediaUrl(file.id) };
+    }),
+    serveFile('/media/:id', 'view'),
+    serveFile('/media/:id/download', 'download'),
+    serveFile('/media/:id/thumb', 'thumb'),
+    serveFile('/media/:id/preview', 'preview'),
+  ],
+  tasks: [sweepUploads, removeFiles],
+};

@@ -1,0 +1,13 @@
+export {
+  type Addressing,
+  addressOf,
+  mediaUrl,
+  READABLE_COLUMNS,
+  readableColumns,
+  signedMediaUrl,
+  toMediaFile,
+  toReadable,
+} from './addresses';
+export { defineMediaHolder, type HolderRules, type MediaHolder } from './holders';
+export { eraseFilesOf } from './tasks';
+export { loadMedia, ownImageId, ownUpload } from './uploads';
