@@ -1,3 +1,6 @@
 import type { Tool } from '../model';
+import { loanTool } from './loanTool';
 
-export const accountingTools: readonly Tool[] = [];
+export { annuityLoan, oldFormulaLoan, qarzLoan, trueMonthlyRate, type Loan, type LoanTerms } from './loan';
+
+export const accountingTools: readonly Tool[] = [loanTool];

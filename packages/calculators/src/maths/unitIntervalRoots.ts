@@ -1,0 +1,150 @@
+import { abs, height, ratioToNumber, shifted, signOf } from './exact';
+
+/** An integer polynomial with a non-zero constant term, highest power first. */
+interface Curve {
+  integers: readonly bigint[];
+  /** The same coefficients, scaled so that the largest is about 1. */
+  doubles: readonly number[];
+  signChanges: number;
+  /** Binary places of the fixed-point numbers that stand for x. */
+  places: number;
+  derivative?: Curve;
+}
+
+export function countSignChanges(values: readonly bigint[]): number {
+  const signs = values.map(signOf).filter((sign) => sign !== 0);
+  return signs.filter((sign, index) => index > 0 && sign !== signs[index - 1]).length;
+}
+
+function toCurve(coefficients: readonly bigint[], places: number): Curve {
+  const integers = [...coefficients];
+  while (integers[integers.length - 1] === 0n) integers.pop();
+  const bits = height(integers);
+  const unit = shifted(1n, bits);
+  const doubles = integers.map((value) =>
+    bits < 63 ? Number(value) / 2 ** bits : ratioToNumber(value, unit),
+  );
+  return { integers, doubles, signChanges: countSignChanges(integers), places };
+}
+
+function derivativeOf(curve: Curve): Curve {
+  const degree = curve.integers.length - 1;
+  curve.derivative ??= toCurve(
+    curve.integers.map((value, index) => value * BigInt(degree - index)),
+    curve.places,
+  );
+  return curve.derivative;
+}
+
+const toDouble = (x: bigint, { places }: Curve): number => ratioToNumber(x, shifted(1n, places));
+const roundingError = ({ doubles }: Curve): number => 4 * doubles.length * Number.EPSILON;
+
+/** The sign at x as far as doubles can tell: 0 when rounding could hide it. */
+function quickSign(curve: Curve, x: number): number {
+  let value = 0;
+  let size = 0;
+  for (const coefficient of curve.doubles) {
+    value = value * x + coefficient;
+    size = size * x + (coefficient < 0 ? -coefficient : coefficient);
+  }
+  return Math.abs(value) > size * roundingError(curve) ? Math.sign(value) : 0;
+}
+
+/** Value and slope in fixed point. A value within the rounding of the last place is 0. */
+function evaluate(curve: Curve, x: bigint): { value: bigint; slope: bigint } {
+  const places = BigInt(curve.places);
+  let value = 0n;
+  let slope = 0n;
+  for (const coefficient of curve.integers) {
+    slope = ((slope * x) >> places) + value;
+    value = ((value * x) >> places) + (coefficient << places);
+  }
+  return { value: abs(value) > BigInt(curve.integers.length) ? value : 0n, slope };
+}
+
+function signAt(curve: Curve, x: bigint): number {
+  return quickSign(curve, toDouble(x, curve)) || signOf(evaluate(curve, x).value);
+}
+
+/** Tries to prove by Taylor's theorem that an interval is clear of roots; failing that, says whether halving it will help. */
+function survey(curve: Curve, from: number, to: number): 'clear' | 'wide' | 'narrow' {
+  const middle = (from + to) / 2;
+  const radius = (to - from) / 2 + to * Number.EPSILON;
+  let value = 0;
+  let slope = 0;
+  let maxValue = 0;
+  let maxSlope = 0;
+  let maxBend = 0;
+  for (const coefficient of curve.doubles) {
+    slope = slope * middle + value;
+    value = value * middle + coefficient;
+    maxBend = maxBend * to + maxSlope;
+    maxSlope = maxSlope * to + maxValue;
+    maxValue = maxValue * to + (coefficient < 0 ? -coefficient : coefficient);
+  }
+  const error = (maxValue + radius * maxSlope) * roundingError(curve);
+  if (Math.abs(value) > radius * (Math.abs(slope) + radius * maxBend) + error) return 'clear';
+  return 16 * radius * maxSlope > maxValue ? 'wide' : 'narrow';
+}
+
+/** The one root of a bracket: bisection while doubles can tell the sign, then Newton's method kept inside the bracket. */
+function refine(curve: Curve, from: bigint, to: bigint, startSign: number): bigint {
+  let low = from;
+  let high = to;
+  let x = (low + high) >> 1n;
+  let lastStep = high - low;
+  while (high - low > 1n) {
+    let sign = quickSign(curve, toDouble(x, curve));
+    let step = 0n;
+    if (sign === 0) {
+      const { value, slope } = evaluate(curve, x);
+      if (slope !== 0n) step = shifted(value, curve.places) / slope;
+      if (value === 0n || (slope !== 0n && abs(step) <= 1n)) break;
+      sign = signOf(value);
+    }
+    if (sign === startSign) low = x;
+    else high = x;
+    const converging = x - step > low && x - step < high && 2n * abs(step) < lastStep;
+    x = converging ? x - step : (low + high) >> 1n;
+    lastStep = converging ? abs(step) : high - low;
+  }
+  return x;
+}
+
+function rootsBetween(curve: Curve, from: bigint, to: bigint): bigint[] {
+  if (curve.signChanges === 0) return [];
+
+  // One sign change allows one positive root at most (Descartes); so does a stretch between turning points (Rolle).
+  let turningPoints: bigint[] = [];
+  if (curve.signChanges > 1) {
+    const verdict = survey(curve, toDouble(from, curve), toDouble(to, curve));
+    if (verdict === 'clear') return [];
+    if (verdict === 'wide') {
+      const middle = (from + to) >> 1n;
+      return [...rootsBetween(curve, from, middle), ...rootsBetween(curve, middle, to)];
+    }
+    turningPoints = rootsBetween(derivativeOf(curve), from, to).filter((x) => x > from && x < to);
+  }
+
+  const roots: bigint[] = [];
+  let start = from;
+  let startSign = signAt(curve, from);
+  for (const end of [...turningPoints, to]) {
+    const endSign = signAt(curve, end);
+    if (endSign === 0) roots.push(end);
+    else if (startSign === -endSign) roots.push(refine(curve, start, end, startSign));
+    start = end;
+    startSign = endSign;
+  }
+  return roots;
+}
+
+/**
+ * Every distinct root in 0 < x ≤ 1 of an integer polynomial of any degree (highest power first), repeated
+ * ones included. They come in ascending order, as numerators over `one`.
+ */
+export function unitIntervalRoots(coefficients: readonly bigint[]): { roots: bigint[]; one: bigint } {
+  const places = 3 * height(coefficients) + 128;
+  const one = shifted(1n, places);
+  return { roots: rootsBetween(toCurve(coefficients, places), 0n, one), one };
+}
