@@ -2,8 +2,11 @@ import { combineSlices } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 import { api } from '../services/api';
 import { connectionSlice } from './slices/connection';
+import { downloadProgressSlice } from './slices/downloadProgress';
+import { downloadsSlice, downloadsState } from './slices/downloads';
 import { draftsSlice, draftsState } from './slices/drafts';
 import { preferencesSlice, preferencesState } from './slices/preferences';
+import { readingSlice, readingState } from './slices/reading';
 import { sessionSlice, sessionState } from './slices/session';
 import { unansweredWritesSlice, unansweredWritesState } from './slices/unansweredWrites';
 import { unsavedSlice } from './slices/unsaved';
@@ -11,8 +14,11 @@ import { unsavedSlice } from './slices/unsaved';
 export const rootReducer = combineSlices(
   api,
   connectionSlice,
+  downloadProgressSlice,
+  downloadsSlice,
   draftsSlice,
   preferencesSlice,
+  readingSlice,
   sessionSlice,
   unansweredWritesSlice,
   unsavedSlice,
@@ -22,8 +28,10 @@ export type RootState = ReturnType<typeof rootReducer>;
 
 /** The slices that survive a restart, each with the schema that its stored form must satisfy. */
 export const keptSlices: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
+  downloads: downloadsState,
   drafts: draftsState,
   preferences: preferencesState,
+  reading: readingState,
   session: sessionState,
   unansweredWrites: unansweredWritesState,
 };

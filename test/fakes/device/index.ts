@@ -25,6 +25,7 @@ function fakeUploader() {
 /** An in-memory phone. Hand the same one to a second app to restart it. Imports no React Native. */
 export function createFakeDevice() {
   const shared: string[] = [];
+  const sharing = { shared, share: async (text: string) => void shared.push(text) };
   const postedToWebView: string[] = [];
   let copied = '';
   const device = {
@@ -40,7 +41,7 @@ export function createFakeDevice() {
     permissions: system.fakePermissions(),
     speech: system.fakeSpeech(),
     notifications: system.fakeNotifications(),
-    sharing: { shared, share: async (text: string) => void shared.push(text) },
+    sharing,
     clipboard: { write: async (text: string) => void (copied = text), read: async () => copied },
     links: system.fakeLinks(),
     socket: new FakeSocket(),

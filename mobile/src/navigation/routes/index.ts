@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRoutes } from './account';
+import type { FileRoutes } from './files';
 import type { ShellRoutes, TabRoutes } from './shell';
 import type { ToolRoutes } from './tools';
 
 // prettier-ignore
 export type Routes =
   & AccountRoutes
+  & FileRoutes
   & ShellRoutes
   & ToolRoutes;
 

@@ -1,5 +1,6 @@
 import type { Routes } from '../routes';
 import { accountScreens } from './account';
+import { fileScreens } from './files';
 import { toolScreens } from './tools';
 import type { Screens } from './types';
 
@@ -10,5 +11,6 @@ export const toolsTabScreens = {
 
 export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...accountScreens,
+  ...fileScreens,
   ...toolsTabScreens,
 };

@@ -1,0 +1,3 @@
+import type { PdfDocument } from '../../services/reader/readingSession';
+
+export type FileRoutes = { Reader: PdfDocument; Downloads: undefined };
