@@ -19,6 +19,20 @@ async function seriousFaults(page: Page) {
     );
 }
 
+/** Latin digits outside a Latin name, Arabic letter forms, and values that leaked from code. */
+async function unPersianLines(page: Page) {
+  const latinChosen = await page.evaluate(() =>
+    localStorage.getItem('storage:preferences')?.includes('"latin"'),
+  );
+  return (await page.locator('body').innerText())
+    .split('\n')
+    .filter(
+      (line) =>
+        /NaN|undefined|null|Infinity|\[object|[يك]/.test(line) ||
+        (!latinChosen && /\d/.test(line) && !/[a-z]/i.test(line)),
+    );
+}
+
 /** A browser has no text size setting that reaches react-native-web, so this enlarges each text itself. */
 function enlargeText(page: Page) {
   return page.evaluateHandle(() => {
@@ -36,7 +50,7 @@ function enlargeText(page: Page) {
 
 /**
  * Marks a state worth looking at. With `SCREENS` set to a folder, it is pictured there in both themes, and at
- * 320 wide with text at 130%, and checked with axe.
+ * 320 wide with text at 130%, and checked with axe and for its language.
  */
 export async function inspect(page: Page, name: string) {
   const folder = process.env.SCREENS;
@@ -54,6 +68,8 @@ export async function inspect(page: Page, name: string) {
     await picture(colorScheme);
     expect.soft(await seriousFaults(page), `${name}, ${colorScheme}`).toEqual([]);
   }
+
+  expect.soft(await unPersianLines(page), `${name}, language`).toEqual([]);
 
   const usual = page.viewportSize()!;
   await page.setViewportSize({ ...usual, width: 320 });
