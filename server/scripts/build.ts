@@ -9,7 +9,7 @@ const outdir = join(root, 'server/dist');
 await rm(outdir, { recursive: true, force: true });
 const { metafile } = await build({
   absWorkingDir: root,
-  entryPoints: ['server/src/main.ts', 'server/src/admin.ts'],
+  entryPoints: ['server/src/main.ts', 'server/src/admin.ts', 'server/src/modules/media/measureProcess.ts'],
   entryNames: '[name]',
   outdir,
   bundle: true,
