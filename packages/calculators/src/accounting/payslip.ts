@@ -190,3 +190,7 @@ export function payslip(work: Work, period: PayPeriod): Payslip {
   };
   return { ...settleGross(total(Object.values(lines)), period, work), lines, hourlyWage };
 }
+
+/** The least that the law allows for a period: the minimum wage with housing and the voucher. */
+export const minimumGross = (period: PayPeriod): bigint =>
+  payslip({ dailyWage: new Fraction(period.figures.minDailyWage) }, period).gross;

@@ -5,8 +5,6 @@ import { annualTax } from './payslip';
 
 export interface EidBonus {
   amount: bigint;
-  /** Ninety minimum daily wages: the most that a full year earns. */
-  ceiling: bigint;
   capped: boolean;
   exemption: bigint;
   taxable: bigint;
@@ -16,7 +14,7 @@ export interface EidBonus {
 /** The bonus above one month's exemption is taxed either on top of the year's other pay or at a flat 10%. */
 export type EidTaxRule = { otherAnnualTaxable: bigint } | 'flat';
 
-/** Sixty days' wage, seniority included, up to the ceiling and in proportion to the days worked. */
+/** Sixty days' wage, seniority included, up to ninety minimum wages and in proportion to the days worked. */
 export function eidBonus(
   figures: PayrollFigures,
   dailyWage: Fraction,
@@ -35,7 +33,7 @@ export function eidBonus(
       : annualTax(figures, rule.otherAnnualTaxable + taxable).sub(
           annualTax(figures, rule.otherAnnualTaxable),
         );
-  return { amount, ceiling, capped, exemption, taxable, tax: timesRounded(1n, tax) };
+  return { amount, capped, exemption, taxable, tax: timesRounded(1n, tax) };
 }
 
 /** Thirty days of the last wage for each year of service, pro rata. It is neither insured nor taxed. */

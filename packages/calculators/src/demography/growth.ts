@@ -13,17 +13,21 @@ export interface Growth {
   halvingYears: number | null;
 }
 
-export function populationGrowth({ initial, final, years }: TwoCounts): Growth {
-  // log1p of the change over the smaller count keeps its digits for a tiny change and for a steep fall alike.
-  const logRatio =
-    final >= initial ? Math.log1p((final - initial) / initial) : -Math.log1p((initial - final) / final);
-  const exponential = logRatio / years;
+/** All measures of a growth, from its continuous rate. */
+export function growthAt(exponential: number): Growth {
   return {
     geometric: Math.expm1(exponential),
     exponential,
     doublingYears: exponential > 0 ? Math.LN2 / exponential : null,
     halvingYears: exponential < 0 ? -Math.LN2 / exponential : null,
   };
+}
+
+export function populationGrowth({ initial, final, years }: TwoCounts): Growth {
+  // log1p of the change over the smaller count keeps its digits for a tiny change and for a steep fall alike.
+  const logRatio =
+    final >= initial ? Math.log1p((final - initial) / initial) : -Math.log1p((initial - final) / final);
+  return growthAt(logRatio / years);
 }
 
 /** Pₜ(1 + r)ᵏ, to the nearest person. */
