@@ -25,7 +25,9 @@ export function expectSubmissionAccess(
     expectAccess(routes.list, everyone),
     expectAccess(routes.get, everyone, submitted(true)),
     expectAccess(routes.get, { ...onlyOwner, guest: 'not_found', moderator: 'ok' }, submitted(false)),
-    expectAccess(routes.create, members, async (scene) => ({ body: await bodyOf(scene) })),
+    expectAccess(routes.create, members, async (scene) => ({
+      body: await bodyOf({ ...scene, owner: scene.caller ?? scene.owner }),
+    })),
     expectAccess(routes.update, othersForbidden, submitted(true)),
     expectAccess(routes.remove, onlyOwner, submitted(false)),
   ];
