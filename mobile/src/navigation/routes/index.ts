@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { AccountRoutes } from './account';
 import type { FileRoutes } from './files';
 import type { ShellRoutes, TabRoutes } from './shell';
+import type { SteelRoutes } from './steel';
 import type { ToolRoutes } from './tools';
 
 // prettier-ignore
@@ -11,6 +12,7 @@ export type Routes =
   & AccountRoutes
   & FileRoutes
   & ShellRoutes
+  & SteelRoutes
   & ToolRoutes;
 
 export type AppNavigation = NativeStackNavigationProp<Routes>;

@@ -21,3 +21,9 @@ export function adequateSections(needs: SectionNeeds): SteelSection[] {
       SECTION_DEMANDS.every((demand) => atLeast(section[demand], needs[demand] ?? 0)),
   ).sort((a, b) => a.mass - b.mass || a.h - b.h);
 }
+
+/** The lightest adequate section of each family that has one, lightest first. */
+export const lightestByFamily = (needs: SectionNeeds): SteelSection[] =>
+  adequateSections({ ...needs, family: undefined }).filter(
+    (section, _, all) => all.find(({ family }) => family === section.family) === section,
+  );

@@ -10,7 +10,13 @@ import {
   type Step,
   type TableBlock,
 } from '../model';
-import { adequateSections, SECTION_DEMANDS, type SectionDemand, type SectionNeeds } from './lightestSection';
+import {
+  adequateSections,
+  lightestByFamily,
+  SECTION_DEMANDS,
+  type SectionDemand,
+  type SectionNeeds,
+} from './lightestSection';
 import { steelFootnote } from './steelProperties';
 import { STEEL_FAMILIES, STEEL_FAMILY_NAMES, steelSectionsOf, type SteelSection } from './steelSections';
 
@@ -29,9 +35,7 @@ interface Demand {
 }
 
 function byFamily(needs: SectionNeeds, demands: Demand[], chosen?: SteelSection): TableBlock | false {
-  const sections = STEEL_FAMILIES.flatMap((family) =>
-    adequateSections({ ...needs, family }).slice(0, 1),
-  ).sort((a, b) => a.mass - b.mass);
+  const sections = lightestByFamily(needs);
   return (
     sections.length > 0 && {
       kind: 'table',
@@ -121,7 +125,10 @@ export const lightestSectionTool = defineTool({
         : 'هیچ مقطع جدول همهٔ شرط‌ها را ندارد. ارتفاع بیشتر، مقطع مرکب یا تیرورق را بررسی کنید.';
       return present<Block>({ kind: 'figure', label, value: 'بیرون از جدول', tone: 'bad', note }, others);
     }
-    const footnote = steelFootnote(chosen);
+    const footnote = steelFootnote(
+      chosen,
+      demands.map(({ key }) => key),
+    );
     return present<Block>(
       {
         kind: 'figure',

@@ -10,6 +10,7 @@ export interface SteelProperty {
 export interface SteelPropertyGroup {
   title: string;
   properties: readonly SteelProperty[];
+  footnote?: string;
 }
 
 const property = (
@@ -26,14 +27,10 @@ const about = (axis: 'x' | 'y'): SteelProperty[] => [
   property(`i${axis}`, 'شعاع ژیراسیون', 'cm'),
 ];
 
-export const STEEL_PROPERTY_GROUPS: readonly SteelPropertyGroup[] = [
+const GROUPS: readonly SteelPropertyGroup[] = [
   {
     title: 'سطح و وزن',
-    properties: [
-      property('area', 'سطح مقطع', 'cm²', 'A'),
-      property('mass', 'وزن واحد طول', 'kg/m', 'G'),
-      property('paint', 'سطح رنگ‌خور', 'm²/m', 'U'),
-    ],
+    properties: [property('area', 'سطح مقطع', 'cm²', 'A'), property('mass', 'وزن واحد طول', 'kg/m', 'G')],
   },
   { title: 'حول محور قوی', properties: about('x') },
   { title: 'حول محور ضعیف', properties: [...about('y'), property('ey', 'فاصلهٔ مرکز سطح از پشت جان', 'cm')] },
@@ -45,14 +42,30 @@ export const STEEL_PROPERTY_GROUPS: readonly SteelPropertyGroup[] = [
       property('b', 'عرض بال', 'mm'),
       property('tw', 'ضخامت جان', 'mm'),
       property('tf', 'ضخامت بال', 'mm'),
-      property('r1', 'شعاع گوشه', 'mm'),
-      property('r2', 'شعاع لبهٔ بال', 'mm'),
+      property('r1', 'شعاع گوشه', 'mm', 'r'),
+      property('r2', 'شعاع لبهٔ بال', 'mm', 'r₂'),
+      property('paint', 'سطح رنگ‌خور', 'm²/m', 'U'),
     ],
   },
 ];
 
 /** Where our table departs from the printed one. */
-export const steelFootnote = ({ id }: SteelSection): string | undefined =>
-  id === 'UNP350'
-    ? 'اساس پلاستیک ناودانی ۳۵ حول محور قوی در کاتالوگ‌ها ۹۱۸ آمده که ۲٪ بیش از هندسهٔ مقطع است؛ اینجا ۹۰۱ به کار رفته است.'
+export const steelFootnote = (
+  { id }: SteelSection,
+  keys: readonly SteelProperty['key'][],
+): string | undefined =>
+  id === 'UNP350' && keys.includes('Zx')
+    ? 'اساس پلاستیک ناودانی ۳۵ در کاتالوگ‌ها ۹۱۸ آمده که ۲٪ بیش از هندسهٔ مقطع است؛ اینجا ۹۰۱ به کار رفته است.'
     : undefined;
+
+/** The properties that any of these sections has: only a channel has `ey`, and only a tapered flange `r2`. */
+export function steelPropertiesOf(sections: readonly SteelSection[]): SteelPropertyGroup[] {
+  return GROUPS.map(({ title, properties }) => {
+    const keys = properties.map(({ key }) => key);
+    return {
+      title,
+      properties: properties.filter(({ key }) => sections.some((section) => section[key])),
+      footnote: sections.map((section) => steelFootnote(section, keys)).find(Boolean),
+    };
+  });
+}

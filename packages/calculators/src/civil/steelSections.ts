@@ -77,3 +77,10 @@ export const steelSectionById = (id: string): SteelSection | undefined =>
 
 export const steelSectionsOf = (family: SteelFamily): SteelSection[] =>
   STEEL_SECTIONS.filter((section) => section.family === family);
+
+/** The next smaller and the next larger size of its family, where they exist. */
+export function steelNeighbours(section: SteelSection): SteelSection[] {
+  const family = steelSectionsOf(section.family);
+  const position = family.indexOf(section);
+  return family.filter((_, index) => Math.abs(index - position) === 1);
+}

@@ -1,0 +1,106 @@
+import {
+  STOCK_BAR_LENGTH,
+  steelNeighbours,
+  steelPropertiesOf,
+  steelSectionById,
+  type SteelSection,
+} from '@pargar/calculators';
+import { formatNumber, ltr } from '@pargar/persian';
+import { Fragment, type ReactElement } from 'react';
+import {
+  Button,
+  EmptyState,
+  FactTiles,
+  IconButton,
+  KeyValueRows,
+  Notice,
+  Row,
+  Screen,
+  SectionTitle,
+  Text,
+  useDigits,
+} from '../../components/common';
+import { SectionDrawing } from '../../components/steel/SectionDrawing';
+import { SizeChips } from '../../components/steel/SizeChips';
+import { useDevice } from '../../device';
+import type { ScreenProps } from '../../navigation/routes';
+import { steelStrings } from '../../strings/steel';
+
+function asText(section: SteelSection): string {
+  const lines = steelPropertiesOf([section])
+    .flatMap(({ properties }) => properties)
+    .map(
+      ({ key, label, symbol, unit }) =>
+        `${label}: ${ltr(`${symbol} = ${formatNumber(section[key] ?? 0)} ${unit}`)}`,
+    );
+  return [`${section.spokenName} (${ltr(section.name)})`, ...lines].join('\n');
+}
+
+export function SteelSectionScreen({ navigation, route }: ScreenProps<'SteelSection'>): ReactElement {
+  const { sharing } = useDevice();
+  const digits = useDigits();
+  const section = steelSectionById(route.params.id);
+  if (!section) {
+    const action = { label: steelStrings.showAll, onPress: () => navigation.replace('SteelTables') };
+    return (
+      <Screen title={steelStrings.title}>
+        <EmptyState icon="search-outline" hue="grey" title={steelStrings.noMatch} action={action} />
+      </Screen>
+    );
+  }
+
+  const compare = (): void =>
+    navigation.navigate('SteelCompare', {
+      ids: [section, ...steelNeighbours(section).slice(-1)].map(({ id }) => id),
+    });
+
+  return (
+    <Screen
+      scroll
+      title={section.name}
+      subtitle={section.spokenName}
+      actions={
+        <>
+          <IconButton icon="git-compare-outline" label={steelStrings.compare} onPress={compare} />
+        </>
+      }
+    >
+      <SizeChips section={section} onChange={(id) => navigation.setParams({ id })} />
+      <SectionDrawing section={section} />
+      <FactTiles
+        facts={[
+          { label: steelStrings.metreWeight, value: steelStrings.kilograms(section.mass) },
+          {
+            label: steelStrings.barWeight(STOCK_BAR_LENGTH),
+            value: steelStrings.kilograms(section.mass * STOCK_BAR_LENGTH),
+          },
+        ]}
+      />
+      {steelPropertiesOf([section]).map(({ title, properties, footnote }) => (
+        <Fragment key={title}>
+          <SectionTitle title={title} />
+          <KeyValueRows
+            rows={properties.map(({ key, ...row }) => ({
+              ...row,
+              value: formatNumber(section[key] ?? 0),
+              ltr: true,
+            }))}
+          />
+          {footnote !== undefined && <Notice hue="blue" message={footnote} />}
+        </Fragment>
+      ))}
+      <Text variant="caption" tone="muted">
+        {steelStrings.axes}
+      </Text>
+      <Row gap={12}>
+        <Button
+          flex
+          variant="secondary"
+          icon="share-social-outline"
+          label={steelStrings.share}
+          onPress={() => void sharing.share(digits(asText(section)))}
+        />
+      </Row>
+    </Screen>
+  );
+}
