@@ -10,6 +10,7 @@ export * from './media';
 export * from './paging';
 export * from './query';
 export * from './route';
+export * from './search';
 export * from './submissions';
 export * from './transitions';
 export * from './values';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { categoryId } from './categories';
 import { limits } from './limits';
-import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
+import { searchableQuery, searchedPageOf } from './search';
 import { submitted } from './submissions';
 import { day, id, idParams, line, optionalLine, text } from './values';
 
@@ -37,7 +37,7 @@ export type JobSummary = z.infer<typeof jobSummary>;
 export const job = jobSummary.extend({ body: z.string() });
 export type Job = z.infer<typeof job>;
 
-export const jobFilters = pageQuery.extend({
+export const jobFilters = searchableQuery.extend({
   categoryId: categoryId.optional(),
   city: line(limits.nameLength).optional(),
 });
@@ -49,7 +49,7 @@ export const jobRoutes = {
     path: '/jobs',
     access: 'guest',
     query: jobFilters,
-    reply: pageOf(jobSummary),
+    reply: searchedPageOf(jobSummary),
   }),
   get: defineRoute({ method: 'GET', path: '/jobs/:id', access: 'guest', params: idParams, reply: job }),
   create: defineRoute({ method: 'POST', path: '/jobs', access: 'member', body: jobInput, reply: job }),

@@ -9,6 +9,7 @@ export const limits = {
 
   nameLength: 60,
   titleLength: 150,
+  searchLength: 200,
   bioLength: 300,
   reasonLength: 500,
   captionLength: 2000,

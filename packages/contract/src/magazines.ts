@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { categoryId } from './categories';
 import { limits } from './limits';
 import { readable, uploadUrl } from './media';
-import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
+import { searchableQuery, searchedPageOf } from './search';
 import { day, id, idParams, optionalText, timestamp } from './values';
 
 export const magazineFields = [
@@ -53,7 +53,7 @@ export type MagazineSummary = z.infer<typeof magazineSummary>;
 export const magazine = magazineSummary.extend({ description: z.string().nullable() });
 export type Magazine = z.infer<typeof magazine>;
 
-export const magazineFilters = pageQuery.extend({
+export const magazineFilters = searchableQuery.extend({
   categoryId: categoryId.optional(),
   field: z.enum(magazineFields).optional(),
 });
@@ -66,7 +66,7 @@ export const magazineRoutes = {
     path: '/magazines',
     access: 'guest',
     query: magazineFilters,
-    reply: pageOf(magazineSummary),
+    reply: searchedPageOf(magazineSummary),
   }),
   get: defineRoute({
     method: 'GET',

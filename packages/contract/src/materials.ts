@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { categoryId } from './categories';
 import { limits } from './limits';
 import { readable, uploadUrl } from './media';
-import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
+import { searchableQuery, searchedPageOf } from './search';
 import { submitted } from './submissions';
 import { id, idParams, line, optionalLine, text } from './values';
 
@@ -36,7 +36,7 @@ export type MaterialSummary = z.infer<typeof materialSummary>;
 export const material = materialSummary.extend({ description: z.string(), submitterName: z.string() });
 export type Material = z.infer<typeof material>;
 
-export const materialFilters = pageQuery.extend({
+export const materialFilters = searchableQuery.extend({
   categoryId: categoryId.optional(),
   type: z.enum(materialTypes).optional(),
 });
@@ -48,7 +48,7 @@ export const materialRoutes = {
     path: '/materials',
     access: 'guest',
     query: materialFilters,
-    reply: pageOf(materialSummary),
+    reply: searchedPageOf(materialSummary),
   }),
   get: defineRoute({
     method: 'GET',

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { categoryId } from './categories';
 import { limits } from './limits';
 import { uploadUrl } from './media';
-import { pageOf, pageQuery } from './paging';
+import { pageOf } from './paging';
 import { defineRoute } from './route';
+import { searchableQuery, searchedPageOf } from './search';
 import { submitted } from './submissions';
 import { id, idParams, line, text } from './values';
 
@@ -38,7 +39,7 @@ export const video = videoSummary.extend({
 });
 export type Video = z.infer<typeof video>;
 
-export const videoFilters = pageQuery.extend({ categoryId: categoryId.optional() });
+export const videoFilters = searchableQuery.extend({ categoryId: categoryId.optional() });
 export type VideoFilters = z.infer<typeof videoFilters>;
 
 export const videoRoutes = {
@@ -47,7 +48,7 @@ export const videoRoutes = {
     path: '/videos',
     access: 'guest',
     query: videoFilters,
-    reply: pageOf(videoSummary),
+    reply: searchedPageOf(videoSummary),
   }),
   get: defineRoute({ method: 'GET', path: '/videos/:id', access: 'guest', params: idParams, reply: video }),
   /** A few others from its own category, then from the categories around it. */

@@ -1,11 +1,23 @@
 import type { Page, PageQuery } from '@pargar/contract';
 import { type Expression, type SelectQueryBuilder, type Simplify, sql, type StringReference } from 'kysely';
-import { sqlState } from '../db/connection';
+import { type Db, sqlState } from '../db/connection';
 import { ApiError } from './errors';
 
 const SEPARATOR = '\u001f';
 
-const badCursor = (): ApiError => new ApiError('invalid_cursor', 'The cursor is not one that this list gave');
+export const badCursor = (): ApiError =>
+  new ApiError('invalid_cursor', 'The cursor is not one that this list gave');
+
+/** The rows that follow a cursor of `keysetPage`. */
+export function beyondCursor(
+  cursor: string,
+  columns: Expression<unknown>[],
+  direction: 'asc' | 'desc' = 'desc',
+): Expression<boolean> {
+  const last = Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
+  if (last.length !== columns.length) throw badCursor();
+  return sql`(${sql.join(columns)}) ${sql.raw(direction === 'desc' ? '<' : '>')} (${sql.join(last)})`;
+}
 
 /**
  * One page of `query`, which must have no order or limit of its own. The `keys` are never null, together unique,
@@ -16,27 +28,25 @@ export async function keysetPage<DB, Table extends keyof DB, Row>(
   { cursor, limit }: PageQuery,
   keys: (StringReference<DB, Table> | Expression<unknown>)[],
   direction: 'asc' | 'desc' = 'desc',
+  /** Runs the query here, for one that was built outside this transaction. */
+  db?: Db,
 ): Promise<Page<Simplify<Row>>> {
   const columns = keys.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
   let ordered = query;
   for (const column of columns) ordered = ordered.orderBy(column, direction);
 
-  if (cursor) {
-    const last = Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
-    if (last.length !== keys.length) throw badCursor();
-    const beyond = sql.raw(direction === 'desc' ? '<' : '>');
-    ordered = ordered.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(last)})`);
-  }
+  if (cursor) ordered = ordered.where(beyondCursor(cursor, columns, direction));
 
   // PostgreSQL both spells the keys and reads them back, so no precision is lost on the way.
-  const rows = await ordered
+  const limited = ordered
     .select(sql`concat_ws(${sql.lit(SEPARATOR)}, ${sql.join(columns)})`.as('pageKey'))
     .limit(limit + 1)
-    .$castTo<Row & { pageKey: string }>()
-    .execute()
-    .catch((error: unknown) => {
+    .$castTo<Row & { pageKey: string }>();
+  const rows = await (db ? db.executeQuery(limited).then((result) => result.rows) : limited.execute()).catch(
+    (error: unknown) => {
       throw cursor && sqlState(error).startsWith('22') ? badCursor() : error;
-    });
+    },
+  );
 
   const lastShown = rows.length > limit ? rows[limit - 1] : undefined;
   return {
@@ -45,6 +55,7 @@ export async function keysetPage<DB, Table extends keyof DB, Row>(
   };
 }
 
+/** Keeps whatever else the page says, such as a corrected query. */
 export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
-  return { items: page.items.map((row) => toItem(row)), nextCursor: page.nextCursor };
+  return { ...page, items: page.items.map((row) => toItem(row)) };
 }

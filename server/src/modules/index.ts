@@ -5,6 +5,7 @@ import { jobsModule } from './jobs/routes';
 import { magazinesModule } from './magazines/routes';
 import { materialsModule } from './materials/routes';
 import { mediaModule } from './media/routes';
+import { searchModule } from './search/routes';
 import { submissionsModule } from './submissions/routes';
 import { videosModule } from './videos/routes';
 import { systemModule } from './system/routes';
@@ -16,6 +17,7 @@ export const modules: Module[] = [
   mediaModule,
   categoriesModule,
   submissionsModule,
+  searchModule,
   materialsModule,
   videosModule,
   magazinesModule,

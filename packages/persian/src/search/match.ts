@@ -1,6 +1,6 @@
 import { findMentions, type Mention } from './names';
 import { phrasesOf, type Phrase } from './phrases';
-import { parseQuery, type Query, type QueryOptions, type Term } from './query';
+import { parseQuery, type Query, type Term } from './query';
 import { splitWords, type TextRange, type Word } from './words';
 
 /** A text as search sees it. */
@@ -72,13 +72,9 @@ export function matchesQuery(query: string, text: string): boolean {
 }
 
 /** The words of the text that any word of the query matches, in order, with neighbours merged. */
-export function matchRanges(
-  query: string,
-  text: string,
-  options: QueryOptions = { eager: true },
-): TextRange[] {
+export function matchRanges(query: string | Query, text: string): TextRange[] {
   const analyzed = analyzeText(text);
-  const spans = (options.eager ? eagerQuery(query) : parseQuery(query)).terms.flatMap(termFinder(analyzed));
+  const spans = (typeof query === 'string' ? eagerQuery(query) : query).terms.flatMap(termFinder(analyzed));
   const matched = new Set<number>();
   for (const { first, last } of spans) for (let index = first; index <= last; index++) matched.add(index);
 

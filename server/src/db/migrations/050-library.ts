@@ -1,3 +1,4 @@
+import { searchable } from './018-search';
 import { submissionTable } from './040-submissions';
 
 // A stored file never changes, so what lists show of it is copied here and they need no join.
@@ -29,10 +30,12 @@ const videos = submissionTable(
 
 export const library = `
 ${materials}
+${searchable('materials', 'material')}
 create index on materials (seq) where status = 'published';
 create index on materials (category_id, seq) where status = 'published';
 
 ${videos}
+${searchable('videos', 'video')}
 create index on videos (seq) where status = 'published';
 create index on videos (category_id, seq) where status = 'published';
 
@@ -54,6 +57,7 @@ create table magazines (
   published_at timestamptz not null,
   unique (field, issue_no)
 );
+${searchable('magazines', 'magazine')}
 create index on magazines (date, seq);
 create index on magazines (field, date, seq);
 `;

@@ -1,3 +1,4 @@
+import { searchable } from './018-search';
 import { submissionTable } from './040-submissions';
 
 const ads = submissionTable(
@@ -15,6 +16,7 @@ const ads = submissionTable(
 
 export const jobs = `
 ${ads}
+${searchable('jobs', 'job')}
 create index on jobs (seq) where status = 'published';
 create index on jobs (category_id, seq) where status = 'published';
 create index on jobs (city_key, seq) where status = 'published';

@@ -1,5 +1,6 @@
 import { accounts } from './010-accounts';
 import { requests } from './015-requests';
+import { search } from './018-search';
 import { media } from './020-media';
 import { categories } from './030-categories';
 import { submissions } from './040-submissions';
@@ -10,6 +11,7 @@ import { jobs } from './060-jobs';
 export const migrations: Record<string, string> = {
   '010-accounts': accounts,
   '015-requests': requests,
+  '018-search': search,
   '020-media': media,
   '030-categories': categories,
   '040-submissions': submissions,

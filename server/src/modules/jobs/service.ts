@@ -1,8 +1,7 @@
-import type { Job, JobFilters, JobInput, JobSummary, Page } from '@pargar/contract';
+import type { Job, JobFilters, JobInput, JobSummary, SearchedPage } from '@pargar/contract';
 import { foldKey, tehranDay } from '@pargar/persian';
 import type { Context } from '../../context';
 import { ApiError } from '../../http/errors';
-import { keysetPage } from '../../http/paging';
 import { categoryTrees } from '../categories/service';
 import {
   defineSubmissionKind,
@@ -10,8 +9,12 @@ import {
   SUBMITTED_COLUMNS,
   type Viewer,
 } from '../submissions/service';
+import { jobSearch } from './search';
 
-const lifecycle = defineSubmissionKind('job');
+const lifecycle = defineSubmissionKind('job', {
+  onPublished: jobSearch.add,
+  onUnpublished: jobSearch.remove,
+});
 
 const LISTED = [
   ...SUBMITTED_COLUMNS,
@@ -27,7 +30,7 @@ const WHOLE = [...LISTED, 'body'] as const;
 
 const today = (ctx: Context): string => tehranDay(ctx.clock.now());
 
-export async function listJobs(ctx: Context, filters: JobFilters): Promise<Page<JobSummary>> {
+export async function listJobs(ctx: Context, filters: JobFilters): Promise<SearchedPage<JobSummary>> {
   const { categoryId, city } = filters;
   let query = ctx.db
     .selectFrom('jobs')
@@ -37,7 +40,7 @@ export async function listJobs(ctx: Context, filters: JobFilters): Promise<Page<
   if (categoryId)
     query = query.where('categoryId', 'in', (await categoryTrees(ctx)).within('job', categoryId));
   if (city) query = query.where('cityKey', '=', foldKey(city));
-  return keysetPage(query, filters, ['seq']);
+  return jobSearch.page(ctx, query, filters, ['seq']);
 }
 
 export async function getJob(ctx: Context, viewer: Viewer, id: string): Promise<Job> {

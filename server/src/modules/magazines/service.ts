@@ -6,7 +6,7 @@ import {
   type MagazineInput,
   type MagazineSummary,
   mediaIdOf,
-  type Page,
+  type SearchedPage,
 } from '@pargar/contract';
 import { toPersianDigits } from '@pargar/persian';
 import type { Selectable } from 'kysely';
@@ -14,7 +14,7 @@ import type { Context } from '../../context';
 import { sqlState } from '../../db/connection';
 import type { Tables } from '../../db/tables';
 import { ApiError, found } from '../../http/errors';
-import { keysetPage, mapPage } from '../../http/paging';
+import { mapPage } from '../../http/paging';
 import { type CategoryTrees, categoryTrees } from '../categories/service';
 import {
   defineMediaHolder,
@@ -25,6 +25,7 @@ import {
   readableColumns,
   toReadable,
 } from '../media/service';
+import { magazineSearch } from './search';
 
 const magazineFiles = defineMediaHolder({ type: 'magazine', outlivesUploader: true });
 
@@ -66,7 +67,10 @@ async function toMagazine(ctx: Context, row: MagazineRow): Promise<Magazine> {
   return { ...toSummary(ctx, await categoryTrees(ctx), row), description: row.description };
 }
 
-export async function listMagazines(ctx: Context, filters: MagazineFilters): Promise<Page<MagazineSummary>> {
+export async function listMagazines(
+  ctx: Context,
+  filters: MagazineFilters,
+): Promise<SearchedPage<MagazineSummary>> {
   const categories = await categoryTrees(ctx);
   let query = ctx.db.selectFrom('magazines').select(LISTED);
   if (filters.field) query = query.where('field', '=', filters.field);
@@ -78,7 +82,9 @@ export async function listMagazines(ctx: Context, filters: MagazineFilters): Pro
       magazineFields.filter((field) => magazineCategoryId(field) === id),
     );
   }
-  return mapPage(await keysetPage(query, filters, ['date', 'seq']), (row) => toSummary(ctx, categories, row));
+  return mapPage(await magazineSearch.page(ctx, query, filters, ['date', 'seq']), (row) =>
+    toSummary(ctx, categories, row),
+  );
 }
 
 export async function getMagazine(ctx: Context, id: string): Promise<Magazine> {
@@ -122,6 +128,7 @@ async function save(ctx: Context, write: Promise<MagazineRow>): Promise<Magazine
     });
   });
   await magazineFiles.hold(ctx, row.id, [row.fileId, row.coverId], 'public');
+  await magazineSearch.add(ctx, row);
   return toMagazine(ctx, row);
 }
 

@@ -1,10 +1,16 @@
-import type { Material, MaterialFilters, MaterialInput, MaterialSummary, Page } from '@pargar/contract';
+import type {
+  Material,
+  MaterialFilters,
+  MaterialInput,
+  MaterialSummary,
+  SearchedPage,
+} from '@pargar/contract';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
 import type { ReadableColumns } from '../../db/tables/library';
 import type { SignedInUser } from '../../http/access';
-import { keysetPage, mapPage } from '../../http/paging';
+import { mapPage } from '../../http/paging';
 import { type CategoryTrees, categoryTrees } from '../categories/service';
 import { ownUpload, READABLE_COLUMNS, readableColumns, toReadable } from '../media/service';
 import {
@@ -14,8 +20,12 @@ import {
   toSubmitted,
   type Viewer,
 } from '../submissions/service';
+import { materialSearch } from './search';
 
-const lifecycle = defineSubmissionKind('material');
+const lifecycle = defineSubmissionKind('material', {
+  onPublished: materialSearch.add,
+  onUnpublished: materialSearch.remove,
+});
 
 const LISTED = [
   ...SUBMITTED_COLUMNS,
@@ -39,13 +49,18 @@ function toSummary(ctx: Context, categories: CategoryTrees, row: ListedRow): Mat
   };
 }
 
-export async function listMaterials(ctx: Context, filters: MaterialFilters): Promise<Page<MaterialSummary>> {
+export async function listMaterials(
+  ctx: Context,
+  filters: MaterialFilters,
+): Promise<SearchedPage<MaterialSummary>> {
   const { categoryId, type } = filters;
   const categories = await categoryTrees(ctx);
   let query = ctx.db.selectFrom('materials').select(LISTED).where('status', '=', 'published');
   if (categoryId) query = query.where('categoryId', 'in', categories.within('material', categoryId));
   if (type) query = query.where('type', '=', type);
-  return mapPage(await keysetPage(query, filters, ['seq']), (row) => toSummary(ctx, categories, row));
+  return mapPage(await materialSearch.page(ctx, query, filters, ['seq']), (row) =>
+    toSummary(ctx, categories, row),
+  );
 }
 
 export async function getMaterial(ctx: Context, viewer: Viewer, id: string): Promise<Material> {

@@ -1,9 +1,9 @@
-import type { Page, Video, VideoFilters, VideoInput, VideoSummary } from '@pargar/contract';
+import type { Page, SearchedPage, Video, VideoFilters, VideoInput, VideoSummary } from '@pargar/contract';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
 import type { SignedInUser } from '../../http/access';
-import { keysetPage, mapPage } from '../../http/paging';
+import { mapPage } from '../../http/paging';
 import { type CategoryTrees, categoryTrees } from '../categories/service';
 import { addressOf, ownImageId, ownUpload } from '../media/service';
 import {
@@ -13,8 +13,12 @@ import {
   toSubmitted,
   type Viewer,
 } from '../submissions/service';
+import { videoSearch } from './search';
 
-const lifecycle = defineSubmissionKind('video');
+const lifecycle = defineSubmissionKind('video', {
+  onPublished: videoSearch.add,
+  onUnpublished: videoSearch.remove,
+});
 
 const RELATED_COUNT = 6;
 
@@ -37,12 +41,14 @@ function toSummary(
   };
 }
 
-export async function listVideos(ctx: Context, filters: VideoFilters): Promise<Page<VideoSummary>> {
+export async function listVideos(ctx: Context, filters: VideoFilters): Promise<SearchedPage<VideoSummary>> {
   const categories = await categoryTrees(ctx);
   let query = ctx.db.selectFrom('videos').select(LISTED).where('status', '=', 'published');
   if (filters.categoryId)
     query = query.where('categoryId', 'in', categories.within('video', filters.categoryId));
-  return mapPage(await keysetPage(query, filters, ['seq']), (row) => toSummary(ctx, categories, row));
+  return mapPage(await videoSearch.page(ctx, query, filters, ['seq']), (row) =>
+    toSummary(ctx, categories, row),
+  );
 }
 
 export async function getVideo(ctx: Context, viewer: Viewer, id: string): Promise<Video> {

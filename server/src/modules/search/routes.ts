@@ -1,0 +1,8 @@
+import { searchRoutes as routes } from '@pargar/contract';
+import { serve } from '../../http/serve';
+import type { Module } from '../../module';
+import { search } from './service';
+
+export const searchModule: Module = {
+  routes: [serve(routes.search, (ctx, { user, query }) => search(ctx, user, query))],
+};
