@@ -1,0 +1,46 @@
+import { limits, type MediaFile, type MediaKind, sizeLimits } from '@pargar/contract';
+import { z } from 'zod';
+import type { PickedFile, PickedVideo } from '../../device';
+import type { FailureCode } from '../../services/failure';
+import { uploadStrings } from '../../strings/uploads';
+
+/** A file as a form holds it: plain JSON, so that a draft can keep it. */
+export interface Attachment extends Partial<Pick<MediaFile, 'thumbUrl' | 'pages' | 'durationSec'>> {
+  key: string;
+  /** Null until its upload has finished. */
+  url: string | null;
+  name: string;
+  bytes?: number | null;
+}
+
+/** A file that an item has already, as the first value of its edit form. */
+export function storedAttachment(url: string, facts: Omit<Attachment, 'key' | 'url'>): Attachment {
+  return { key: url, url, ...facts };
+}
+
+/** Stands for `uploadUrl` in a form's schema: `materialInput.extend({ fileUrl: attachedUrl })`. */
+export const attachedUrl = z
+  .object({ url: z.string().nullable() }, uploadStrings.missing)
+  .transform(({ url }) => url)
+  .pipe(z.string(uploadStrings.unfinished));
+
+export const ACCEPTED_KINDS = {
+  any: ['pdf', 'document', 'image'],
+  document: ['pdf', 'document'],
+  pdf: ['pdf'],
+  photo: ['image'],
+  video: ['video'],
+} satisfies Record<string, [MediaKind, ...MediaKind[]]>;
+
+export type Accept = keyof typeof ACCEPTED_KINDS;
+
+/** What the server would say after the whole upload, where the phone can tell beforehand. */
+export function faultBeforeUpload(file: PickedFile | PickedVideo, accept: Accept): FailureCode | null {
+  const isPhoto = /^image\/(jpeg|png|webp)$/.test(file.type);
+  const limit = sizeLimits[isPhoto ? 'image' : ACCEPTED_KINDS[accept][0]];
+  if (file.size === 0) return 'file_empty';
+  if ((file.size ?? 0) > limit.bytes) return limit.refusal;
+  if ('durationSec' in file && Math.round(file.durationSec ?? 0) > limits.videoSeconds)
+    return 'video_too_long';
+  return null;
+}
