@@ -8,6 +8,8 @@ import { draftsSlice, draftsState } from './slices/drafts';
 import { preferencesSlice, preferencesState } from './slices/preferences';
 import { readingSlice, readingState } from './slices/reading';
 import { sessionSlice, sessionState } from './slices/session';
+import { toolHistorySlice, toolHistoryState } from './slices/toolHistory';
+import { toolsSlice, toolsState } from './slices/tools';
 import { unansweredWritesSlice, unansweredWritesState } from './slices/unansweredWrites';
 import { unsavedSlice } from './slices/unsaved';
 
@@ -20,6 +22,8 @@ export const rootReducer = combineSlices(
   preferencesSlice,
   readingSlice,
   sessionSlice,
+  toolHistorySlice,
+  toolsSlice,
   unansweredWritesSlice,
   unsavedSlice,
 );
@@ -33,5 +37,7 @@ export const keptSlices: { [Name in keyof RootState]?: z.ZodType<RootState[Name]
   preferences: preferencesState,
   reading: readingState,
   session: sessionState,
+  toolHistory: toolHistoryState,
+  tools: toolsState,
   unansweredWrites: unansweredWritesState,
 };

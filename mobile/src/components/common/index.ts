@@ -58,7 +58,7 @@ export { FieldKey } from './fields/FieldKey';
 export { Form, formField } from './fields/Form';
 export { Input, type InputHandle } from './fields/Input';
 export { MoneyField } from './fields/MoneyField';
-export { NumberField, type NumberFieldProps } from './fields/NumberField';
+export { NumberField, SignKey, type NumberFieldProps } from './fields/NumberField';
 export { PickerBox } from './fields/PickerBox';
 export { PlaceField, PlacesField, PlaceSheet, type PlaceChoice } from './fields/PlaceField';
 export { SearchButton, SearchField } from './fields/SearchField';

@@ -1,7 +1,82 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
-import { AppHeader } from '../../components/shell/AppHeader';
+import { groupsForField } from '@pargar/calculators';
+import { useState, type ReactElement } from 'react';
+import {
+  Column,
+  IconButton,
+  LargeHeader,
+  Screen,
+  SearchField,
+  SectionTitle,
+  SettingsRow,
+  Tag,
+} from '../../components/common';
+import { groupHues, iconOf } from '../../components/tools/looks';
+import { ToolChips } from '../../components/tools/ToolChips';
+import { ToolSearchResults } from '../../components/tools/ToolSearchResults';
+import { useOpenTool } from '../../components/tools/useOpenTool';
+import { useAppSelector, usePreferences } from '../../hooks/useStore';
+import { useAppNavigation } from '../../navigation/routes';
+import { toolStrings } from '../../strings/tools';
+
+const MAX_QUERY_LENGTH = 100;
+
+function Directory(): ReactElement {
+  const navigation = useAppNavigation();
+  const openTool = useOpenTool();
+  const { field } = usePreferences();
+  const favourites = useAppSelector((state) => state.tools.favourites);
+  const recent = useAppSelector((state) => state.tools.recent);
+  return (
+    <>
+      <ToolChips title={toolStrings.favourites} ids={favourites} tinted />
+      <ToolChips title={toolStrings.recent} ids={recent.filter((id) => !favourites.includes(id))} />
+      <SectionTitle title={toolStrings.groups} />
+      <Column gap={8}>
+        {groupsForField(field).map((group) => {
+          const [first, second] = group.tools;
+          const own = group.tools.some(({ serves }) => serves[0] === field);
+          return (
+            <SettingsRow
+              key={group.id}
+              title={group.title}
+              subtitle={group.summary}
+              icon={iconOf(group)}
+              hue={groupHues[group.id]}
+              end={own && <Tag label={toolStrings.yourField} hue="blue" />}
+              onPress={() =>
+                first && !second ? openTool(first.id) : navigation.navigate('ToolGroup', { id: group.id })
+              }
+            />
+          );
+        })}
+      </Column>
+    </>
+  );
+}
 
 export function ToolsScreen(): ReactElement {
-  return <Screen header={<AppHeader />} />;
+  const navigation = useAppNavigation();
+  const [query, setQuery] = useState('');
+  const history = (
+    <IconButton
+      variant="outlined"
+      icon="time-outline"
+      label={toolStrings.history.title}
+      onPress={() => navigation.navigate('ToolHistory')}
+    />
+  );
+  return (
+    <Screen
+      scroll
+      header={<LargeHeader title={toolStrings.title} subtitle={toolStrings.subtitle} actions={history} />}
+    >
+      <SearchField
+        placeholder={toolStrings.search}
+        maxLength={MAX_QUERY_LENGTH}
+        value={query}
+        onChange={setQuery}
+      />
+      {query.trim() ? <ToolSearchResults query={query} /> : <Directory />}
+    </Screen>
+  );
 }

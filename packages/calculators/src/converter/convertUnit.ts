@@ -3,16 +3,16 @@ import type { FieldUnit } from '../model/fields';
 import { unitById } from './units';
 
 /** to = (from × scale + shift) / divisor × π^pi */
-interface Conversion {
+interface Factors {
   scale: bigint;
   shift: bigint;
   divisor: bigint;
   pi: number;
 }
 
-const conversions = new Map<string, Conversion>();
+const conversions = new Map<string, Factors>();
 
-function conversionOf(fromId: string, toId: string): Conversion {
+function conversionOf(fromId: string, toId: string): Factors {
   const key = `${fromId} ${toId}`;
   const known = conversions.get(key);
   if (known) return known;
@@ -66,6 +66,7 @@ export function unitChoices(target: string, offered: readonly string[]): FieldUn
     return {
       id,
       label: unitById(id).symbol,
+      name: unitById(id).name,
       factor: (Number(scale) / Number(divisor)) * Math.PI ** pi,
       offset: Number(shift) / Number(scale),
     };

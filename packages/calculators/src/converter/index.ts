@@ -1,6 +1,7 @@
 import { defineScreenTool } from '../model';
 import type { Tool } from '../model';
 
+export * from './convertTyped';
 export * from './convertUnit';
 export * from './searchUnits';
 export * from './units';

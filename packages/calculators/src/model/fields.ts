@@ -12,6 +12,8 @@ export type Default<T> = T | ((today: Today) => T);
 export interface FieldUnit {
   id: string;
   label: string;
+  /** Spelled out, for the picker's list. */
+  name?: string;
   factor: number;
   offset?: number;
 }

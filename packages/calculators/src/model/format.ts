@@ -73,3 +73,17 @@ export function formatValue(measured: Measured, currency: Currency = 'rial'): st
   const text = valueText(measured, currency) + (unit === '٪' ? unit : unit ? ` ${unit}` : '');
   return /[A-Za-zΩ]/.test(text) && !hasPersianLetters(text) ? ltr(text) : text;
 }
+
+const WHOLE_PART = /^([-−]?)([\d۰-۹٬,]{1,40})([./٫][\d۰-۹]*)?$/;
+const WELL_GROUPED = /^[-−]?[\d۰-۹]{1,3}([٬,][\d۰-۹]{3})+([./٫]|$)/;
+const markCount = (text: string): number => text.split(/[٬,]/).length - 1;
+
+/** Keeps thousands marks in place as a number is edited. A mark that the user typed is left for the reader. */
+export function regroup(before: string, after: string): string {
+  const parts = WHOLE_PART.exec(after);
+  const oneEdit = Math.abs(after.length - before.length) === 1 && markCount(after) <= markCount(before);
+  if (!parts || (markCount(after) > 0 && !(oneEdit && WELL_GROUPED.test(before)))) return after;
+  const [, sign = '', whole = '', decimals = ''] = parts;
+  const digits = whole.replace(/[٬,]/g, '');
+  return sign + (digits.length > 4 ? digits.replace(/(?!^)(?=(.{3})+$)/g, '٬') : digits) + decimals;
+}

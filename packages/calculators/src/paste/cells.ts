@@ -20,7 +20,7 @@ function splitCell(cell: string): { number: string; suffix: string } {
 }
 
 const isNumber = (text: string): boolean =>
-  parseNumber(text).kind !== 'invalid' || /^-?\d{1,3}(\.\d{3})+,\d+$/.test(text);
+  parseNumber(text).kind !== 'invalid' || /^-?\d{1,3}([. ]\d{3})+,\d+$/.test(text);
 
 /** The cell's value when it is plainly one number. */
 export function plainValue(cell: string): number | undefined {

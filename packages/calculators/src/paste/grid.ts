@@ -11,7 +11,7 @@ export type IsNumber = (cell: string) => boolean;
 const SPACES = ' ';
 const MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 /** A Markdown or text table's rule, or Excel's line that names the separator. */
-const DECORATION = /^([-=:+_]{3,}|sep=.?)$/;
+const DECORATION = /^([-=:+_]{3,}|sep=.?|```\w*)$/;
 
 /** The separators worth trying, likeliest first. A comma may also be a thousands mark. */
 export function separatorsOf(text: string, columnCount: number, isNumber: IsNumber): string[] {

@@ -14,7 +14,7 @@ import { columnsOf, inNamedOrder, placeByHeadings, placeByOrder, stepOf } from '
 import type { Column, Placed } from './columns';
 import { separatorsOf, splitLines, transpose, widthOf } from './grid';
 import type { IsNumber, Line } from './grid';
-import { endsInTotal, inListOrder, isLabelledTotal } from './rows';
+import { endsInTotal, inListOrder, isLabelledTotal, isUnitsLine } from './rows';
 
 export const MAX_PASTE_LENGTH = 50_000;
 /** Room for titles, headings, totals and footnotes. */
@@ -80,9 +80,13 @@ function findLayout(lines: Line[], columns: Column[], isNumber: IsNumber): Layou
     .sort((a, b) => b.placed.length - a.placed.length);
   const best = headers.find(({ at }) => lines.slice(at + 1, at + 2).some(isData)) ?? headers[0];
   if (best) {
-    const { line: header, at, placed, twins } = best;
+    const { line, at, placed, twins } = best;
+    // A line of units under the headings belongs to them.
+    const below = lines[at + 1];
+    const units = below && isUnitsLine(below, placed) ? below.cells : undefined;
+    const header = { ...line, cells: line.cells.map((cell, index) => `${cell} ${units?.[index] ?? ''}`) };
     if (twins) refuseLine(header.number, `دو ستون به «${twins.spec.label}» می‌خورد. فقط یکی را نگه دارید.`);
-    const rows = bodyFrom(at + 1).filter((line) => textOf([line]) !== textOf([header]));
+    const rows = bodyFrom(at + (units ? 2 : 1)).filter((row) => textOf([row]) !== textOf([line]));
     const wide = rows.find(({ cells }) => cells.slice(header.cells.length).some(isNumber));
     if (wide)
       refuseLine(wide.number, 'خانه‌ها از سرستون‌ها بیشتر است. جداکنندهٔ هزارگان را از عددها بردارید.');
@@ -165,7 +169,16 @@ function readLines(all: Line[], list: ListField, isNumber: IsNumber): PastedTabl
       `«${numberColumns[0]?.spec.label ?? list.label}» خالی است. عدد آن را بنویسید یا سطر را پاک کنید.`,
     );
 
-  const skipped = lines.filter((line) => line !== layout.header && !rows.includes(line));
+  // A row that lost its name would silently take the first option.
+  const [first] = columns;
+  if (first?.spec.kind === 'choice' && !first.spec.optional) {
+    const index = layout.placed.find(({ name }) => name === first.name)?.index ?? -1;
+    const unnamed = rows.find(({ cells }) => !cells[index]);
+    if (unnamed) refuseLine(unnamed.number, `«${first.spec.label}» خالی است. آن را هم بنویسید.`);
+  }
+
+  const kept = new Set(rows);
+  const skipped = lines.filter((line) => line.number !== layout.header?.number && !kept.has(line));
   if (skipped.length > 0 && lines === all) {
     notes.push(
       `سطر ${skipped.map(({ number }) => num(number)).join('، ')} عنوان، جمع یا توضیح بود و کنار گذاشته شد.`,

@@ -1,14 +1,24 @@
 import { foldText, toLatinDigits } from '@pargar/persian';
 import { isNumeric } from '../model';
 import type { ListField } from '../model';
-import { plainValue, quote, refuseLine } from './cells';
+import { plainValue, quote, refuseLine, unitNamedIn } from './cells';
 import type { Placed } from './columns';
 import { columnOf, widthOf } from './grid';
 import type { Line } from './grid';
 
 const TOTAL = /^((جمع|مجموع|سرجمع|(grand |sub ?)?totals?|sum)([ :].*)?|کل|همه سنین|تمام سنین|all ages)$/;
 
-export const isLabelledTotal = ({ cells }: Line): boolean => cells.some((cell) => TOTAL.test(foldText(cell)));
+export const isLabelledTotal = ({ cells }: Line): boolean =>
+  cells.some((cell) => /^[^\d۰-۹]/.test(cell) && TOTAL.test(foldText(cell)));
+
+/** No figures and no row label: only units, or dashes in their place. */
+export function isUnitsLine({ cells }: Line, placed: Placed[]): boolean {
+  if (cells.some((cell) => plainValue(cell) !== undefined)) return false;
+  const namesUnit = placed.some(
+    ({ spec, index }) => isNumeric(spec) && unitNamedIn(cells[index] ?? '', spec),
+  );
+  return namesUnit || (cells.length > 1 && cells.every((cell) => /^(-?|[([].*[)\]])$/.test(cell)));
+}
 
 /** 'sure' when the last row can only be the sum of the others, 'maybe' when it could be data too. */
 export function endsInTotal(rows: Line[], placed: Placed[]): 'sure' | 'maybe' | 'no' {
@@ -31,7 +41,9 @@ export function endsInTotal(rows: Line[], placed: Placed[]): 'sure' | 'maybe' | 
 function leadingNumber(label: string): number | undefined {
   if (/کمتر|زیر|under|</.test(foldText(label))) return 0;
   // Persian tables often hold «۴-۰» for 0 to 4, so that it reads right to left.
-  const numbers = toLatinDigits(label).replace(/[,٬]/g, '').match(/\d+/g);
+  const numbers = toLatinDigits(label)
+    .replace(/[,٬]/g, '')
+    .match(/\d+(\.0+\b)?/g);
   return numbers ? Math.min(...numbers.map(Number)) : undefined;
 }
 

@@ -55,14 +55,14 @@ export function FactTiles({ facts, columns = 2 }: FactTilesProps): ReactElement 
 }
 
 interface KeyValueRowsProps {
-  /** `symbol` is grey, after the label; `strong` marks a total. */
-  rows: Entries<Fact & { symbol?: string; strong?: boolean }>;
+  /** `symbol` is grey, after the label, and `note` under the row; `strong` marks a total. */
+  rows: Entries<Fact & { symbol?: string; note?: string; strong?: boolean }>;
   /** Without the card around them. */
   bare?: boolean;
 }
 
 export function KeyValueRows({ rows, bare }: KeyValueRowsProps): ReactElement {
-  const lines = present(rows).map(({ label, symbol, value, unit, ltr, tone, strong }, index) => (
+  const lines = present(rows).map(({ label, symbol, note, value, unit, ltr, tone, strong }, index) => (
     <Fragment key={index}>
       {index > 0 && <Divider />}
       <Row accessible gap={12} padY={10} justify="between">
@@ -75,6 +75,11 @@ export function KeyValueRows({ rows, bare }: KeyValueRowsProps): ReactElement {
           {aside(unit)}
         </Value>
       </Row>
+      {note ? (
+        <Note variant="caption" tone="muted">
+          {note}
+        </Note>
+      ) : null}
     </Fragment>
   ));
   return bare ? (
@@ -108,6 +113,11 @@ export function ShortcutTile({ label, icon, hue, onPress }: ShortcutTileProps): 
 const Value = styled(Text)`
   flex-shrink: 0;
   max-width: 65%;
+`;
+
+const Note = styled(Text)`
+  margin-top: -10px;
+  margin-bottom: 8px;
 `;
 
 const Shortcut = styled(Card)`

@@ -31,9 +31,10 @@ export function FigureCard(props: FigureCardProps): ReactElement {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width - 2 * (layout.gutter + PADDING));
   const room = width / window.fontScale / LETTER_WIDTH - (unit ? unit.length + 1 : 0) * typeScale.row.size;
+  const lines = value.split('\n');
   const fontSize = Math.max(
     SMALLEST_FIGURE,
-    Math.min(typeScale.figure.size, Math.floor(room / value.length)),
+    Math.min(typeScale.figure.size, Math.floor(room / Math.max(...lines.map(({ length }) => length)))),
   );
   return (
     <Panel name={gradient}>
@@ -41,16 +42,19 @@ export function FigureCard(props: FigureCardProps): ReactElement {
         <Text variant="label" tone="onFill">
           {label}
         </Text>
-        <Text
-          variant="figure"
-          tone="onFill"
-          ltr={ltr}
-          align={ltr ? 'center' : 'start'}
-          style={{ fontSize, lineHeight: Math.round(fontSize * 1.6) }}
-        >
-          {value}
-          {unit ? <Text variant="row">{` ${unit}`}</Text> : null}
-        </Text>
+        {lines.map((line, index) => (
+          <Text
+            key={index}
+            variant="figure"
+            tone="onFill"
+            ltr={ltr}
+            align={ltr ? 'center' : 'start'}
+            style={{ fontSize, lineHeight: Math.round(fontSize * 1.6) }}
+          >
+            {line}
+            {unit && index === lines.length - 1 ? <Text variant="row">{` ${unit}`}</Text> : null}
+          </Text>
+        ))}
         {hint ? (
           <Text variant="label" tone="onFill">
             {hint}

@@ -15,6 +15,20 @@ function flipSign(text: string): string {
   return (sign === '+' ? MINUS : '') + text.replace(SIGN, '');
 }
 
+export function SignKey({
+  label,
+  value,
+  onChange,
+}: Pick<TextFieldProps, 'label' | 'value' | 'onChange'>): ReactElement {
+  return (
+    <FieldKey
+      label="±"
+      spokenLabel={kitStrings.number.flipSign(label)}
+      onPress={() => onChange(flipSign(value ?? ''))}
+    />
+  );
+}
+
 export interface NumberFieldProps extends TextFieldProps {
   /** Adds a ± key, since a phone's decimal keypad has no minus. */
   signed?: boolean;
@@ -36,13 +50,7 @@ export function NumberField({ signed, integer, value, end, ...field }: NumberFie
       value={text}
       end={
         <>
-          {signed && (
-            <FieldKey
-              label="±"
-              spokenLabel={kitStrings.number.flipSign(field.label)}
-              onPress={() => field.onChange(flipSign(text))}
-            />
-          )}
+          {signed && <SignKey label={field.label} value={text} onChange={field.onChange} />}
           {typeof end === 'string' ? <FieldSuffix>{end}</FieldSuffix> : end}
         </>
       }

@@ -1,4 +1,13 @@
-import { conversionIn, convertUnit, QUANTITIES, searchQuantities, searchUnits, UNITS } from '..';
+import {
+  conversionIn,
+  converterEntries,
+  convertTyped,
+  convertUnit,
+  QUANTITIES,
+  searchQuantities,
+  searchUnits,
+  UNITS,
+} from '..';
 import { casesOf, close, same } from '../../model/testing/cases';
 import { FACTORS } from './factors';
 
@@ -37,6 +46,16 @@ export const cases = casesOf({
     same(convertUnit(1.5e-200, 'm', 'nm'), 1.5e-191);
     close(convertUnit(1, 'ev', 'toe'), 1.602176634e-19 / 41868e6, 1e-15);
     close(convertUnit(1e200, 'ly', 'angstrom'), 9.4607304725808e225, 1e-15);
+  },
+  'typed temperatures stop at absolute zero, unless they are differences'() {
+    const shown = (value: string, difference: boolean) => {
+      const conversion = convertTyped(converterEntries({ value, from: 'celsius', difference }));
+      return 'message' in conversion ? 'refused' : conversion.target.text;
+    };
+    same(
+      [shown('۴۰-', false), shown('-300', false), shown('-300', true), shown('1e300', true)],
+      ['−۴۰', 'refused', '−۵۴۰', 'refused'],
+    );
   },
   'units are found by symbol, name and spoken name'() {
     const first = (query: string) => searchUnits(query)[0]?.id;

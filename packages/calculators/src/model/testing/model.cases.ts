@@ -1,4 +1,14 @@
-import { f, formatAmount, formatValue, makeEntries, runTool, shareText, typedText, valueText } from '..';
+import {
+  f,
+  formatAmount,
+  formatValue,
+  makeEntries,
+  regroup,
+  runTool,
+  shareText,
+  typedText,
+  valueText,
+} from '..';
 import type { Preset } from '..';
 import { casesOf, check, same } from './cases';
 import { sampleTool } from './sampleTool';
@@ -58,6 +68,12 @@ export const cases = casesOf({
     same(valueText(result({}).figure, 'rial'), '۰٫۳');
     same([formatValue({ value: -0 }), formatValue({ value: -0.001, decimals: 1 })], ['۰', '۰']);
     same([typedText(0.1 + 0.2), typedText(1.83e-9)], ['۰٫۳', '۱٫۸۳e-۹']);
+  },
+  'thousands marks follow the typing, but never reread a mark that was typed'() {
+    same(regroup('۱۰۰۰', '۱۰۰۰۰'), '۱۰٬۰۰۰');
+    same(regroup('۱۰۰٬۰۰۰', '۱۰۰٬۰۰'), '۱۰٬۰۰۰');
+    same(regroup('−۱۲٬۳۴۵٫۶', '−12,3945.6'), '−123٬945.6');
+    same([regroup('1', '1,'), regroup('1,', '1,5'), regroup('۱۰٬۰۰۰', '12,5')], ['1,', '1,5', '12,5']);
   },
   'working brackets negatives and keeps names Latin'() {
     same(f`R20 = ${-2}² − 4.5 × ${-3} = ${-1}`, 'R20 = (−۲)² − ۴٫۵ × (−۳) = −۱');

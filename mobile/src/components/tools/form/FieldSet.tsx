@@ -1,0 +1,80 @@
+import { isShown, MAX_TEXT_LENGTH, type Field, type Fields, type ListField } from '@pargar/calculators';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Column, Form, Row } from '../../common';
+import { ChoiceInput } from './ChoiceInput';
+import { CoefficientsInput } from './CoefficientsInput';
+import { NumericInput } from './NumericInput';
+
+export type NamedField = [name: string, spec: Field];
+
+/** Watches only the choices and switches that show or hide others, so that typing redraws one field. */
+export function useShownFields(fields: Fields, prefix = ''): NamedField[] {
+  const deciding = [...new Set(Object.values(fields).flatMap(({ when }) => Object.keys(when ?? {})))];
+  const values = useWatch({ name: deciding.map((name) => prefix + name), exact: true });
+  const entries = Object.fromEntries(deciding.map((name, index) => [name, values[index]]));
+  return Object.entries(fields).filter(([name]) => isShown(fields, name, entries));
+}
+
+function inLines(shown: NamedField[]): NamedField[][] {
+  const lines: NamedField[][] = [];
+  for (const named of shown) {
+    const line = lines[lines.length - 1];
+    if (named[1].half && line?.length === 1 && line[0]?.[1].half) line.push(named);
+    else lines.push([named]);
+  }
+  return lines;
+}
+
+interface FieldSetProps {
+  fields: Fields;
+  shown: NamedField[];
+  /** The path of a list row, with a final dot. */
+  prefix?: string;
+  /** Handed in, since a list's rows are field sets themselves. */
+  renderList?: (spec: ListField, name: string) => ReactNode;
+}
+
+export function FieldSet({ fields, shown, prefix = '', renderList }: FieldSetProps): ReactElement {
+  const { control } = useFormContext();
+
+  function input([name, spec]: NamedField): ReactNode {
+    const path = prefix + name;
+    const { label, hint } = spec;
+    switch (spec.kind) {
+      case 'choice':
+        return <ChoiceInput {...{ spec, name, fields, prefix }} />;
+      case 'switch':
+        return <Form.Switch {...{ control, label, hint }} name={path} />;
+      case 'text':
+        return (
+          <Form.Text
+            {...{ control, label, hint }}
+            name={path}
+            optional={spec.optional}
+            maxLength={MAX_TEXT_LENGTH}
+          />
+        );
+      case 'coefficients':
+        return <CoefficientsInput spec={spec} path={path} />;
+      case 'list':
+        return renderList?.(spec, name);
+      default:
+        return <NumericInput spec={spec} path={path} />;
+    }
+  }
+
+  return (
+    <Column gap={12}>
+      {inLines(shown).map((line) => (
+        <Row key={line[0]?.[0]} gap={10} align="start">
+          {line.map((named) => (
+            <Column key={named[0]} flex>
+              {input(named)}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}

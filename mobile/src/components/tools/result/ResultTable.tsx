@@ -1,0 +1,96 @@
+import { columnUnits, valueText, type Currency, type TableBlock, type Value } from '@pargar/calculators';
+import { stripInvisible } from '@pargar/persian';
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { styled } from 'styled-components/native';
+import { Card, Column, Row, Text } from '../../common';
+import { Pager, usePage } from '../Pager';
+import { upright } from './Formula';
+
+const LETTER_WIDTH = 7;
+const CELL_PADDING = 4;
+/** Words wrap past this many letters; a number never does. */
+const WRAP_AT = 14;
+
+const letters = (text: string): number =>
+  stripInvisible(text).replace(/[٬٫]/g, '').length + (text.match(/[٬٫]/g)?.length ?? 0) / 2;
+const longestWord = (text: string): number => Math.max(...text.split(' ').map(letters));
+
+type Look = 'heading' | 'total' | 'chosen' | 'plain';
+
+export function ResultTable({ block, currency }: { block: TableBlock; currency: Currency }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const page = usePage(block.rows.length, block.highlight);
+  const units = columnUnits(block, currency);
+  const format = (row: readonly Value[]): string[] =>
+    row.map((value, index) => valueText({ ...block.columns[index], value }, currency));
+  const rows = block.rows.slice(page.from, page.to).map(format);
+  const totals = block.totals && format(block.totals);
+
+  const widths = block.columns.map(({ label }, index) => {
+    const cells = [...rows, totals ?? []].map((row) => row[index] ?? '');
+    const needs = cells.map((cell) => Math.max(longestWord(cell), Math.min(WRAP_AT, letters(cell))));
+    return (
+      Math.max(longestWord(`${label} ${units[index] ?? ''}`), ...needs) * LETTER_WIDTH * fontScale +
+      2 * CELL_PADDING
+    );
+  });
+
+  const line = (cells: string[], look: Look, key: string | number = look): ReactElement => (
+    <Line key={key} role="row" padX={4} padY={8} align={look === 'heading' ? 'start' : 'center'} $look={look}>
+      {widths.map((width, index) => (
+        <Column
+          key={index}
+          role={look === 'heading' ? 'columnheader' : 'cell'}
+          padX={2}
+          style={{ width, flexGrow: 1 }}
+        >
+          <Text
+            variant="caption"
+            align="center"
+            weight={look === 'plain' ? 'regular' : 'semibold'}
+            tone={look === 'chosen' ? 'emerald' : 'text'}
+          >
+            {cells[index]}
+          </Text>
+          {look === 'heading' && units[index] ? (
+            <Text variant="caption" align="center" tone="muted">
+              {upright(units[index])}
+            </Text>
+          ) : null}
+        </Column>
+      ))}
+    </Line>
+  );
+
+  return (
+    <Column gap={8}>
+      <Pager {...page} />
+      <Frame pad={0}>
+        <ScrollView horizontal persistentScrollbar tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+          <Column role="table" aria-label={block.title} style={{ flexGrow: 1 }}>
+            {line(
+              block.columns.map(({ label }) => label),
+              'heading',
+            )}
+            {rows.map((cells, offset) =>
+              line(cells, page.from + offset === block.highlight ? 'chosen' : 'plain', offset),
+            )}
+            {totals && line(totals, 'total')}
+          </Column>
+        </ScrollView>
+      </Frame>
+    </Column>
+  );
+}
+
+const Frame = styled(Card)`
+  overflow: hidden;
+`;
+
+const Line = styled(Row)<{ $look: Look }>`
+  border-top-width: ${({ $look }) => ($look === 'heading' ? 0 : 1)}px;
+  border-color: ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme: { colors, hues }, $look }) =>
+    ({ heading: colors.well, total: colors.well, chosen: hues.emerald.tint, plain: colors.card })[$look]};
+`;
