@@ -27,6 +27,7 @@ export interface Client {
 export function createClient(url: string, token?: string): Client {
   const request: Client['fetch'] = (path, { headers, ...init } = {}) =>
     fetch(new URL(path, url), {
+      redirect: 'manual',
       ...init,
       headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
     });

@@ -1,6 +1,7 @@
 import formBody from '@fastify/formbody';
 import { limits } from '@pargar/contract';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import { Server } from 'socket.io';
 import { type Clock, MINUTE } from './clock';
 import type { Context } from './context';
 import type { Database } from './db/connection';
@@ -10,6 +11,7 @@ import { ApiError, sendError } from './http/errors';
 import { loggerOptions, logRequests } from './http/logging';
 import { describeRoutes } from './http/openApi';
 import type { Module } from './module';
+import { attachSockets } from './realtime/sockets';
 import type { Settings } from './settings';
 
 export interface AppParts extends Database {
@@ -21,7 +23,7 @@ export interface AppParts extends Database {
 
 /** Puts the server together from its parts. It does not listen. */
 export async function buildApp(parts: AppParts): Promise<{ app: FastifyInstance; ctx: Context }> {
-  const { settings, db, gateways, clock, modules } = parts;
+  const { settings, db, pool, gateways, clock, modules } = parts;
   const app = Fastify({
     logger: loggerOptions(settings),
     logController: new LogController({ disableRequestLogging: true }),
@@ -32,7 +34,16 @@ export async function buildApp(parts: AppParts): Promise<{ app: FastifyInstance;
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  const ctx: Context = { db, settings, gateways, clock, log: app.log, afterCommit: (effect) => effect() };
+  const sockets = new Server({ serveClient: false });
+  const ctx: Context = {
+    db,
+    settings,
+    gateways,
+    clock,
+    sockets,
+    log: app.log,
+    afterCommit: (effect) => effect(),
+  };
 
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) =>
@@ -48,6 +59,13 @@ export async function buildApp(parts: AppParts): Promise<{ app: FastifyInstance;
     app,
     ctx,
     modules.flatMap((module) => module.routes),
+  );
+  attachSockets(
+    app,
+    sockets,
+    ctx,
+    pool,
+    modules.flatMap((module) => module.events ?? []),
   );
   return { app, ctx };
 }

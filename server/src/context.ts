@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Server } from 'socket.io';
 import type { Clock } from './clock';
 import type { Db } from './db/connection';
 import type { Gateways } from './gateways';
@@ -12,6 +13,8 @@ export interface Context {
   gateways: Gateways;
   clock: Clock;
   log: FastifyBaseLogger;
+  /** Use it through realtime/push.ts. */
+  sockets: Pick<Server, 'to'>;
   /** Runs `effect` once the work so far is committed, and never if it is rolled back. */
   afterCommit(effect: () => void): void;
 }

@@ -9,4 +9,5 @@ await runCommand(async () => {
   await askedToStop;
   server.ctx.log.info('stopping');
   await server.stop();
+  process.exit();
 });

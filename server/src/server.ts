@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import type { Runner } from 'graphile-worker';
 import type pg from 'pg';
@@ -52,7 +53,8 @@ export async function startServer({
     await Promise.all([app?.close(), runner?.stop()]);
     clearInterval(sweep);
     clearTimeout(cutOff);
-    await database.pool.end();
+    // Bounded, since the socket adapter never gives back a connection that it was still opening.
+    await Promise.race([database.pool.end(), delay(SHUTDOWN_GRACE, null, { ref: false })]);
   }
 
   try {

@@ -2,7 +2,8 @@ import { accountRoutes } from '@pargar/contract';
 import { toPersianDigits } from '@pargar/persian';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../server/src/clock';
-import { createClient } from './support/client';
+import { createClient } from '../../dev/apiClient';
+import { uploadImage } from './support/content';
 import { serverForFile } from './support/serverForFile';
 import { newEmail, startTestServer } from './support/testServer';
 
@@ -168,6 +169,18 @@ describe('a member', () => {
       displayName: 'سارا نیک‌نام',
       bio: null,
     });
+  });
+
+  test('shows their own picture to everyone, until they remove it', async () => {
+    const [member, other] = [await server.signIn(), await server.signIn()];
+    const body = { avatarUrl: (await uploadImage(member)).url };
+    expect((await other.refusal(accountRoutes.updateMe, { body })).fields).toEqual({
+      avatarUrl: 'upload_missing',
+    });
+    const { avatarUrl } = await member.call(accountRoutes.updateMe, { body });
+    expect((await guest.fetch(avatarUrl!)).ok).toBe(true);
+    await member.call(accountRoutes.updateMe, { body: { avatarUrl: null } });
+    expect((await guest.fetch(avatarUrl!)).ok).toBe(false);
   });
 
   test('signs out of one session, on every server', async () => {

@@ -18,7 +18,7 @@ import { ApiError } from '../../server/src/http/errors';
 import { keysetPage } from '../../server/src/http/paging';
 import { serve } from '../../server/src/http/serve';
 import { defineTask, enqueue } from '../../server/src/tasks/task';
-import { createClient } from './support/client';
+import { createClient } from '../../dev/apiClient';
 import { serverForFile } from './support/serverForFile';
 import { startTestServer } from './support/testServer';
 

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { makePdf } from '../../dev/files/pdf';
 import { HOUR, MINUTE } from '../../server/src/clock';
 import { defineMediaHolder, eraseFilesOf, signedMediaUrl } from '../../server/src/modules/media/service';
-import type { Client } from './support/client';
+import type { Client } from '../../dev/apiClient';
 import { approve, submitMaterial, upload, uploadDrawing, uploadImage } from './support/content';
 import { serverForFile } from './support/serverForFile';
 

@@ -13,7 +13,7 @@ import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createThrowawayDatabase } from '../../dev/database';
-import { createClient } from './support/client';
+import { createClient } from '../../dev/apiClient';
 
 // The built server, as an operator runs it: real SMTP, the real SMS adapter and no fake.
 const run = promisify(execFile);

@@ -29,6 +29,11 @@ const failures: Record<FailureCode, string> = {
   contact_taken: 'این شماره یا ایمیل برای حساب دیگری ثبت شده است. یکی دیگر بنویسید.',
   account_suspended: 'حساب شما تعلیق شده است و فقط می‌توانید محتوا را ببینید.',
 
+  // Chat
+  chat_closed: 'نمی‌توانید به این شخص پیام بدهید.',
+  chat_with_self: 'نمی‌توانید با خودتان گفت‌وگو کنید.',
+  group_full: `این گروه ${formatNumber(limits.groupMembers)} عضو دارد و پر است. بعداً دوباره تلاش کنید.`,
+
   // Files
   file_empty: 'این فایل خالی است. فایل دیگری انتخاب کنید.',
   file_cut_off: 'این فایل ناقص است. نسخهٔ کامل آن را بفرستید.',

@@ -2,6 +2,7 @@ import { parsePhone, stripInvisible, toLatinDigits } from '@pargar/persian';
 import { z } from 'zod';
 import { because } from './errors';
 import { limits } from './limits';
+import { uploadUrl } from './media';
 import { defineRoute } from './route';
 import { id, line, optionalText, timestamp } from './values';
 
@@ -49,7 +50,7 @@ export const profileChanges = z.object({
   displayName: line(limits.nameLength).optional(),
   bio: optionalText(limits.bioLength),
   /** One of the caller's uploaded images, or `null` to remove the picture. */
-  avatarId: id.nullish(),
+  avatarUrl: uploadUrl.nullish(),
 });
 export type ProfileChanges = z.infer<typeof profileChanges>;
 

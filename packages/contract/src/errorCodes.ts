@@ -23,6 +23,11 @@ export const errorStatus = {
   contact_taken: 409,
   account_suspended: 403,
 
+  // Chat
+  chat_closed: 403,
+  chat_with_self: 400,
+  group_full: 409,
+
   // Files
   file_empty: 400,
   file_cut_off: 400,

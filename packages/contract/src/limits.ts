@@ -23,6 +23,8 @@ export const limits = {
 
   pageSize: 20,
   maxPageSize: 50,
+  /** Counting unread things stops here. */
+  unreadCount: 100,
   /** Values of one repeated query parameter. */
   queryValues: 30,
 

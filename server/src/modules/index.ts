@@ -1,6 +1,8 @@
 import type { Module } from '../module';
 import { accountsModule } from './accounts/routes';
 import { categoriesModule } from './categories/routes';
+import { chatModule } from './chat/routes';
+import { inboxModule } from './inbox/routes';
 import { jobsModule } from './jobs/routes';
 import { magazinesModule } from './magazines/routes';
 import { materialsModule } from './materials/routes';
@@ -15,6 +17,8 @@ export const modules: Module[] = [
   systemModule,
   accountsModule,
   mediaModule,
+  inboxModule,
+  chatModule,
   categoriesModule,
   submissionsModule,
   searchModule,

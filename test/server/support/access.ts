@@ -1,5 +1,5 @@
 import type { ErrorCode, Route } from '@pargar/contract';
-import type { LooseInput } from './client';
+import type { LooseInput } from '../../../dev/apiClient';
 import type { Person, TestServer } from './testServer';
 
 /** `owner` is the member whom the item belongs to, and `suspended` is that same owner after a suspension. */

@@ -10,7 +10,7 @@ import {
 import sharp from 'sharp';
 import { makeColourMp4 } from '../../../dev/files/mp4';
 import { makePdf } from '../../../dev/files/pdf';
-import type { Client } from './client';
+import type { Client } from '../../../dev/apiClient';
 
 export function fileForm(bytes: Buffer | string, name: string) {
   const form = new FormData();

@@ -12,7 +12,7 @@ import { type RunningServer, startServer } from '../../../server/src/server';
 import { type Environment, readSettings } from '../../../server/src/settings';
 import { createMovableClock } from '../../fakes/clock';
 import { createFakeMail, createFakeSms } from '../../fakes/gateways';
-import { createClient } from './client';
+import { createClient } from '../../../dev/apiClient';
 import { createDueTaskRunner } from './dueTasks';
 
 export interface TestServerOptions {

@@ -2,6 +2,8 @@ import { accounts } from './010-accounts';
 import { requests } from './015-requests';
 import { search } from './018-search';
 import { media } from './020-media';
+import { inbox } from './024-inbox';
+import { chat } from './026-chat';
 import { categories } from './030-categories';
 import { submissions } from './040-submissions';
 import { library } from './050-library';
@@ -13,6 +15,8 @@ export const migrations: Record<string, string> = {
   '015-requests': requests,
   '018-search': search,
   '020-media': media,
+  '024-inbox': inbox,
+  '026-chat': chat,
   '030-categories': categories,
   '040-submissions': submissions,
   '050-library': library,

@@ -1,5 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { CategoryTables } from './categories';
+import type { ChatTables } from './chat';
+import type { InboxTables } from './inbox';
 import type { JobTables } from './jobs';
 import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
@@ -11,6 +13,8 @@ import type { RequestTables } from './requests';
 export type Tables =
   & AccountTables
   & CategoryTables
+  & ChatTables
+  & InboxTables
   & JobTables
   & LibraryTables
   & MediaTables

@@ -6,6 +6,10 @@ import { sqlState } from '../../db/connection';
 import type { Tables } from '../../db/tables';
 import { hashToken, type SignedInUser } from '../../http/access';
 import { ApiError, found } from '../../http/errors';
+import { disconnect } from '../../realtime/push';
+import { defineMediaHolder, mediaUrl, ownImageId } from '../media/service';
+
+const avatars = defineMediaHolder({ type: 'avatar' });
 
 type UserRow = Selectable<Tables['users']>;
 
@@ -14,7 +18,7 @@ export function toUserSummary(user: Pick<UserRow, 'id' | 'displayName' | 'avatar
   return {
     id: user.id,
     displayName: user.displayName,
-    avatarUrl: user.avatarId && `/media/${user.avatarId}`,
+    avatarUrl: user.avatarId && mediaUrl(user.avatarId, 'thumb'),
   };
 }
 
@@ -88,8 +92,9 @@ export async function signIn(ctx: Context, contact: Contact): Promise<Session> {
   return { token, user };
 }
 
-export async function signOut({ db }: Context, { tokenHash }: SignedInUser): Promise<void> {
-  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+export async function signOut(ctx: Context, { tokenHash }: SignedInUser): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+  disconnect(ctx, { tokenHash });
 }
 
 /** Adds a proved contact to an account, in place of any other of its kind. */
@@ -101,12 +106,15 @@ export function setContact(ctx: Context, userId: string, { phone, email }: Conta
   });
 }
 
-export function updateProfile(
+export async function updateProfile(
   ctx: Context,
   userId: string,
-  { displayName, bio }: ProfileChanges,
+  { displayName, bio, avatarUrl }: ProfileChanges,
 ): Promise<Me> {
-  return updateUser(ctx, userId, { displayName, bio });
+  const avatarId = await ownImageId(ctx, userId, avatarUrl, { field: 'avatarUrl' });
+  const user = await updateUser(ctx, userId, { displayName, bio, avatarId });
+  if (avatarId !== undefined) await avatars.hold(ctx, userId, [avatarId], 'public');
+  return user;
 }
 
 export function setRole(ctx: Pick<Context, 'db'>, userId: string, role: Role): Promise<Me> {

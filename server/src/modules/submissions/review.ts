@@ -1,4 +1,5 @@
 import type {
+  InboxEvent,
   Page,
   QueuedSubmission,
   ReviewFlag,
@@ -12,6 +13,7 @@ import type { Context } from '../../context';
 import type { SubmissionRow } from '../../db/tables/submissions';
 import { ApiError } from '../../http/errors';
 import { keysetPage, mapPage } from '../../http/paging';
+import { notify } from '../inbox/service';
 import { hooksOf } from './kinds';
 import { lockSubmission, move } from './lifecycle';
 import { toSubmission } from './replies';
@@ -23,6 +25,16 @@ async function lockReviewed(ctx: Context, id: string, version: number): Promise<
     throw new ApiError('version_changed', `It has been edited: review version ${item.version}`);
   }
   return item;
+}
+
+function decisionEvent(item: SubmissionRow, reason: string | null): InboxEvent {
+  const subject = { submissionId: item.id, kind: item.submissionKind, title: item.title };
+  if (reason === null) return { type: 'submission_published', ...subject };
+  return {
+    type: item.status === 'published' ? 'submission_taken_down' : 'submission_rejected',
+    ...subject,
+    reason,
+  };
 }
 
 /** A reason rejects the item; without one it is published. */
@@ -41,6 +53,7 @@ async function decide(
   const decided = await (rejectReason === null
     ? move(ctx, item, 'published', { ...decision, ...place })
     : move(ctx, item, 'rejected', decision));
+  await notify(ctx, item.ownerId, decisionEvent(item, rejectReason));
   return toSubmission(decided);
 }
 

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { chatMessage, newMessage } from './chat';
+import { inboxItem } from './inbox';
+
+/** What a member may send on the socket. The ack is the `reply`, or an error reply. */
+export const clientEvents = {
+  'message:send': { body: newMessage, reply: chatMessage },
+};
+export type ClientEventName = keyof typeof clientEvents;
+export type ClientEvent<Name extends ClientEventName, Part extends 'body' | 'reply'> = z.output<
+  (typeof clientEvents)[Name][Part]
+>;
+
+/** What the server sends. An event can be lost or overtaken, so whatever it tells can also be fetched. */
+export const serverEvents = {
+  'message:new': chatMessage.extend({ conversationTitle: z.string().nullable() }),
+  'inbox:new': inboxItem,
+};
+export type ServerEventName = keyof typeof serverEvents;
+export type ServerEvent<Name extends ServerEventName> = z.output<(typeof serverEvents)[Name]>;

@@ -1,0 +1,11 @@
+export { eitherHasBlocked, hasBlocked } from './blocks';
+export { getConversation } from './conversations';
+export {
+  addMembers,
+  createConversation,
+  deleteConversation,
+  openPairConversation,
+  removeMember,
+  renameConversation,
+} from './members';
+export { deleteMessages, getMessage, sendMessage } from './messages';

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import type { ChatMessage, ErrorReply, ServerEvent, ServerEventName } from '@pargar/contract';
+import { io } from 'socket.io-client';
+
+/** A connected socket that keeps every event it gets. It ends with its server. Rejects if it is refused. */
+export async function connectSocket({ url }: { url: string }, { token }: { token?: unknown }) {
+  const socket = io(url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+  const events: [string, unknown][] = [];
+  socket.onAny((name, payload) => events.push([name, payload]));
+  const closed = new Promise<string>((resolve) => socket.once('disconnect', resolve));
+  await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+
+  const received = <Name extends ServerEventName>(name: Name) =>
+    events.filter(([each]) => each === name).map(([, payload]) => payload as ServerEvent<Name>);
+
+  return {
+    socket,
+    closed,
+    received,
+    /** The first matching event, whether it has come already or is still to come. */
+    async waitFor<Name extends ServerEventName>(name: Name, matches = (_event: ServerEvent<Name>) => true) {
+      while (!received(name).some(matches))
+        await new Promise((resolve) => socket.once<string>(name, resolve));
+      return received(name).find(matches)!;
+    },
+    /** Resolves to the ack: the message, or an error. */
+    say: (conversationId: string, text?: string, more: object = {}): Promise<ChatMessage & ErrorReply> =>
+      socket.emitWithAck('message:send', { conversationId, text, clientId: randomUUID(), ...more }),
+  };
+}
