@@ -21,6 +21,7 @@ export const kitStrings = {
   loadFailedHint: 'کمی بعد دوباره تلاش کنید.',
   offlineTitle: 'این بخش اینترنت می‌خواهد',
   offlineHint: 'اینترنت را وصل کنید و دوباره تلاش کنید.',
+  more: 'ادامهٔ فهرست',
   moreWhenOnline: 'برای دیدن ادامهٔ فهرست، اینترنت را وصل کنید.',
   savedCopy: (age: string): string => `آخرین به‌روزرسانی: ${age}`,
   crashTitle: 'مشکلی پیش آمد',

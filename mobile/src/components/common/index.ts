@@ -7,7 +7,7 @@ export { Tap } from './base/Tap';
 export { Text, type TextProps } from './base/Text';
 export { useDigits } from './base/useDigits';
 
-export { Button, type Action, type ButtonProps } from './controls/Button';
+export { Button, LINK_PADDING, type Action, type ButtonProps } from './controls/Button';
 export { Chip, ChipRail, ChipWrap, type Option, type OptionValue } from './controls/Chip';
 export { IconButton, type IconButtonProps } from './controls/IconButton';
 export { Segments } from './controls/Segments';

@@ -1,7 +1,47 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { Fragment, type ReactElement } from 'react';
+import { DisplaySettings } from '../../components/account/DisplaySettings';
+import { GuestCard, ProfileCard } from '../../components/account/ProfileCard';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { Column, Notice, Screen, SectionTitle, SettingsRow, Spacer } from '../../components/common';
+import { useUser } from '../../hooks/useStore';
+import { useAppNavigation } from '../../navigation/routes';
+import { accountStrings } from '../../strings/account';
+import { describeFailure } from '../../strings/errors';
 import { shellStrings } from '../../strings/shell';
+import { accountGroups, rowsFor } from './accountRows';
 
 export function AccountScreen(): ReactElement {
-  return <Screen title={shellStrings.account} />;
+  const navigation = useAppNavigation();
+  const user = useUser();
+  // Sign-in also asks for the name that a new member has yet to give.
+  const openSignIn = (): void => navigation.navigate('SignIn');
+
+  return (
+    <Screen title={shellStrings.account} scroll>
+      {user ? (
+        <ProfileCard user={user} onPress={user.displayName ? undefined : openSignIn} />
+      ) : (
+        <GuestCard onSignIn={openSignIn} />
+      )}
+      {user?.suspended && <Notice message={describeFailure({ code: 'account_suspended' })} />}
+      {accountGroups.map((group) => {
+        const rows = rowsFor(user, group);
+        if (rows.length === 0) return null;
+        return (
+          <Fragment key={group}>
+            <SectionTitle title={accountStrings.groups[group]} />
+            <Column gap={8}>
+              {rows.map((row) => (
+                <SettingsRow key={row.title} {...row} onPress={() => row.open(navigation)} />
+              ))}
+            </Column>
+          </Fragment>
+        );
+      })}
+      <SectionTitle title={accountStrings.display.title} />
+      <DisplaySettings />
+      <Spacer />
+      {user && <SignOutButton />}
+    </Screen>
+  );
 }

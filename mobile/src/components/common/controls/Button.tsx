@@ -40,6 +40,9 @@ export interface ButtonProps extends Action {
   spokenLabel?: string;
 }
 
+/** A row that ends in a link takes this back, so that the link's words line up with the edge. */
+export const LINK_PADDING = 10;
+
 interface Paint {
   ground: string;
   edge?: string;
@@ -81,6 +84,7 @@ export function Button(props: ButtonProps): ReactElement {
         disabled={loading || props.disabled || Boolean(disabledReason)}
         haptic={paint.tone === 'onFill' ? 'commit' : undefined}
         onPress={props.onPress}
+        style={loading && { opacity: 1 }}
         $paint={paint}
         $small={small}
         $link={link}
@@ -104,10 +108,10 @@ const Body = styled(Tap)<{ $paint: Paint; $small: boolean; $link: boolean }>`
   align-items: center;
   gap: ${({ $small }) => ($small ? 6 : 8)}px;
   min-height: ${({ $small }) => ($small ? layout.touch : 48)}px;
-  padding-inline: ${({ $link }) => ($link ? 0 : 14)}px;
+  padding-inline: ${({ $link }) => ($link ? LINK_PADDING : 14)}px;
   padding-block: 6px;
   overflow: hidden;
-  border-radius: ${({ $link }) => ($link ? 0 : radius.control)}px;
+  border-radius: ${radius.control}px;
   background-color: ${({ $paint }) => $paint.ground};
   ${({ $paint }) => $paint.edge && `border: 1.5px solid ${$paint.edge};`}
 `;

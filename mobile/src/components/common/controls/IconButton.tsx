@@ -64,8 +64,8 @@ const Face = styled(View)<{ $variant: keyof typeof faces }>`
 /** Sits on the top end corner of its parent. */
 export const Dot = styled(View)`
   position: absolute;
-  top: 0;
-  inset-inline-end: 0;
+  top: 1px;
+  inset-inline-end: 1px;
   width: 12px;
   height: 12px;
   border-radius: 6px;

@@ -11,9 +11,15 @@ import { Picture } from './Picture';
 
 type Absent = null | undefined | false;
 
-/** Joins the facts that are present. A dot would be read as a Persian zero; the marks keep Latin facts apart. */
+/**
+ * Joins the facts that are present with a bar, since a dot would be read as a Persian zero. The direction mark
+ * keeps Latin facts in order, and a number stays on one line with its unit.
+ */
 export function joinFacts(facts: readonly (string | Absent)[]): string {
-  return facts.filter(Boolean).join('\u200f  |  ');
+  return facts
+    .filter(Boolean)
+    .join('\u200f  |  ')
+    .replace(/([۰-۹]) /g, '$1\u00a0');
 }
 
 export interface ListCardProps {

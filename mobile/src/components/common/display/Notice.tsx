@@ -4,7 +4,7 @@ import { layout, radius, type Hue } from '../../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
 import { Text } from '../base/Text';
-import { Button, type Action } from '../controls/Button';
+import { Button, LINK_PADDING, type Action } from '../controls/Button';
 
 const icons: Partial<Record<Hue, IconName>> = {
   amber: 'warning-outline',
@@ -50,7 +50,11 @@ export function Notice({
           {message}
         </Text>
       </Column>
-      {action && <Button {...action} variant="link" hue={hue} />}
+      {action && (
+        <Column style={{ marginInline: -LINK_PADDING }}>
+          <Button {...action} variant="link" hue={hue} />
+        </Column>
+      )}
     </Box>
   );
 }

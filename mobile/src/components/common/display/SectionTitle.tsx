@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 import { layout } from '../../../theme';
 import { Row } from '../base/Layout';
 import { Text } from '../base/Text';
-import { Button, type Action } from '../controls/Button';
+import { Button, LINK_PADDING, type Action } from '../controls/Button';
 
 export function SectionTitle({ title, action }: { title: string; action?: Action }): ReactElement {
   return (
@@ -19,6 +19,7 @@ export function SectionTitle({ title, action }: { title: string; action?: Action
 /** The action's touch area reaches into the gaps above and below. */
 const Line = styled(Row)`
   min-height: ${layout.touch}px;
+  margin-inline-end: -${LINK_PADDING}px;
   margin-top: -4px;
   margin-bottom: -10px;
 `;

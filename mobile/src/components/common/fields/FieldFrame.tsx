@@ -44,14 +44,8 @@ export function FieldFrame({
       )}
       {children}
       {error || hint || counter ? (
-        <Row gap={8} align="start">
-          <Text
-            role={error ? 'alert' : undefined}
-            aria-live="polite"
-            variant="caption"
-            tone={error ? 'red' : 'muted'}
-            flex
-          >
+        <Row aria-live={error ? 'polite' : 'off'} gap={8} align="start">
+          <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'red' : 'muted'} flex>
             {error || hint}
           </Text>
           {counter}

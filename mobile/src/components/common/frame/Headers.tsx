@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { kitStrings } from '../../../strings/kit';
 import { layout } from '../../../theme';
@@ -87,11 +87,13 @@ interface TabHeaderProps {
 
 /** The header of a tab's first screen. */
 export function TabHeader({ pill, actions, account }: TabHeaderProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= 360;
   return (
     <TabRootBar>
       <Logo />
       <Row flex padX={8}>
-        {pill && <Chip {...pill} tinted />}
+        {pill && <Chip {...pill} icon={roomy ? pill.icon : undefined} tinted />}
       </Row>
       {actions}
       <AccountButton

@@ -15,6 +15,11 @@ import { Sheet, type SheetProps } from './Sheet';
 
 const LONGEST_UNSEARCHED = 10;
 
+const marks = {
+  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
+
 interface OptionRowProps extends Omit<Option, 'value'> {
   selected: boolean;
   /** One of several that can be ticked together. */
@@ -31,15 +36,10 @@ export function OptionRow({
   multiple,
   onPress,
 }: OptionRowProps): ReactElement {
+  const role = multiple ? 'checkbox' : 'radio';
   const tone = selected ? 'blue' : 'muted';
   return (
-    <Line
-      role={multiple ? 'checkbox' : 'radio'}
-      aria-checked={selected}
-      haptic="select"
-      onPress={onPress}
-      $selected={selected}
-    >
+    <Line role={role} aria-checked={selected} haptic="select" onPress={onPress} $selected={selected}>
       {icon && <Icon name={icon} tone={tone} />}
       <Column flex>
         <Text weight={selected ? 'bold' : 'regular'} tone={selected ? 'blue' : 'text'}>
@@ -56,11 +56,7 @@ export function OptionRow({
           {count}
         </Text>
       )}
-      {multiple ? (
-        <Icon name={selected ? 'checkbox' : 'square-outline'} size={22} tone={tone} />
-      ) : (
-        selected && <Icon name="checkmark-circle" size={22} tone="blue" />
-      )}
+      <Icon name={marks[role][selected ? 'on' : 'off']} size={22} tone={tone} />
     </Line>
   );
 }

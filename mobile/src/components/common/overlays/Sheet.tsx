@@ -25,6 +25,8 @@ import { LayerLeaving, Overlay } from './layers';
 import { Scrim } from './Scrim';
 
 const TALLEST_SHARE = 0.88;
+/** Only a vertical move drags the sheet, which leaves sideways ones to a Rail. */
+const DRAG_SLOP: [number, number] = [-8, 8];
 
 export const InsideSheet = createContext(false);
 
@@ -111,6 +113,7 @@ function SheetPanel({
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         enablePanDownToClose
+        activeOffsetY={DRAG_SLOP}
         onClose={() => {
           if (leaving) return;
           onClose();

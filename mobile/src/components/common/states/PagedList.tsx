@@ -3,8 +3,8 @@ import { Fragment, isValidElement, useMemo, useState, type ReactElement, type Re
 import { View } from 'react-native';
 import { kitStrings } from '../../../strings/kit';
 import { layout, type Space } from '../../../theme';
-import { Spinner } from '../base/Icon';
 import { Column, Grid, inRows } from '../base/Layout';
+import { Button } from '../controls/Button';
 import { Notice } from '../display/Notice';
 import { PullToRefresh } from '../frame/PullToRefresh';
 import { EmptyState, ErrorState, type EmptyStateProps } from './EmptyState';
@@ -77,7 +77,8 @@ export function PagedList<T>(props: PagedListProps<T>): ReactElement {
     if (pageError && !list.loadingMore) {
       return <Notice hue="red" message={pageError} action={{ label: kitStrings.retry, onPress: loadMore }} />;
     }
-    return <Column padY={12}>{list.loadingMore && <Spinner />}</Column>;
+    // Scrolling asks for the page; the button is for a list that reached its end while offline.
+    return <Button variant="link" label={kitStrings.more} loading={list.loadingMore} onPress={loadMore} />;
   }
 
   return (
@@ -106,7 +107,11 @@ export function PagedList<T>(props: PagedListProps<T>): ReactElement {
         if (hasRows && list.hasMore && !list.loadingMore && !list.offline && !pageError) loadMore();
       }}
       onEndReachedThreshold={1}
-      refreshControl={<PullToRefresh refreshing={list.refreshing} onRefresh={refresh} />}
+      refreshControl={
+        list.refresh === nothingToFetch ? undefined : (
+          <PullToRefresh refreshing={list.refreshing} onRefresh={refresh} />
+        )
+      }
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: layout.gutter }}

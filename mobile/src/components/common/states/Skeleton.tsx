@@ -79,5 +79,5 @@ const Bone = styled(View)<{ $width?: string; $height: number }>`
   width: ${({ $width = '100%' }) => $width};
   height: ${({ $height }) => $height}px;
   border-radius: ${radius.tile}px;
-  background-color: ${({ theme }) => theme.colors.well};
+  background-color: ${({ theme }) => theme.colors.border};
 `;

@@ -1,0 +1,36 @@
+import type { Me, Role } from '@pargar/contract';
+import type { IconName } from '../../components/common';
+import type { AppNavigation } from '../../navigation/routes';
+import { accountStrings } from '../../strings/account';
+import type { Hue } from '../../theme';
+
+export const accountGroups = ['work', 'activity', 'more'] as const;
+type AccountGroup = (typeof accountGroups)[number];
+
+interface AccountRow {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  hue: Hue;
+  group: AccountGroup;
+  /** `member` is anyone who is signed in. */
+  shownTo: 'everyone' | Role;
+  open: (navigation: AppNavigation) => void;
+}
+
+/** Every way out of the Account screen, in order within its group. */
+const accountRows: AccountRow[] = [
+  {
+    ...accountStrings.rows.downloads,
+    icon: 'download-outline',
+    hue: 'emerald',
+    group: 'activity',
+    shownTo: 'everyone',
+    open: (navigation) => navigation.navigate('Downloads'),
+  },
+];
+
+export function rowsFor(user: Me | null, group: AccountGroup): AccountRow[] {
+  const audiences = user ? ['everyone', 'member', user.role] : ['everyone'];
+  return accountRows.filter((row) => row.group === group && audiences.includes(row.shownTo));
+}

@@ -1,0 +1,39 @@
+import { formatNumber, ltr, maskPhone } from '@pargar/persian';
+
+export const signInStrings = {
+  tagline: 'همراه دانشجویان و مهندسان',
+  title: 'ورود یا ثبت‌نام',
+  sendCode: 'دریافت کد ورود',
+  or: 'یا',
+  phone: {
+    label: 'شمارهٔ همراه',
+    placeholder: '۰۹۱۲۳۴۵۶۷۸۹',
+    hint: 'کد ورود را پیامک می‌کنیم. شماره‌تان را کسی نمی‌بیند.',
+    use: 'ورود با شمارهٔ همراه',
+    change: 'تغییر شماره',
+    sentTo: (phone: string): string => `به شمارهٔ ${maskPhone(phone)} فرستاده شد.`,
+  },
+  email: {
+    label: 'ایمیل',
+    placeholder: 'name@example.com',
+    hint: 'کد ورود را ایمیل می‌کنیم. نشانی‌تان را کسی نمی‌بیند.',
+    use: 'ورود با ایمیل',
+    change: 'تغییر ایمیل',
+    sentTo: (email: string): string => `به ${ltr(email)} فرستاده شد. اگر نرسید، پوشهٔ هرزنامه را هم ببینید.`,
+  },
+  code: {
+    title: 'کد ورود را بنویسید',
+    label: 'کد ورود',
+    submit: 'ورود',
+    resend: 'ارسال دوبارهٔ کد',
+    resendIn: (seconds: number): string => `ارسال دوباره تا ${formatNumber(seconds)} ثانیه`,
+    resent: 'کد تازه فرستاده شد.',
+    notKept: 'ورود روی گوشی ذخیره نشد. کد تازه بگیرید و دوباره تلاش کنید.',
+  },
+  name: {
+    title: 'به پرگار خوش آمدید',
+    subtitle: 'دیگران شما را با این نام می‌بینند.',
+    label: 'نام و نام خانوادگی',
+    submit: 'ادامه',
+  },
+};
