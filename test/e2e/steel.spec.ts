@@ -1,4 +1,4 @@
-import { button, expect, inspect, tap, test, text } from './support';
+import { button, expect, field, inspect, tap, test, text } from './support';
 
 test('a guest with no network finds, reads and compares steel sections', async ({ openApp }) => {
   const page = await openApp({ link: 'pargar://steel', offline: true });
@@ -55,4 +55,19 @@ test('a guest with no network finds, reads and compares steel sections', async (
   await tap(page, 'حذف از مقایسه');
   await expect(button(page, 'تعویض IPE 220')).toBeHidden();
   await expect(button(page, 'تعویض INP 200')).toBeVisible();
+  await tap(page, 'بازگشت');
+
+  await tap(page, 'محاسبهٔ وزن');
+  await field(page, /تعداد شاخه/).fill('۱۰');
+  await tap(page, 'محاسبه');
+  await expect(text(page, '۲٬۶۸۸')).toBeVisible();
+  await tap(page, 'بازگشت');
+  await tap(page, 'بازگشت');
+
+  await search('');
+  await tap(page, 'انتخاب مقطع');
+  await field(page, /Wx/).fill('۲۸۰');
+  await tap(page, 'محاسبه');
+  await tap(page, 'شکل و مشخصات ناودانی ۲۴');
+  await expect(drawing('ناودانی ۲۴')).toContainText('h = ۲۴۰');
 });

@@ -22,7 +22,9 @@ import {
 } from '../../components/common';
 import { SectionDrawing } from '../../components/steel/SectionDrawing';
 import { SizeChips } from '../../components/steel/SizeChips';
+import { FavouriteButton } from '../../components/tools/FavouriteButton';
 import { useDevice } from '../../device';
+import { useToolVisit } from '../../components/tools/useToolVisit';
 import type { ScreenProps } from '../../navigation/routes';
 import { steelStrings } from '../../strings/steel';
 
@@ -37,6 +39,7 @@ function asText(section: SteelSection): string {
 }
 
 export function SteelSectionScreen({ navigation, route }: ScreenProps<'SteelSection'>): ReactElement {
+  useToolVisit('steel-tables');
   const { sharing } = useDevice();
   const digits = useDigits();
   const section = steelSectionById(route.params.id);
@@ -53,6 +56,8 @@ export function SteelSectionScreen({ navigation, route }: ScreenProps<'SteelSect
     navigation.navigate('SteelCompare', {
       ids: [section, ...steelNeighbours(section).slice(-1)].map(({ id }) => id),
     });
+  const weigh = (): void =>
+    navigation.navigate('Tool', { id: 'steel-weight', preset: { bars: [{ section: section.name }] } });
 
   return (
     <Screen
@@ -62,6 +67,7 @@ export function SteelSectionScreen({ navigation, route }: ScreenProps<'SteelSect
       actions={
         <>
           <IconButton icon="git-compare-outline" label={steelStrings.compare} onPress={compare} />
+          <FavouriteButton toolId="steel-tables" />
         </>
       }
     >
@@ -93,6 +99,7 @@ export function SteelSectionScreen({ navigation, route }: ScreenProps<'SteelSect
         {steelStrings.axes}
       </Text>
       <Row gap={12}>
+        <Button flex variant="secondary" icon="barbell-outline" label={steelStrings.weigh} onPress={weigh} />
         <Button
           flex
           variant="secondary"

@@ -6,8 +6,11 @@ import {
   type SteelFamily,
 } from '@pargar/calculators';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Column, localList, PagedList, Screen, SearchField, Segments, Text } from '../../components/common';
+import { Button, Column, localList, PagedList, Row, Screen, Segments, Text } from '../../components/common';
+import { SearchBar } from '../../components/search/SearchBar';
 import { SteelRow } from '../../components/steel/SteelRow';
+import { FavouriteButton } from '../../components/tools/FavouriteButton';
+import { useToolVisit } from '../../components/tools/useToolVisit';
 import type { ScreenProps } from '../../navigation/routes';
 import { steelStrings } from '../../strings/steel';
 import { layout } from '../../theme';
@@ -15,6 +18,7 @@ import { layout } from '../../theme';
 const FAMILY_OPTIONS = STEEL_FAMILIES.map((value) => ({ value, label: value }));
 
 export function SteelTablesScreen({ navigation, route }: ScreenProps<'SteelTables'>): ReactElement {
+  useToolVisit('steel-tables');
   const [query, setQuery] = useState(route.params?.query ?? '');
   const [family, setFamily] = useState<SteelFamily>('IPE');
   const searching = query.trim() !== '';
@@ -26,14 +30,32 @@ export function SteelTablesScreen({ navigation, route }: ScreenProps<'SteelTable
 
   const browsing = (
     <>
+      <Row gap={8}>
+        <Button
+          flex
+          small
+          variant="tinted"
+          icon="funnel-outline"
+          label={steelStrings.lightest}
+          onPress={() => navigation.navigate('Tool', { id: 'lightest-section', preset: { family } })}
+        />
+        <Button
+          flex
+          small
+          variant="tinted"
+          icon="barbell-outline"
+          label={steelStrings.weigh}
+          onPress={() => navigation.navigate('Tool', { id: 'steel-weight' })}
+        />
+      </Row>
       <Segments options={FAMILY_OPTIONS} value={family} onChange={setFamily} />
     </>
   );
 
   return (
-    <Screen title={steelStrings.title}>
+    <Screen title={steelStrings.title} actions={<FavouriteButton toolId="steel-tables" />}>
       <Column padX={layout.gutter} style={{ paddingTop: 12 }}>
-        <SearchField value={query} onChange={setQuery} placeholder={steelStrings.search} />
+        <SearchBar value={query} onChange={setQuery} placeholder={steelStrings.search} />
       </Column>
       <PagedList
         // Each search starts at the top of its results.

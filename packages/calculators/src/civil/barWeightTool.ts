@@ -1,4 +1,5 @@
 import { ltr } from '@pargar/persian';
+import { unitChoices } from '../converter';
 import { info, present } from '../engineering/notes';
 import { blame, defineTool, f, field, num, type ResultRow } from '../model';
 import { barListWeight, STOCK_BAR_LENGTH } from './barWeight';
@@ -38,7 +39,7 @@ export const barWeightTool = defineTool({
         section: field.text({ label: 'مقطع' }),
         length: field.number({
           label: 'طول شاخه',
-          unit: 'm',
+          units: unitChoices('m', ['m', 'cm', 'mm']),
           default: STOCK_BAR_LENGTH,
           max: 50,
           half: true,
@@ -84,7 +85,7 @@ export const barWeightTool = defineTool({
         value: list.weight,
         unit: 'کیلوگرم',
         decimals: 2,
-        note: f`${list.weight / 1000} تن در ${list.count} شاخه`,
+        note: f`حدود ${num(list.weight / 1000, { digits: 3 })} تن در ${list.count} شاخه`,
       },
       {
         kind: 'table',

@@ -1,5 +1,5 @@
-import { foldKey, foldText } from '@pargar/persian';
-import { STEEL_FAMILIES, steelSectionsOf, type SteelSection } from './steelSections';
+import { foldKey, foldText, numberInWords } from '@pargar/persian';
+import { STEEL_FAMILIES, STEEL_SECTIONS, steelSectionsOf, type SteelSection } from './steelSections';
 import type { SteelFamily } from './steelTable';
 
 const WIDE: SteelFamily[] = ['IPB', 'IPBl', 'IPBv'];
@@ -34,10 +34,30 @@ function familiesOf(letters: string, typing: boolean): readonly SteelFamily[] {
   return STEEL_FAMILIES.filter((family) => begun.some((each) => each.families.includes(family)));
 }
 
+const SIZES_IN_WORDS = new Map([
+  ['هیجده', 18],
+  ['ششونیم', 6.5],
+]);
+new Set(STEEL_SECTIONS.flatMap(({ size }) => [size, size / 10]).filter(Number.isInteger)).forEach((size) =>
+  SIZES_IN_WORDS.set(foldKey(numberInWords(size)), size),
+);
+
+/** Dictation spells a size out: «تیرآهن بیست و دو». */
+function withSizeInDigits(text: string): string {
+  const words = text.split(' ');
+  for (let from = 1; from < words.length; from++) {
+    for (let to = words.length; to > from; to--) {
+      const size = SIZES_IN_WORDS.get(words.slice(from, to).join(''));
+      if (size) return [...words.slice(0, from), size, ...words.slice(to)].join(' ');
+    }
+  }
+  return text;
+}
+
 /** Taking the size out makes HE 200 B read as HEB 200, and «هاش ۲۰ سبک» as «هاش سبک ۲۰». */
 function split(text: string): { letters: string; size?: string } | undefined {
   if (text.length > LONGEST_NAME) return undefined;
-  const folded = foldText(text);
+  const folded = withSizeInDigits(foldText(text));
   const sizes = folded.match(/\d+(?:[.,/٫]\d+)?/g) ?? [];
   const letters = foldKey(folded).replace(/\d/g, '');
   if (sizes.length > 1 || (sizes.length === 0 && letters === '')) return undefined;

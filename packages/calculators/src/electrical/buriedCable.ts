@@ -57,6 +57,8 @@ export interface CableOption {
   ampacity: number;
   /** Of one conductor at its working temperature, Ω/km. */
   resistance: number;
+  /** R·cosφ + X·sinφ, Ω/km. */
+  impedance: number;
   drop: number;
   dropPercent: number;
   failed: CableCheck[];
@@ -107,7 +109,7 @@ function trySize(run: CableRun, row: AmpacityRow, derating: number, faultArea: n
   if (!atLeast(run.allowedDrop, dropPercent)) failed.push('drop');
   // A fault inside one of several parallel cables can take the whole current, so it is not shared.
   if (!atLeast(size, faultArea)) failed.push('fault');
-  return { size, tabulated, ampacity, resistance, drop, dropPercent, failed };
+  return { size, tabulated, ampacity, resistance, impedance, drop, dropPercent, failed };
 }
 
 /** The smallest buried cable that passes the current, voltage-drop and fault checks, after IEC 60364-5-52. */

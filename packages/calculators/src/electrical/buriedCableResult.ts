@@ -31,8 +31,10 @@ function figure({ parallel }: CableRun, { chosen, decidedBy }: CableSizing): Fig
 }
 
 function checkRows({ fault }: CableRun, { smallest, decidedBy }: CableSizing): ResultRow[] {
-  return present<CableCheck>('current', 'drop', fault && 'fault').map((check) => {
+  return (['current', 'drop', 'fault'] as const).map((check) => {
     const [label, size] = [CHECK_NAMES[check], smallest[check]];
+    if (check === 'fault' && !fault)
+      return { label, value: 'کنترل نشد', note: 'جریان و زمان قطع را در «گزینه‌های بیشتر» بنویسید.' };
     return size
       ? { label, value: size, unit: 'mm²', strong: decidedBy.includes(check) }
       : { label, value: 'بیش از ۳۰۰', tone: 'bad' };
@@ -90,8 +92,10 @@ function working(run: CableRun, sizing: CableSizing, option: CableOption, power?
     {
       text: 'افت ولتاژ، با طول به کیلومتر',
       formula: [
-        `ΔV = ${path} × I × L × (R·cos φ + X·sin φ)`,
-        f`= ${path} × ${run.current / run.parallel} × ${run.length / 1000} × (${option.resistance} × ${run.powerFactor} + ${CABLE_REACTANCE} × ${Math.sqrt(1 - run.powerFactor ** 2)}) = ${option.drop} V`,
+        'Z = R·cos φ + X·sin φ',
+        f`= ${option.resistance} × ${run.powerFactor} + ${CABLE_REACTANCE} × ${Math.sqrt(1 - run.powerFactor ** 2)}`,
+        `ΔV = ${path} × I × L × Z`,
+        f`= ${path} × ${run.current / run.parallel} × ${run.length / 1000} × ${option.impedance} = ${option.drop} V`,
         f`100 × ΔV / ${run.voltage} = ${option.dropPercent}٪ ${option.failed.includes('drop') ? '>' : '≤'} ${run.allowedDrop}٪`,
       ].join('\n'),
     },
@@ -113,6 +117,7 @@ export function buriedCableResult(run: CableRun, sizing: CableSizing, power?: nu
         chosen && {
           label: 'جریان مجاز اصلاح‌شده',
           symbol: 'Iz',
+          note: 'کلید حفاظتی نباید از این بزرگ‌تر باشد.',
           value: chosen.ampacity,
           unit: 'A',
           digits: 4,

@@ -132,7 +132,7 @@ export const buriedCableTool = defineTool({
       when: { method: 'D1' },
     }),
     faultCurrent: field.number({
-      label: 'جریان اتصال کوتاه',
+      label: 'اتصال کوتاه',
       units: KILOAMPERES,
       max: 300_000,
       optional: true,

@@ -32,7 +32,14 @@ const fields = {
     ],
   }),
   loadCurrent: field.number({ label: 'جریان بار', unit: 'A', half: true }),
-  margin: field.number({ label: 'ضریب اطمینان', default: 1.2, min: 1, max: 5, half: true }),
+  margin: field.number({
+    label: 'ضریب اطمینان',
+    default: 1.2,
+    hint: '۱٫۲ یعنی ۲۰٪ بیشتر',
+    min: 1,
+    max: 5,
+    half: true,
+  }),
   secondary: field.choice({
     label: 'جریان ثانویه',
     options: [
@@ -64,18 +71,19 @@ const fields = {
     ...forProtection,
   }),
   windingResistance: field.number({
-    label: 'مقاومت سیم‌پیچ ثانویه',
+    label: 'مقاومت ثانویه',
+    hint: 'مقاومت سیم‌پیچ، Rct',
     unit: 'Ω',
     optional: true,
     placeholder: 'از کاتالوگ',
     ...forProtection,
   }),
   faultCurrent: field.number({
-    label: 'جریان اتصال کوتاه',
+    label: 'اتصال کوتاه',
     units: KILOAMPERES,
     max: 300_000,
     optional: true,
-    hint: 'بیشترین مقدار',
+    hint: 'بیشترین جریان خطا',
     ...forProtection,
   }),
   installedBurden: field.number({
@@ -217,7 +225,7 @@ export const currentTransformerTool = defineTool({
             unit: 'A',
             digits: 3,
           },
-          { label: 'بردن واقعی', value: burden, unit: 'VA', digits: 4, strong: true },
+          { label: 'بردن واقعی', symbol: 'Burden', value: burden, unit: 'VA', digits: 4, strong: true },
           rated !== undefined && {
             label: 'نسبت به بردن نامی',
             value: (100 * burden) / rated,

@@ -1,4 +1,4 @@
-import { altitudeField, CELSIUS, CITY_OPTIONS, cityById } from '../engineering/fields';
+import { altitudeField, CITY_OPTIONS, cityById } from '../engineering/fields';
 import { nextStandard } from '../engineering/limits';
 import { ESTIMATE_NOTICE, info, present, warning } from '../engineering/notes';
 import {
@@ -29,9 +29,9 @@ const fields = {
   mode: field.choice({
     label: 'محاسبه از روی',
     options: [
-      { value: 'current', label: 'ولتاژ و جریان' },
+      { value: 'current', label: 'جریان' },
       { value: 'load', label: 'توان بار' },
-      { value: 'rating', label: 'ظرفیت ترانس' },
+      { value: 'rating', label: 'ظرفیت' },
     ],
   }),
   supply: supplyField,
@@ -56,7 +56,7 @@ const fields = {
   altitude: { ...altitudeField, default: 1000, ...fromLoad },
   ambient: field.number({
     label: 'حداکثر دمای محیط',
-    units: CELSIUS,
+    unit: '°C',
     default: 40,
     min: -40,
     max: 80,
@@ -139,7 +139,13 @@ function answerForLoad(input: Input<typeof fields>): Answer {
   return {
     rating: chosen?.rating,
     figure: chosen
-      ? { kind: 'figure', label: RATING, value: chosen.rating, unit: 'kVA' }
+      ? {
+          kind: 'figure',
+          label: RATING,
+          value: chosen.rating,
+          unit: 'kVA',
+          note: f`برای ${given.power} کیلووات، با ${100 * given.reserve}٪ رزرو`,
+        }
       : { kind: 'figure', label: RATING, value: 'بیرون از جدول', tone: 'bad' },
     warnings: present(
       given.altitude > 3000 && warning('ضریب ارتفاع تا ۳۰۰۰ متر قابل اتکاست. ظرفیت را از سازنده بپرسید.'),
@@ -159,7 +165,7 @@ function answerForLoad(input: Input<typeof fields>): Answer {
         text: 'ضریب ارتفاع؛ تا ۱۰۰۰ متر یک است',
         formula:
           altitudeFactor < 1
-            ? f`kH = 1 − ${ALTITUDE_SLOPES[given.cooling]} × (${given.altitude} − 1000) / 100 = ${altitudeFactor}`
+            ? f`kH = 1 − ${ALTITUDE_SLOPES[given.cooling]} × (${given.altitude} − ${1000}) / 100 = ${altitudeFactor}`
             : f`kH = 1`,
       },
       {

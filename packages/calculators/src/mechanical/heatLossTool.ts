@@ -15,6 +15,8 @@ const surfacesField = field.list({
   rowName: 'جدار',
   maxRows: 60,
   columns: {
+    name: field.text({ label: 'نام', optional: true, half: true }),
+    area: field.number({ label: 'مساحت خالص', unit: 'm²', half: true }),
     construction: field.choice({
       label: 'نوع جدار',
       optional: true,
@@ -25,30 +27,29 @@ const surfacesField = field.list({
       })),
       fills: (id: string) => ({ u: constructionById(id)?.u, facing: constructionById(id)?.beyond }),
     }),
-    area: field.number({ label: 'مساحت خالص', unit: 'm²', half: true }),
+    u: field.number({ label: 'ضریب انتقال حرارت', units: U_UNITS, max: 20 }),
     facing: field.choice({
       label: 'آن سوی جدار',
-      half: true,
       options: [
         { value: 'outside', label: 'هوای بیرون' },
-        { value: 'unheated', label: 'فضای سرد', hint: 'میانگین دمای داخل و خارج' },
-        { value: 'ground', label: 'خاک', hint: 'میانگین دمای داخل و خارج' },
-        { value: 'known', label: 'دمای معلوم' },
+        { value: 'unheated', label: 'فضای سرد' },
+        { value: 'ground', label: 'خاک' },
       ],
     }),
-    u: field.number({ label: 'ضریب انتقال حرارت', units: U_UNITS, max: 20 }),
     beyond: field.number({
       label: 'دمای فضای مجاور',
       units: CELSIUS,
       min: -60,
       max: 60,
-      when: { facing: 'known' },
+      optional: true,
+      hint: 'اگر ننویسید، برای فضای سرد و خاک میانگین دمای داخل و خارج گرفته می‌شود.',
     }),
   },
   headings: {
-    construction: ['جدار', 'نوع'],
-    area: ['مساحت', 'سطح', 'A', 'area'],
-    u: ['U', 'ضریب'],
+    name: ['جدار', 'شرح'],
+    construction: ['نوع'],
+    area: ['مساحت', 'سطح', 'A'],
+    u: ['ضریب'],
     beyond: ['دمای مجاور'],
   },
 });
@@ -124,15 +125,8 @@ export const heatLossTool = defineTool({
       hint: 'دمای خارج و ارتفاع را پر می‌کند و می‌توانید هر دو را تغییر دهید.',
       fills: (id: string) => ({ outside: cityById(id).winterDesign, altitude: cityById(id).altitude }),
     }),
-    outside: field.number({ label: 'دمای طرح خارج', units: CELSIUS, min: -60, max: 60, half: true }),
-    inside: field.number({
-      label: 'دمای طرح داخل',
-      units: CELSIUS,
-      default: 20,
-      min: -60,
-      max: 60,
-      half: true,
-    }),
+    outside: field.number({ label: 'دمای طرح خارج', units: CELSIUS, min: -60, max: 60 }),
+    inside: field.number({ label: 'دمای طرح داخل', units: CELSIUS, default: 20, min: -60, max: 60 }),
     altitude: altitudeField,
     volume: field.number({ label: 'حجم فضا', unit: 'm³', half: true }),
     airChanges: field.number({
@@ -140,7 +134,7 @@ export const heatLossTool = defineTool({
       default: 1,
       min: 0,
       max: 60,
-      hint: 'سرانگشتی: بدون بازشو ۰٫۵، با بازشو در یک ضلع ۱، دو ضلع ۱٫۵ و بیشتر ۲',
+      hint: 'سرانگشتی: نیم بار، به‌اضافهٔ نیم بار برای هر ضلعی که در یا پنجره به بیرون دارد؛ حداکثر دو بار.',
     }),
     surfaces: surfacesField,
     margin: field.number({
@@ -165,9 +159,9 @@ export const heatLossTool = defineTool({
     city: 'tehran',
     volume: 60,
     surfaces: [
-      ['brick22', 23],
-      ['singleMetal', 4],
-      ['flatRoof50', 20],
+      ['دیوار', 23, 'brick22'],
+      ['پنجره', 4, 'singleMetal'],
+      ['بام', 20, 'flatRoof50'],
     ],
   },
   method: {
@@ -208,7 +202,9 @@ export const heatLossTool = defineTool({
     }
 
     const constructions = input.surfaces.map(({ construction }) => constructionById(construction));
-    const names = constructions.map((each, index) => each?.name ?? f`جدار ${index + 1}`);
+    const names = input.surfaces.map(
+      ({ name }, index) => name ?? constructions[index]?.name ?? f`جدار ${index + 1}`,
+    );
     const estimates = new Set(
       constructions.flatMap((each, index) =>
         each?.estimated && each.u === surfaces[index]?.u ? [`«${each.name}»`] : [],

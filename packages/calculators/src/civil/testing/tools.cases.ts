@@ -1,3 +1,4 @@
+import { pasted } from '../../engineering/testing/vary';
 import { check, close, same, type Case } from '../../model/testing/cases';
 import { errorsOf, resultOf } from '../../model/testing/typeInto';
 import { barWeightTool } from '../barWeightTool';
@@ -36,6 +37,17 @@ export const cases: Case[] = [
         errorsOf(barWeightTool, { bars: [['هاش ۱۰۰', 12, 1]] })['bars.0.section'].includes('IPB 1000'),
         'offers both',
       );
+    },
+  },
+  {
+    name: 'a pasted cutting list may give lengths in millimetres, in any column',
+    run() {
+      const bars = pasted(
+        barWeightTool,
+        'bars',
+        'لیست آهن\n\nردیف\tپروفیل\tتعداد\tطول (mm)\n1\tIPE180\t20\t12000\n2\tناودانی ۱۰\t35\t6000',
+      );
+      close(resultOf(barWeightTool, { bars }).figure.value, 6738);
     },
   },
 ];

@@ -1,4 +1,4 @@
-import { blamed, varied, warns } from '../../engineering/testing/vary';
+import { blamed, pasted, varied, warns } from '../../engineering/testing/vary';
 import { close, same, type Case } from '../../model/testing/cases';
 import { resultOf } from '../../model/testing/typeInto';
 import { circulationPumpTool as pump } from '../circulationPumpTool';
@@ -27,12 +27,25 @@ export const cases: Case[] = [
       const fabric = (surface) =>
         varied(heat, { surfaces: [{ area: 10, ...surface }] }).value('اتلاف از جدارها');
       close(fabric({ construction: 'groundFloor' }), 0.8 * 10 * 12.5);
-      close(fabric({ u: 2, facing: 'known', beyond: 50, beyondUnit: 'fahrenheit' }), 200);
+      close(fabric({ u: 2, beyond: 50, beyondUnit: 'fahrenheit' }), 200);
       close(fabric({ u: 1, uUnit: 'kcal' }), 1.163 * 250);
-      same(varied(heat, { surfaces: [{ area: 90, u: 3, facing: 'known', beyond: 30 }] }).figure.tone, 'bad');
-      same(warns(heat, { surfaces: [['clayBlock', 9]] }, 'تخمینی'), true);
+      same(varied(heat, { surfaces: [{ area: 90, u: 3, beyond: 30 }] }).figure.tone, 'bad');
+      same(warns(heat, { surfaces: [['', 9, 'clayBlock']] }, 'تخمینی'), true);
       same(blamed(heat, { outside: 20 }), ['inside']);
       same(blamed(heat, { city: 'rasht', outside: '۹٫۱-', margin: 0 }), []);
+    },
+  },
+  {
+    name: 'a pasted table of surfaces keeps its names and its temperatures',
+    run() {
+      const surfaces = pasted(
+        heat,
+        'surfaces',
+        'جدار\tمساحت\tU\tدمای مجاور\nدیوار راه‌پله\t15\t2.2\t8\nپنجره\t4\t5.8\t',
+      );
+      const result = varied(heat, { surfaces });
+      close(result.value('اتلاف از جدارها'), 396 + 580);
+      same(result.tables[0].rows[0][0], 'دیوار راه‌پله');
     },
   },
   {
