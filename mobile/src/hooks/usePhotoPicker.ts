@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useToast } from '../components/common';
 import { type PickedFile, type PickedVideo, useDevice } from '../device';
 import { uploadStrings } from '../strings/uploads';
+import { usePermission } from './usePermission';
 
 const LONGEST_SIDE = 1600;
 
@@ -16,26 +15,14 @@ export interface PhotoPicker {
 }
 
 export function usePhotoPicker(): PhotoPicker {
-  const { permissions, pickers, images } = useDevice();
+  const { pickers, images } = useDevice();
   const toast = useToast();
-  const [denied, setDenied] = useState(false);
-
-  // The user may have been to the phone's settings meanwhile.
-  useEffect(() => {
-    async function check(): Promise<void> {
-      const state = await permissions.check('photos');
-      if (state !== 'undecided') setDenied(state === 'denied');
-    }
-    void check();
-    const watching = AppState.addEventListener('change', (state) => state === 'active' && void check());
-    return () => watching.remove();
-  }, [permissions]);
+  const { denied, request } = usePermission('photos');
 
   async function ifAllowed<Picked>(pick: () => Promise<Picked>): Promise<Picked | null> {
-    const allowed = (await permissions.request('photos')) === 'granted';
-    setDenied(!allowed);
+    if (!(await request())) return null;
     try {
-      return allowed ? await pick() : null;
+      return await pick();
     } catch {
       toast(uploadStrings.unreadable, { kind: 'error' });
       return null;

@@ -1,8 +1,9 @@
-import { limits, type MediaFile, type MediaKind, sizeLimits } from '@pargar/contract';
+import { limits, type MediaFile, type MediaKind, type Readable, sizeLimits } from '@pargar/contract';
 import { z } from 'zod';
 import type { PickedFile, PickedVideo } from '../../device';
 import type { FailureCode } from '../../services/failure';
 import { uploadStrings } from '../../strings/uploads';
+import type { Blank } from '../../utils/formResolver';
 
 /** A file as a form holds it: plain JSON, so that a draft can keep it. */
 export interface Attachment extends Partial<Pick<MediaFile, 'thumbUrl' | 'pages' | 'durationSec'>> {
@@ -17,6 +18,15 @@ export interface Attachment extends Partial<Pick<MediaFile, 'thumbUrl' | 'pages'
 export function storedAttachment(url: string, facts: Omit<Attachment, 'key' | 'url'>): Attachment {
   return { key: url, url, ...facts };
 }
+
+export function readableAttachment({ fileUrl, fileName, fileBytes, pages, thumbUrl }: Readable): Attachment {
+  return storedAttachment(fileUrl, { name: fileName, bytes: fileBytes, pages, thumbUrl });
+}
+
+/** The values of a form for `Body`, in which each of the fields `Files` holds one attachment. */
+export type WithAttachments<Body, Files extends keyof Body> = Blank<
+  Omit<Body, Files> & Record<Files, Attachment>
+>;
 
 /** Stands for `uploadUrl` in a form's schema: `materialInput.extend({ fileUrl: attachedUrl })`. */
 export const attachedUrl = z

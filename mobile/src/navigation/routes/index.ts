@@ -3,15 +3,19 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRoutes } from './account';
 import type { FileRoutes } from './files';
+import type { LibraryRoutes } from './library';
 import type { ShellRoutes, TabRoutes } from './shell';
 import type { SteelRoutes } from './steel';
+import type { SubmissionRoutes } from './submissions';
 import type { ToolRoutes } from './tools';
 
 // prettier-ignore
 export type Routes =
   & AccountRoutes
   & FileRoutes
+  & LibraryRoutes
   & ShellRoutes
+  & SubmissionRoutes
   & SteelRoutes
   & ToolRoutes;
 

@@ -1,7 +1,9 @@
 import type { Routes } from '../routes';
 import { accountScreens } from './account';
 import { fileScreens } from './files';
+import { libraryScreens } from './library';
 import { steelScreens } from './steel';
+import { submissionScreens } from './submissions';
 import { toolScreens } from './tools';
 import type { Screens } from './types';
 
@@ -14,5 +16,7 @@ export const toolsTabScreens = {
 export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...accountScreens,
   ...fileScreens,
+  ...libraryScreens,
+  ...submissionScreens,
   ...toolsTabScreens,
 };

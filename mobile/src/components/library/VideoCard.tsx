@@ -1,0 +1,27 @@
+import type { VideoSummary } from '@pargar/contract';
+import { formatDuration, formatRelative } from '@pargar/persian';
+import type { ReactElement } from 'react';
+import { useMediaUrl } from '../../hooks/useServices';
+import { useAppNavigation } from '../../navigation/routes';
+import { ListCard, Picture } from '../common';
+
+export function VideoCard({ video }: { video: VideoSummary }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ListCard
+      title={video.title}
+      facts={[video.categoryName, video.publishedAt && formatRelative(video.publishedAt, Date.now())]}
+      leading={
+        <Picture
+          uri={useMediaUrl(video.thumbUrl)}
+          icon="play-circle-outline"
+          hue="orange"
+          width={104}
+          ratio={3 / 2}
+        />
+      }
+      tags={[{ label: formatDuration(video.durationSec), icon: 'play', hue: 'orange' }]}
+      onPress={() => navigation.navigate('Video', { id: video.id })}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { mediaIdOf } from '@pargar/contract';
+import { type ReactElement, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { useDevice } from '../../device';
+import { useMediaUrl } from '../../hooks/useServices';
+import { useOnline } from '../../hooks/useStore';
+import { videoStrings as words } from '../../strings/library';
+import { radius } from '../../theme';
+import { Column, Icon, Notice, Tap, useScreenFocused } from '../common';
+
+interface Props {
+  url: string;
+  posterUrl?: string | null;
+  /** What a screen reader calls it. */
+  title: string;
+  /** Width over height. */
+  ratio?: number;
+}
+
+/** Fetches nothing of the video until Play is pressed, and stops when another screen covers it. */
+export function VideoPlayer({ url, posterUrl, title, ratio = 16 / 9 }: Props): ReactElement {
+  const { Video } = useDevice();
+  const [online, focused] = [useOnline(), useScreenFocused()];
+  const [uri, posterUri] = [useMediaUrl(url), useMediaUrl(posterUrl)];
+  // Kept from the moment of Play, since a renewed signature would start the video over.
+  const [playingUri, setPlayingUri] = useState<string>();
+  const [failed, setFailed] = useState(false);
+  if (playingUri && (!focused || mediaIdOf(playingUri) !== mediaIdOf(url))) setPlayingUri(undefined);
+
+  function setPlaying(playing: boolean): void {
+    setPlayingUri(playing ? uri : undefined);
+    setFailed(!playing);
+  }
+
+  return (
+    <Column gap={8}>
+      <Stage style={{ aspectRatio: ratio }}>
+        {playingUri ? (
+          <Video
+            autoPlay
+            uri={playingUri}
+            posterUri={posterUri}
+            accessibilityLabel={title}
+            onError={() => setPlaying(false)}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Cover aria-label={words.playOf(title)} disabled={!online} onPress={() => setPlaying(true)}>
+            {posterUri ? <Image source={{ uri: posterUri }} style={StyleSheet.absoluteFill} /> : null}
+            <PlayDisc>
+              <Icon name="play" size={28} tone="onFill" />
+            </PlayDisc>
+          </Cover>
+        )}
+      </Stage>
+      {online ? (
+        failed && <Notice hue="red" message={words.playFailed} />
+      ) : (
+        <Notice icon="cloud-offline-outline" message={words.needsNetwork} />
+      )}
+    </Column>
+  );
+}
+
+const Stage = styled(View)`
+  overflow: hidden;
+  border-radius: ${radius.card}px;
+  border: 1px solid ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme }) => theme.colors.stage};
+`;
+
+const Cover = styled(Tap)`
+  flex: 1;
+  align-items: center;
+`;
+
+const PlayDisc = styled(View)`
+  width: 60px;
+  height: 60px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${radius.pill}px;
+  border: 2px solid ${({ theme }) => theme.colors.onFill};
+  background-color: ${({ theme }) => theme.hues.blue.fill};
+`;

@@ -1,0 +1,95 @@
+import type { CategorySection } from '@pargar/contract';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { CategoryChips } from '../../components/categories/CategoryChips';
+import {
+  type EmptyStateProps,
+  type ListState,
+  PagedList,
+  type PagedListProps,
+  SectionTitle,
+} from '../../components/common';
+import { SearchBar } from '../../components/search/SearchBar';
+import { useSettledQuery } from '../../components/search/useSettledQuery';
+import { libraryStrings as words } from '../../strings/library';
+
+export interface SegmentProps {
+  /** What is typed in the search bar. */
+  text: string;
+  onTextChange: (text: string) => void;
+}
+
+interface ShelfFilters extends SegmentProps {
+  /** For the list's route. */
+  query: { q?: string; categoryId?: string };
+  setCategoryId: (id: string | null) => void;
+}
+
+export function useShelfFilters(search: SegmentProps): ShelfFilters {
+  const [categoryId, setCategoryId] = useState<string | null>(null);
+  const q = useSettledQuery(search.text);
+  return { ...search, setCategoryId, query: { q: q || undefined, categoryId: categoryId ?? undefined } };
+}
+
+interface Props<Item> extends Pick<PagedListProps<Item>, 'renderItem' | 'columns'> {
+  section: CategorySection;
+  list: ListState<Item> & { firstPage?: { correctedQuery?: string } };
+  filters: ShelfFilters;
+  /** A filter that only this section has. */
+  extra?: { chip: ReactNode; active: boolean; clear: () => void };
+  searchLabel: string;
+  /** For a section that holds nothing at all. Its action is also offered above the list. */
+  empty: EmptyStateProps;
+}
+
+/** One section of the library: its search bar, its categories and its list. */
+export function Shelf<Item>({
+  section,
+  list,
+  filters,
+  extra,
+  searchLabel,
+  empty,
+  ...rows
+}: Props<Item>): ReactElement {
+  const { q, categoryId } = filters.query;
+  const narrowed = Boolean(categoryId) || extra?.active;
+
+  // The filters go first, since the word may well be found without them.
+  function widen(): void {
+    if (!narrowed) filters.onTextChange('');
+    filters.setCategoryId(null);
+    extra?.clear();
+  }
+
+  const noMatch: EmptyStateProps = {
+    icon: 'search-outline',
+    hue: 'grey',
+    title: words.noMatch,
+    hint: words.noMatchHint,
+    action: { label: q && narrowed ? words.clearCategory : words.clearFilters, onPress: widen },
+  };
+
+  return (
+    <PagedList
+      {...rows}
+      list={list}
+      empty={q || narrowed ? noMatch : empty}
+      header={
+        <>
+          <SearchBar
+            value={filters.text}
+            onChange={filters.onTextChange}
+            placeholder={searchLabel}
+            correctedQuery={list.firstPage?.correctedQuery}
+          />
+          <CategoryChips section={section} value={categoryId ?? null} onChange={filters.setCategoryId}>
+            {extra?.chip}
+          </CategoryChips>
+          {list.items.length > 0 && (
+            <SectionTitle title={q ? words.results : words.newest} action={empty.action} />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReviewFlag } from '@pargar/contract';
+
+export const submissionStrings = {
+  submit: {
+    title: 'ارسال محتوا',
+    question: 'چه چیزی می‌فرستید؟',
+    howItWorks: 'هر چه بفرستید، پس از بررسی ناظر منتشر می‌شود و نتیجه را به شما خبر می‌دهیم.',
+  },
+  mine: {
+    title: 'ارسال‌های من',
+    subtitle: 'وضعیت بررسی، ویرایش و حذف',
+    all: 'همه',
+    emptyTitle: 'هنوز چیزی نفرستاده‌اید',
+    emptyHint: 'جزوه، ویدئو، آگهی یا کالایتان را بفرستید تا پس از بررسی منتشر شود.',
+    noneInStatus: 'موردی با این وضعیت ندارید',
+    showAll: 'دیدن همه',
+    menuOf: (title: string): string => `گزینه‌های ${title}`,
+  },
+  form: {
+    title: 'عنوان',
+    category: 'دسته',
+    description: 'توضیح',
+    send: 'ارسال برای بررسی',
+    hidesWhileReviewed: 'با ارسال تغییرها، این مورد تا تأیید دوبارهٔ ناظر نمایش داده نمی‌شود.',
+  },
+  sent: {
+    title: 'برای بررسی فرستاده شد',
+    message: 'پس از تأیید ناظر منتشر می‌شود. نتیجه را به شما خبر می‌دهیم.',
+    confirmLabel: 'باشد',
+  },
+  standing: {
+    pending: 'تا تأیید ناظر به دیگران نمایش داده نمی‌شود.',
+    withdrawn: 'برای انتشار دوباره، آن را ویرایش کنید و بفرستید.',
+  },
+  rejectReason: 'دلیل رد',
+  edit: 'ویرایش',
+  editAndResend: 'ویرایش و ارسال دوباره',
+  editPublished: {
+    title: 'این مورد منتشر شده است',
+    message: 'اگر آن را ویرایش کنید، تا تأیید دوبارهٔ ناظر نمایش داده نمی‌شود.',
+    confirmLabel: 'ویرایش می‌کنم',
+  },
+  withdraw: 'توقف انتشار',
+  withdrawQuestion: {
+    title: 'انتشار متوقف شود؟',
+    message: 'دیگر به کسی نمایش داده نمی‌شود، اما اینجا می‌ماند. انتشار دوباره بررسی تازه می‌خواهد.',
+    confirmLabel: 'متوقف شود',
+  },
+  withdrawn: 'انتشار متوقف شد.',
+  remove: 'حذف',
+  removeQuestion: (title: string): { title: string; message: string; confirmLabel: string } => ({
+    title: 'این مورد حذف شود؟',
+    message: `«${title}» برای همیشه حذف می‌شود.`,
+    confirmLabel: 'حذف شود',
+  }),
+  removed: 'حذف شد.',
+};
+
+export const reviewStrings = {
+  queue: 'ارسال‌های کاربران',
+  queueHint: 'تأیید یا رد، از قدیمی‌ترین',
+  all: 'همه',
+  emptyTitle: 'صف خالی است',
+  emptyHint: 'همهٔ ارسال‌ها بررسی شده‌اند. موردهای تازه همین‌جا می‌آیند.',
+  title: 'بررسی',
+  from: (name: string): string => `از ${name || 'کاربر بی‌نام'}`,
+  edited: 'ویرایش‌شده',
+  approve: 'تأیید و انتشار',
+  approved: 'منتشر شد.',
+  reject: 'رد',
+  rejectTitle: 'دلیل رد',
+  rejectHint: 'فرستنده این دلیل را می‌بیند.',
+  rejectSubmit: 'رد شود',
+  rejected: 'رد شد و دلیل آن برای فرستنده رفت.',
+  commonReasons: ['دسته درست انتخاب نشده است.', 'توضیح کافی نیست.', 'تکراری است.'],
+  changedMeanwhile: 'فرستنده همین حالا این مورد را ویرایش کرد. نسخهٔ تازه در انتهای صف است.',
+  backToQueue: 'بازگشت به صف',
+  decided: 'این مورد دیگر در صف بررسی نیست.',
+  needsUpdate: 'برای بررسی این مورد، برنامه را به‌روز کنید.',
+  flags: {
+    duplicate: 'احتمال تکراری بودن',
+    card_number: 'شمارهٔ کارت',
+    suspicious_phrase: 'عبارت مشکوک',
+  } satisfies Record<ReviewFlag['code'], string>,
+};
