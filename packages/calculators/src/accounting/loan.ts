@@ -1,5 +1,5 @@
 import { internalRatesOfReturn } from '../economics/irr';
-import { divideRounded, exact, least, timesRounded, total } from '../maths/exact';
+import { divideRounded, exact, exactRate, least, timesRounded, total } from '../maths/exact';
 
 /** All amounts are whole rials. */
 export interface LoanTerms {
@@ -62,7 +62,7 @@ function amortise(terms: LoanTerms, installment: bigint, split: Split): Loan {
 
 /** A = P·r(1 + r)ⁿ / ((1 + r)ⁿ − 1), or P / n without interest. */
 export function annuityLoan(terms: LoanTerms): Loan {
-  const rate = exact(terms.annualPercent).div(1200);
+  const rate = exactRate(terms.annualPercent, terms.months).div(1200);
   const months = BigInt(terms.months);
   const grown = (rate.d + rate.n) ** months;
   const installment =

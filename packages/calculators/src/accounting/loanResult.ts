@@ -1,5 +1,6 @@
 import { effectiveRate } from '../economics/factors';
 import { abs, total } from '../maths/exact';
+import { superscript } from '../maths/notation';
 import { f, num } from '../model';
 import type { Block, Context, FigureBlock, ResultRow, SeriesBlock, Step, WarningBlock } from '../model';
 import { annuityLoan, oldFormulaLoan, qarzLoan, trueMonthlyRate } from './loan';
@@ -110,7 +111,7 @@ export function annuityResult(terms: LoanTerms, writers: Writers): Block[] {
           { text: 'نرخ ماهانه', formula: f`r = ${num(percent, { digits: 12 })} / 1200 = ${r}` },
           {
             text: 'قسط ماهانه',
-            formula: f`A = P × r(1 + r)ⁿ / ((1 + r)ⁿ − 1)\n= ${P} × ${r} × (1 + ${r})^${terms.months} / ((1 + ${r})^${terms.months} − 1)\n= ${A}`,
+            formula: f`A = P × r(1 + r)ⁿ / ((1 + r)ⁿ − 1)\n= ${P} × ${r} × (1 + ${r})${superscript(terms.months)} / ((1 + ${r})${superscript(terms.months)} − 1)\n= ${A}`,
           },
           {
             text: 'سود هر ماه از ماندهٔ همان ماه حساب می‌شود و بقیهٔ قسط از اصل کم می‌کند. سود ماه اول',

@@ -60,7 +60,7 @@ export const taxBracketsField = field.list({
   maxRows: 10,
   columns: {
     annualAbove: field.money({ label: 'درآمد سالانه بیش از', min: 0 }),
-    percent: field.decimal({ label: 'نرخ مالیات', unit: 'درصد', min: 0, max: 90 }),
+    percent: field.number({ label: 'نرخ مالیات', unit: 'درصد', min: 0, max: 90 }),
   },
   ...EDITED,
 });

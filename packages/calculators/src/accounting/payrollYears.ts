@@ -1,7 +1,6 @@
 export interface TaxBracket {
   annualAbove: bigint;
-  /** A decimal string. */
-  percent: string;
+  percent: number;
 }
 
 /** The figures that the law sets anew each year, in rials. Allowances are monthly. */
@@ -29,11 +28,11 @@ const YEAR_1405: PayrollFigures = {
   marriage: 5_000_000n,
   perChild: 16_625_550n,
   taxBrackets: [
-    { annualAbove: 4_800_000_000n, percent: '10' },
-    { annualAbove: 9_600_000_000n, percent: '15' },
-    { annualAbove: 12_000_000_000n, percent: '20' },
-    { annualAbove: 14_400_000_000n, percent: '25' },
-    { annualAbove: 16_800_000_000n, percent: '30' },
+    { annualAbove: 4_800_000_000n, percent: 10 },
+    { annualAbove: 9_600_000_000n, percent: 15 },
+    { annualAbove: 12_000_000_000n, percent: 20 },
+    { annualAbove: 14_400_000_000n, percent: 25 },
+    { annualAbove: 16_800_000_000n, percent: 30 },
   ],
   seniorityByService: [
     166_667, 302_967, 436_949, 600_404, 798_186, 980_142, 1_143_903, 1_275_730, 1_384_261, 1_504_079,
@@ -52,11 +51,11 @@ const YEAR_1404: PayrollFigures = {
   marriage: 5_000_000n,
   perChild: 10_390_968n,
   taxBrackets: [
-    { annualAbove: 2_880_000_000n, percent: '10' },
-    { annualAbove: 3_600_000_000n, percent: '15' },
-    { annualAbove: 4_560_000_000n, percent: '20' },
-    { annualAbove: 6_000_000_000n, percent: '25' },
-    { annualAbove: 8_000_000_000n, percent: '30' },
+    { annualAbove: 2_880_000_000n, percent: 10 },
+    { annualAbove: 3_600_000_000n, percent: 15 },
+    { annualAbove: 4_560_000_000n, percent: 20 },
+    { annualAbove: 6_000_000_000n, percent: 25 },
+    { annualAbove: 8_000_000_000n, percent: 30 },
   ],
   seniorityByService: [
     94_000, 186_401, 299_129, 435_530, 561_017, 673_956, 764_871, 839_720, 922_353, 976_792, 1_038_855,
@@ -74,10 +73,10 @@ const YEAR_1403: PayrollFigures = {
   marriage: 5_000_000n,
   perChild: 7_166_184n,
   taxBrackets: [
-    { annualAbove: 1_440_000_000n, percent: '10' },
-    { annualAbove: 1_980_000_000n, percent: '15' },
-    { annualAbove: 3_240_000_000n, percent: '20' },
-    { annualAbove: 4_800_000_000n, percent: '30' },
+    { annualAbove: 1_440_000_000n, percent: 10 },
+    { annualAbove: 1_980_000_000n, percent: 15 },
+    { annualAbove: 3_240_000_000n, percent: 20 },
+    { annualAbove: 4_800_000_000n, percent: 30 },
   ],
   seniorityByService: [
     70_000, 155_400, 258_734, 353_800, 439_360, 508_235, 564_939, 627_540, 668_781, 715_799, 743_304, 761_788,

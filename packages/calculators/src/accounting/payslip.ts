@@ -73,6 +73,8 @@ export interface Payslip extends Settlement {
   hourlyWage: Fraction;
 }
 
+const PARTS_PER_PERCENT = 1e12;
+
 const percentOf = (amount: bigint, percent: bigint): bigint => divideRounded(amount * percent, 100n);
 const paidDays = (period: PayPeriod): bigint => BigInt(period.days ?? period.monthDays);
 const prorated = (monthly: bigint, period: PayPeriod): bigint =>
@@ -93,7 +95,7 @@ export function seniorityPay(figures: PayrollFigures, hireYear: number): bigint 
 export function taxSlices(
   brackets: readonly TaxBracket[],
   annual: bigint,
-): { amount: bigint; percent: string }[] {
+): { amount: bigint; percent: number }[] {
   return brackets
     .map(({ annualAbove, percent }, index) => ({
       amount: least(annual, brackets[index + 1]?.annualAbove ?? annual) - annualAbove,
@@ -103,9 +105,10 @@ export function taxSlices(
 }
 
 export function annualTax({ taxBrackets }: PayrollFigures, taxable: bigint): Fraction {
-  return taxSlices(taxBrackets, taxable)
-    .reduce((sum, { amount, percent }) => sum.add(exact(percent).mul(amount)), new Fraction(0))
-    .div(100);
+  const parts = taxSlices(taxBrackets, taxable).map(
+    ({ amount, percent }) => amount * BigInt(Math.round(percent * PARTS_PER_PERCENT)),
+  );
+  return new Fraction(total(parts), BigInt(100 * PARTS_PER_PERCENT));
 }
 
 /** A twelfth of the tax on twelve such months. */
@@ -149,7 +152,7 @@ export function settleGross(gross: bigint, period: PayPeriod, circumstances: Cir
 
 /** The total that leaves exactly this net pay. A rial more gross never adds more than a rial net, so one exists. */
 export function settleNet(net: bigint, period: PayPeriod, circumstances: Circumstances = {}): Settlement {
-  if (period.figures.taxBrackets.some(({ percent }) => exact(percent).gte(100))) {
+  if (period.figures.taxBrackets.some(({ percent }) => percent >= 100)) {
     throw new RangeError('Tax rates must be below 100%.');
   }
   const reaches = (gross: bigint): boolean => settleGross(gross, period, circumstances).net >= net;

@@ -34,12 +34,13 @@ export function earningSteps(
   const { monthDays, days = monthDays } = period;
   const { seniorityDaily = 0n } = work;
   const about = (value: Fraction): string => amount(timesRounded(1n, value));
-  const [daily, hourly] = [about(work.dailyWage.add(seniorityDaily)), about(hourlyWage)];
+  const daily = about(work.dailyWage.add(seniorityDaily));
+  const hourly = period.hours220 ? f`${daily} × 30 / 220` : f`${daily} / 7.33`;
   const line = (text: string, product: string, value: bigint): Step[] =>
     value > 0n ? [{ text, formula: `${product} = ${amount(value)}` }] : [];
   const hourlyStep = {
-    text: 'مزد یک ساعت، با پایهٔ سنوات؛ در محاسبه گرد نمی‌شود',
-    formula: `${daily} ${period.hours220 ? f`× 30 / 220` : f`/ 7.33`} ≈ ${hourly}`,
+    text: 'مزد یک ساعت، با پایهٔ سنوات',
+    formula: `${hourly} ≈ ${about(hourlyWage)}`,
   };
   return [
     ...line('مزد روزانه در روزهای کارکرد', f`${about(work.dailyWage)} × ${days}`, lines.wage),
@@ -52,9 +53,9 @@ export function earningSteps(
         )
       : []),
     ...(lines.overtime + lines.night + lines.friday > 0n ? [hourlyStep] : []),
-    ...line('اضافه‌کاری', f`1.4 × ${hourly} × ${Number(work.overtimeHours ?? 0)}`, lines.overtime),
-    ...line('فوق‌العادهٔ شب‌کاری', f`0.35 × ${hourly} × ${Number(work.nightHours ?? 0)}`, lines.night),
-    ...line('فوق‌العادهٔ جمعه‌کاری', f`0.4 × ${hourly} × ${Number(work.fridayHours ?? 0)}`, lines.friday),
+    ...line('اضافه‌کاری', f`1.4 × (${hourly}) × ${Number(work.overtimeHours ?? 0)}`, lines.overtime),
+    ...line('فوق‌العادهٔ شب‌کاری', f`0.35 × (${hourly}) × ${Number(work.nightHours ?? 0)}`, lines.night),
+    ...line('فوق‌العادهٔ جمعه‌کاری', f`0.4 × (${hourly}) × ${Number(work.fridayHours ?? 0)}`, lines.friday),
     ...line('فوق‌العادهٔ نوبت‌کاری', f`${Number(work.shiftPercent ?? 0)}% × ${daily} × ${days}`, lines.shift),
   ];
 }
@@ -66,7 +67,7 @@ function deductionSteps(pay: Settlement, period: PayPeriod, amount: Amount): Ste
     return terms.length > 1 ? `${terms.join(' − ')} = ${amount(result)}` : amount(result);
   };
   const slices = taxSlices(figures.taxBrackets, 12n * pay.taxable).map(
-    (slice) => f`${amount(slice.amount)} × ${Number(slice.percent)}%`,
+    (slice) => f`${amount(slice.amount)} × ${slice.percent}%`,
   );
   const insuranceShare = period.twoSevenths ? 'دو هفتم بیمهٔ کارگر' : 'بیمهٔ کارگر';
   return [

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { holds, multiply } from '../maths/testing/properties';
+import { multiply } from '../maths/testing/multiply';
+import { holds } from '../maths/testing/properties';
 import { geometricSeriesFactor, interestFactors } from './factors';
 import { internalRatesOfReturn } from './irr';
 import { cases } from './testing/economics.cases';

@@ -1,4 +1,4 @@
-import { exact, ratioToNumber } from '../maths/exact';
+import { abs, exactRate, ratioToNumber } from '../maths/exact';
 
 export const FACTOR_NAMES = ['F/P', 'P/F', 'P/A', 'A/P', 'F/A', 'A/F', 'P/G', 'A/G'] as const;
 export type FactorName = (typeof FACTOR_NAMES)[number];
@@ -9,9 +9,11 @@ export interface Quotient {
   d: bigint;
 }
 
-/** 1 + i, for a rate in percent. */
-export function growthFactor(percent: string): Quotient {
-  const factor = exact(percent).div(100).add(1);
+/** 1 + i, for a rate in percent. Two such factors, each raised to `periods`, can still be multiplied. */
+export function growthFactor(percent: string, periods: number): Quotient {
+  const factor = exactRate(percent, 2 * periods)
+    .div(100)
+    .add(1);
   if (factor.lte(0)) throw new RangeError('A rate must be above −100%.');
   return factor;
 }
@@ -20,16 +22,18 @@ const inverse = ({ n, d }: Quotient): Quotient => ({ n: d, d: n });
 
 /** The factors for flows at the ends of one or more periods. The gradient is 0 in period 1 and G in period 2. */
 export function exactFactors(percent: string, periods: number): Record<FactorName, Quotient> {
-  const { n: up, d: down } = growthFactor(percent);
+  const { n: up, d: down } = growthFactor(percent, periods);
   const count = BigInt(periods);
   const rate = up - down;
   const [grown, base] = [up ** count, down ** count];
-  // The future values of a uniform series and of a gradient, times `base`. Both divisions are exact.
-  const series = rate === 0n ? count : ((grown - base) * down) / rate;
-  const gradient = rate === 0n ? (count * (count - 1n)) / 2n : ((series - count * base) * down) / rate;
+  // The closed forms with their divisions left undone, which on Hermes cost more than the powers.
+  const unit = abs(rate) || 1n;
+  const gain = (grown - base) * down;
+  const series = rate === 0n ? count : abs(gain);
+  const gradient = rate === 0n ? (count * (count - 1n)) / 2n : (gain - count * base * rate) * down;
   const single = { n: grown, d: base };
-  const present = { n: series, d: grown };
-  const future = { n: series, d: base };
+  const present = { n: series, d: grown * unit };
+  const future = { n: series, d: base * unit };
   return {
     'F/P': single,
     'P/F': inverse(single),
@@ -37,8 +41,8 @@ export function exactFactors(percent: string, periods: number): Record<FactorNam
     'A/P': inverse(present),
     'F/A': future,
     'A/F': inverse(future),
-    'P/G': { n: gradient, d: grown },
-    'A/G': { n: gradient, d: series },
+    'P/G': { n: gradient, d: grown * unit * unit },
+    'A/G': { n: gradient, d: series * unit },
   };
 }
 
@@ -50,8 +54,8 @@ export function interestFactors(percent: string, periods: number): Record<Factor
 
 /** P/A₁ of a series that starts at A₁ in period 1 and then grows by a fixed percentage. */
 export function geometricSeriesFactor(percent: string, growthPercent: string, periods: number): number {
-  const interest = growthFactor(percent);
-  const growth = growthFactor(growthPercent);
+  const interest = growthFactor(percent, periods);
+  const growth = growthFactor(growthPercent, periods);
   const count = BigInt(periods);
   const [top, bottom] = [growth.n * interest.d, growth.d * interest.n];
   if (top === bottom) return ratioToNumber(count * interest.d, interest.n);

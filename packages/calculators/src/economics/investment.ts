@@ -37,6 +37,7 @@ function runningTotals(flows: readonly bigint[], growth: Quotient): Quotient[] {
   });
 }
 
+const times = (a: Quotient, b: Quotient): Quotient => ({ n: a.n * b.n, d: a.d * b.d });
 const final = (totals: readonly Quotient[]): Quotient => totals[totals.length - 1] ?? { n: 0n, d: 1n };
 
 /** The last time that the running total climbs to zero, interpolated within its period. */
@@ -59,11 +60,9 @@ export function appraiseInvestment(
   if (periods < 1) throw new RangeError('An investment needs at least two cash flows.');
   const { integers, scale } = toIntegers(flows.map(exact));
   const amount = ({ n, d }: Quotient): number => ratioToNumber(n, d * scale);
-  const [flat, growth, reinvestment] = [
-    growthFactor('0'),
-    growthFactor(percent),
-    growthFactor(reinvestPercent),
-  ];
+  const flat = { n: 1n, d: 1n };
+  const growth = growthFactor(percent, periods);
+  const reinvestment = growthFactor(reinvestPercent, periods);
 
   const plain = runningTotals(integers, flat);
   const discounted = runningTotals(integers, growth);
@@ -79,9 +78,8 @@ export function appraiseInvestment(
 
   return {
     npv: amount(net),
-    // The numerators of F/P and A/P equal net.d and cancel.
-    nfv: amount({ n: net.n, d: factors['F/P'].d }),
-    euaw: amount({ n: net.n, d: factors['A/P'].d }),
+    nfv: amount(times(net, factors['F/P'])),
+    euaw: amount(times(net, factors['A/P'])),
     signChanges: countSignChanges(integers),
     irr: internalRatesOfReturn(integers),
     mirr:

@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+const LARGEST_SAFE = BigInt(Number.MAX_SAFE_INTEGER);
 const DECIMAL = /^([+-]?)(?=\.?\d)(\d*)(?:\.(\d*))?(?:e([+-]?\d{1,3}))?$/i;
 
 /** The value that a Latin decimal spells, not the nearest double. */
@@ -11,6 +12,16 @@ export function exact(decimal: string): Fraction {
   const power = Number(exponent) - fraction.length;
   const scale = 10n ** BigInt(Math.abs(power));
   return power < 0 ? new Fraction(digits, scale) : new Fraction(digits * scale, 1n);
+}
+
+/** Hermes refuses a power of more than 65,536 bits, which is about 19,700 digits. */
+const MOST_DECIMALS_IN_A_POWER = 14_400;
+
+/** A rate that is to be compounded this many times: exact, unless its decimals would make the power too long. */
+export function exactRate(decimal: string, exponent: number): Fraction {
+  const value = exact(decimal);
+  const places = Math.floor(MOST_DECIMALS_IN_A_POWER / exponent);
+  return String(value.d).length > places ? value.round(places) : value;
 }
 
 export const numerator = (value: Fraction): bigint => value.s * value.n;
@@ -73,6 +84,7 @@ function splitRatio(n: bigint, d: bigint): { mantissa: number; exponent: number 
 /** n / d as a double, however long the two integers are. */
 export function ratioToNumber(n: bigint, d: bigint): number {
   if (n === 0n) return 0;
+  if (abs(n) <= LARGEST_SAFE && abs(d) <= LARGEST_SAFE) return Number(n) / Number(d);
   const { mantissa, exponent } = splitRatio(n, d);
   const half = exponent >> 1;
   return signOf(n) * signOf(d) * mantissa * 2 ** half * 2 ** (exponent - half) + 0;

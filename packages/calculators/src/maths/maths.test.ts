@@ -5,7 +5,8 @@ import { bitLength, exact, integerSqrt, toNumber } from './exact';
 import { solveLinearSystem, solveSystemExactly } from './linearSystem';
 import { solvePolynomial } from './polynomial';
 import { cases } from './testing/maths.cases';
-import { holds, multiply } from './testing/properties';
+import { multiply } from './testing/multiply';
+import { holds } from './testing/properties';
 
 test.each(cases)('$name', ({ run }) => run());
 

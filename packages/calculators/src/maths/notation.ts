@@ -9,6 +9,9 @@ const LONGEST_FRACTION = 10n ** 24n;
 
 export const SUBSCRIPTS = '₁₂₃';
 
+export const superscript = (whole: number): string =>
+  String(whole).replace(/./g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)] ?? '⁻');
+
 export interface Spelling {
   text: string;
   /** Nothing was rounded away. */
@@ -28,15 +31,11 @@ export function spell(n: bigint, d: bigint, digits = ROOT_DIGITS): Spelling {
   const kept = String(rounded).padStart(plain ? decimals + 1 : 1, '0');
   const point = plain ? kept.length - decimals : 1;
   const fraction = kept.slice(point).replace(/0+$/, '');
-  const power = String(kept.length - 1 - decimals).replace(
-    /./g,
-    (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)] ?? '⁻',
-  );
   const text = [
     n < 0n ? MINUS : '',
     formatNumber(BigInt(kept.slice(0, point))),
     fraction && `٫${toPersianDigits(fraction)}`,
-    plain ? '' : `×۱۰${power}`,
+    plain ? '' : `×۱۰${superscript(kept.length - 1 - decimals)}`,
   ].join('');
   return { text, exact: rounded * bottom === top };
 }

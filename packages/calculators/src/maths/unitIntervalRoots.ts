@@ -1,10 +1,11 @@
-import { abs, height, ratioToNumber, shifted, signOf } from './exact';
+import { abs, bitLength, height, ratioToNumber, shifted, signOf } from './exact';
 
 /** An integer polynomial with a non-zero constant term, highest power first. */
 interface Curve {
   integers: readonly bigint[];
   /** The same coefficients, scaled so that the largest is about 1. */
   doubles: readonly number[];
+  sizes: readonly number[];
   signChanges: number;
   /** Binary places of the fixed-point numbers that stand for x. */
   places: number;
@@ -24,7 +25,7 @@ function toCurve(coefficients: readonly bigint[], places: number): Curve {
   const doubles = integers.map((value) =>
     bits < 63 ? Number(value) / 2 ** bits : ratioToNumber(value, unit),
   );
-  return { integers, doubles, signChanges: countSignChanges(integers), places };
+  return { integers, doubles, sizes: doubles.map(Math.abs), signChanges: countSignChanges(integers), places };
 }
 
 function derivativeOf(curve: Curve): Curve {
@@ -62,29 +63,52 @@ function evaluate(curve: Curve, x: bigint): { value: bigint; slope: bigint } {
   return { value: abs(value) > BigInt(curve.integers.length) ? value : 0n, slope };
 }
 
-function signAt(curve: Curve, x: bigint): number {
+/** The sign at a turning point, which is known only to the last place: 0 means that the curve touches the axis. */
+function signNear(curve: Curve, x: bigint): number {
   return quickSign(curve, toDouble(x, curve)) || signOf(evaluate(curve, x).value);
 }
 
-/** Tries to prove by Taylor's theorem that an interval is clear of roots; failing that, says whether halving it will help. */
+/** The exact sign at the end of an interval, which is a short binary fraction. */
+function signAt(curve: Curve, x: bigint): number {
+  const quick = quickSign(curve, toDouble(x, curve));
+  if (quick !== 0) return quick;
+  const zeros = x === 0n ? curve.places : bitLength(x & -x) - 1;
+  const odd = shifted(x, -zeros);
+  const places = curve.places - zeros;
+  return signOf(curve.integers.reduce((sum, value, index) => sum * odd + shifted(value, index * places), 0n));
+}
+
+/** Enough for the remainder on a narrow interval to fall below a double's rounding. */
+const TAYLOR_TERMS = 10;
+
+/** Tries to prove by Taylor's theorem that an interval has no root; failing that, says if it is worth halving. */
 function survey(curve: Curve, from: number, to: number): 'clear' | 'wide' | 'narrow' {
   const middle = (from + to) / 2;
   const radius = (to - from) / 2 + to * Number.EPSILON;
-  let value = 0;
-  let slope = 0;
-  let maxValue = 0;
-  let maxSlope = 0;
-  let maxBend = 0;
-  for (const coefficient of curve.doubles) {
-    slope = slope * middle + value;
-    value = value * middle + coefficient;
-    maxBend = maxBend * to + maxSlope;
-    maxSlope = maxSlope * to + maxValue;
-    maxValue = maxValue * to + (coefficient < 0 ? -coefficient : coefficient);
+  const terms = curve.doubles.slice();
+  const bounds = curve.sizes.slice();
+  let size = 0;
+  let margin = 0;
+  let wide = false;
+  // Each synthetic division gives one more Taylor term, and a bound on that term and all later ones together.
+  for (let order = 0; order < TAYLOR_TERMS; order++) {
+    let term = 0;
+    let bound = 0;
+    for (let index = 0, end = terms.length - order; index < end; index++) {
+      terms[index] = term = term * middle + (terms[index] ?? 0);
+      bounds[index] = bound = bound * to + (bounds[index] ?? 0);
+    }
+    if (order === 0) {
+      size = bound;
+      margin = Math.abs(term) - size * roundingError(curve);
+      continue;
+    }
+    if (order === 1) wide = 16 * radius * bound > size;
+    if (margin > bound * radius ** order) return 'clear';
+    margin -= Math.abs(term) * radius ** order;
+    if (margin <= 0) break;
   }
-  const error = (maxValue + radius * maxSlope) * roundingError(curve);
-  if (Math.abs(value) > radius * (Math.abs(slope) + radius * maxBend) + error) return 'clear';
-  return 16 * radius * maxSlope > maxValue ? 'wide' : 'narrow';
+  return wide ? 'wide' : 'narrow';
 }
 
 /** The one root of a bracket: bisection while doubles can tell the sign, then Newton's method kept inside the bracket. */
@@ -130,7 +154,7 @@ function rootsBetween(curve: Curve, from: bigint, to: bigint): bigint[] {
   let start = from;
   let startSign = signAt(curve, from);
   for (const end of [...turningPoints, to]) {
-    const endSign = signAt(curve, end);
+    const endSign = end === to ? signAt(curve, end) : signNear(curve, end);
     if (endSign === 0) roots.push(end);
     else if (startSign === -endSign) roots.push(refine(curve, start, end, startSign));
     start = end;

@@ -1,3 +1,4 @@
+import { multiply } from '../../maths/testing/multiply';
 import { allClose, casesOf, rowsIn } from '../../maths/testing/rowsIn';
 import { check, close, same } from '../../model/testing/cases';
 import type { Case } from '../../model/testing/cases';
@@ -8,6 +9,7 @@ import { FACTOR_NAMES } from '../factors';
 import { factorsTool } from '../factorsTool';
 import { appraiseInvestment } from '../investment';
 import { investmentTool } from '../investmentTool';
+import { internalRatesOfReturn } from '../irr';
 import { CASH_FLOWS, EFFECTIVE_RATES, FACTORS, GEOMETRIC_SERIES, PROJECTS } from './references';
 
 const expand = (flows: string[]): string[] =>
@@ -85,6 +87,20 @@ export const cases: Case[] = [
       );
     },
   ),
+  {
+    name: 'five rates a tenth of a point apart are all found among 601 flows',
+    run() {
+      const rest = Array.from({ length: 596 }, (_, period) => BigInt(1 + ((period * period) % 997)));
+      const flows = [1010n, 1011n, 1012n, 1013n, 1014n]
+        .map((growth) => [1000n, -growth])
+        .reduce(multiply, rest);
+      same(internalRatesOfReturn(flows), [0.01, 0.011, 0.012, 0.013, 0.014]);
+    },
+  },
+  {
+    name: 'a root repeated fifty times is one rate, though the curve is all but flat around it',
+    run: () => same(internalRatesOfReturn(Array(50).fill([1n, -1n]).reduce(multiply)), [0]),
+  },
   {
     name: 'a rate of return that would mislead comes with the reason',
     run() {
