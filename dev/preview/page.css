@@ -29,6 +29,10 @@ body,
 #root {
   display: flex;
 }
+/* On a phone, a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}
 /* A phone draws no ring inside a field; the kit marks focus on the field's border. */
 input,
 textarea {

@@ -1,9 +1,11 @@
 import type { RunningServer } from '../../server/src/server';
 import { testLogins } from '../logins';
+import { loadChats } from './chat';
 import { createStage, type Stage } from './stage';
 
 const samples: Record<string, (stage: Stage) => Promise<unknown>> = {
   logins: (stage) => Promise.all(Object.values(testLogins).map(stage.as)),
+  chats: loadChats,
 };
 
 /** Loads each area's sample content into a database once. */

@@ -5,6 +5,7 @@ import { connectionSlice } from './slices/connection';
 import { downloadProgressSlice } from './slices/downloadProgress';
 import { downloadsSlice, downloadsState } from './slices/downloads';
 import { draftsSlice, draftsState } from './slices/drafts';
+import { outboxSlice, outboxState } from './slices/outbox';
 import { preferencesSlice, preferencesState } from './slices/preferences';
 import { readingSlice, readingState } from './slices/reading';
 import { sessionSlice, sessionState } from './slices/session';
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   downloadProgressSlice,
   downloadsSlice,
   draftsSlice,
+  outboxSlice,
   preferencesSlice,
   readingSlice,
   sessionSlice,
@@ -34,6 +36,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const keptSlices: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
   downloads: downloadsState,
   drafts: draftsState,
+  outbox: outboxState,
   preferences: preferencesState,
   reading: readingState,
   session: sessionState,

@@ -7,6 +7,7 @@ export const accountStrings = {
   roles: { member: 'عضو', team: 'عضو تیم تخصصی', moderator: 'ناظر' },
   groups: { work: 'میز کار', activity: 'فعالیت‌های من', more: 'بیشتر' },
   rows: {
+    chats: { title: 'گفت‌وگوها', subtitle: 'پیام‌های شما با کارفرماها و دیگران' },
     downloads: { title: 'دانلودها', subtitle: 'بدون اینترنت هم باز می‌شوند' },
   },
   display: {

@@ -4,6 +4,7 @@ import { useUser } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
 import { shellStrings } from '../../strings/shell';
 import { type Action, TabHeader } from '../common';
+import { InboxBell } from '../inbox/InboxBell';
 
 /** The header of every tab but Tools. */
 export function AppHeader({ pill }: { pill?: Action }): ReactElement {
@@ -12,6 +13,7 @@ export function AppHeader({ pill }: { pill?: Action }): ReactElement {
   return (
     <TabHeader
       pill={pill}
+      actions={<InboxBell />}
       account={{
         label: shellStrings.account,
         name: user?.displayName,

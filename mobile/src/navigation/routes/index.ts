@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRoutes } from './account';
+import type { ChatRoutes } from './chat';
 import type { FileRoutes } from './files';
 import type { LibraryRoutes } from './library';
 import type { ShellRoutes, TabRoutes } from './shell';
@@ -12,6 +13,7 @@ import type { ToolRoutes } from './tools';
 // prettier-ignore
 export type Routes =
   & AccountRoutes
+  & ChatRoutes
   & FileRoutes
   & LibraryRoutes
   & ShellRoutes

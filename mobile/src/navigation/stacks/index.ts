@@ -1,5 +1,6 @@
 import type { Routes } from '../routes';
 import { accountScreens } from './account';
+import { chatScreens } from './chat';
 import { fileScreens } from './files';
 import { libraryScreens } from './library';
 import { steelScreens } from './steel';
@@ -15,6 +16,7 @@ export const toolsTabScreens = {
 
 export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...accountScreens,
+  ...chatScreens,
   ...fileScreens,
   ...libraryScreens,
   ...submissionScreens,

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { ErrorBoundary, TabBar, type TabItem, useKeyboardOpen } from '../../components/common';
+import { useUnread } from '../../hooks/useUnread';
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import { LibraryScreen } from '../../screens/library/LibraryScreen';
 import { SocialScreen } from '../../screens/social/SocialScreen';
@@ -22,6 +23,7 @@ const tabs: TabItem[] = [
 ];
 
 function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+  const unreadChats = useUnread('chats');
   if (useKeyboardOpen()) return null;
 
   function select(name: string): void {
@@ -31,7 +33,8 @@ function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement | nu
     navigation.navigate(name, route?.params);
   }
 
-  return <TabBar tabs={tabs} active={state.routeNames[state.index] ?? 'Home'} onSelect={select} />;
+  const marked = tabs.map((tab) => ({ ...tab, dot: tab.key === 'Social' && unreadChats > 0 }));
+  return <TabBar tabs={marked} active={state.routeNames[state.index] ?? 'Home'} onSelect={select} />;
 }
 
 const ToolsStack = (): ReactElement => <ScreenStack first="Tools" screens={toolsTabScreens} />;

@@ -21,6 +21,14 @@ interface AccountRow {
 /** Every way out of the Account screen, in order within its group. */
 const accountRows: AccountRow[] = [
   {
+    ...accountStrings.rows.chats,
+    icon: 'chatbubbles-outline',
+    hue: 'violet',
+    group: 'activity',
+    shownTo: 'member',
+    open: (navigation) => navigation.navigate('Chats'),
+  },
+  {
     ...accountStrings.rows.downloads,
     icon: 'download-outline',
     hue: 'emerald',

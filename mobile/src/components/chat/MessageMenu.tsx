@@ -1,0 +1,58 @@
+import { formatDateTime } from '@pargar/persian';
+import type { ReactElement } from 'react';
+import { useDevice } from '../../device';
+import { useAppDispatch } from '../../hooks/useStore';
+import { messageLeftOutbox, messageQueued } from '../../store/slices/outbox';
+import { chatStrings } from '../../strings/chat';
+import { describeFailure, describeReason } from '../../strings/errors';
+import { ActionSheet, useToast } from '../common';
+import { isSent, type ThreadMessage } from './threadRows';
+
+function describeState(message: ThreadMessage): string {
+  if (isSent(message)) return formatDateTime(message.sentAt);
+  if (!message.refusal) return chatStrings.marks.queued;
+  const [reason] = Object.values(message.refusal.fields ?? {});
+  return reason ? describeReason(reason) : describeFailure(message.refusal);
+}
+
+export function MessageMenu({
+  message,
+  onClose,
+}: {
+  message: ThreadMessage;
+  onClose: () => void;
+}): ReactElement {
+  const { clipboard } = useDevice();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const { text } = message;
+  const unsent = !isSent(message) && message;
+
+  return (
+    <ActionSheet
+      open
+      onClose={onClose}
+      title={chatStrings.message}
+      subtitle={describeState(message)}
+      actions={[
+        unsent &&
+          unsent.refusal && {
+            label: chatStrings.resend,
+            icon: 'refresh',
+            onPress: () => dispatch(messageQueued(unsent)),
+          },
+        text !== null && {
+          label: chatStrings.copy,
+          icon: 'copy-outline',
+          onPress: () => clipboard.write(text).then(() => toast(chatStrings.copied)),
+        },
+        unsent && {
+          label: chatStrings.discard,
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: () => dispatch(messageLeftOutbox(unsent.clientId)),
+        },
+      ]}
+    />
+  );
+}
