@@ -85,15 +85,6 @@ export const buriedCableTool = defineTool({
       units: CELSIUS,
       default: 25,
       min: -30,
-      half: true,
-      advanced: true,
-    }),
-    parallel: field.number({
-      label: 'تعداد کابل موازی',
-      default: 1,
-      integer: true,
-      max: 20,
-      half: true,
       advanced: true,
     }),
     soilResistivity: field.number({
@@ -112,6 +103,15 @@ export const buriedCableTool = defineTool({
       half: true,
       advanced: true,
     }),
+    parallel: field.number({
+      label: 'تعداد کابل موازی',
+      default: 1,
+      hint: 'در همین مدار',
+      integer: true,
+      max: 20,
+      half: true,
+      advanced: true,
+    }),
     clearance: field.choice({
       label: 'فاصلهٔ بین کابل‌ها',
       options: [
@@ -120,14 +120,12 @@ export const buriedCableTool = defineTool({
         { value: '0.125m', label: '۱۲٫۵ سانتی‌متر' },
         ...APART,
       ],
-      half: true,
       advanced: true,
       when: { method: 'D2' },
     }),
     ductClearance: field.choice({
       label: 'فاصلهٔ بین لوله‌ها',
       options: [TOUCHING, ...APART, { value: '1m', label: '۱ متر' }],
-      half: true,
       advanced: true,
       when: { method: 'D1' },
     }),

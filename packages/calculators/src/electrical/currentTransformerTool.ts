@@ -97,6 +97,7 @@ const fields = {
 };
 
 interface Saturation {
+  saturates?: boolean;
   warning?: WarningBlock;
   rows: ResultRow[];
   steps: Step[];
@@ -133,6 +134,7 @@ function saturation(input: Input<typeof fields>, { primary, burden }: CtSelectio
   const required = faultCurrent / primary;
   const adequate = atLeast(effective, required);
   return {
+    saturates: !adequate,
     warning: adequate
       ? undefined
       : warning(
@@ -195,6 +197,7 @@ export const currentTransformerTool = defineTool({
     const rated = input.ratedBurden ?? input.installedBurden ?? selection.ratedBurden;
     const metering = input.use === 'metering';
     const protection: Saturation = metering ? { rows: [], steps: [] } : saturation(input, selection);
+    const misloaded = burdenWarning(metering, burden, rated);
     const label = 'نسبت تبدیل';
     return present<Block>(
       primary
@@ -203,6 +206,7 @@ export const currentTransformerTool = defineTool({
             label,
             value: f`${typedText(primary)} / ${secondary} A`,
             ltr: true,
+            tone: (metering ? misloaded : protection.saturates) ? 'bad' : undefined,
             note: rated ? f`با بردن نامی ${rated} ولت‌آمپر` : undefined,
           }
         : {
@@ -212,7 +216,7 @@ export const currentTransformerTool = defineTool({
             tone: 'bad',
             note: 'جدول در ۷۵۰۰ آمپر تمام می‌شود. ترانس ویژه را از سازنده بخواهید.',
           },
-      burdenWarning(metering, burden, rated),
+      misloaded,
       protection.warning,
       CT_TRADE_PRIMARIES.includes(primary ?? 0) &&
         info('این جریان اولیه اندازهٔ رایج بازار است و در سری IEC نیست.'),

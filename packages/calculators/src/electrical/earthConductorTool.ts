@@ -31,7 +31,8 @@ export const earthConductorTool = defineTool({
   fields: {
     phaseSize: field.number({ label: 'سطح مقطع هادی فاز', unit: 'mm²' }),
     faultCurrent: field.number({
-      label: 'جریان خطای زمین',
+      label: 'جریان خطا',
+      hint: 'اتصال فاز به زمین',
       units: KILOAMPERES,
       max: 300_000,
       optional: true,

@@ -88,14 +88,22 @@ export function orificeResult(found: 'flow' | 'bore', input: OrificeInput, fluid
       ? `برابر ${num(hourly, { digits: 4 })} متر مکعب در ساعت، در شرایط خط`
       : `با نسبت قطر ${num(flow.beta, { digits: 3 })}`;
   const note = valid ? usual : 'بیرون از محدودهٔ روش؛ به این عدد تکیه نکنید.';
+  const tone = valid ? undefined : 'bad';
   const search = found === 'bore' && {
     text: 'قطر سوراخ با نصف کردن پیاپی بازه پیدا شد. گام‌های بعد نشان می‌دهند که همان دبی را می‌دهد',
     formula: f`d = ${input.boreDiameter * 1000} mm`,
   };
   return present<Block>(
     found === 'flow'
-      ? { kind: 'figure', label: 'دبی جرمی', value: flow.massFlow, unit: 'kg/s', digits: 4, note }
-      : { kind: 'figure', label: 'قطر سوراخ اوریفیس', value: input.boreDiameter * 1000, unit: 'mm', note },
+      ? { kind: 'figure', label: 'دبی جرمی', value: flow.massFlow, unit: 'kg/s', digits: 4, note, tone }
+      : {
+          kind: 'figure',
+          label: 'قطر سوراخ اوریفیس',
+          value: input.boreDiameter * 1000,
+          unit: 'mm',
+          note,
+          tone,
+        },
     ...flow.violations.map((limit) => warning(limitText(limit, input, flow))),
     fluid.caution,
     {

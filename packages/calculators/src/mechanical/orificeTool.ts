@@ -102,7 +102,6 @@ const fields = {
     default: 20,
     min: -200,
     max: 1500,
-    half: true,
     when: { fluid: BY_MOLAR_MASS },
   }),
   molarMass: field.number({

@@ -94,6 +94,7 @@ export const cases: Case[] = [
         leadLength: 50,
         deviceBurden: 0.5,
       };
+      same(varied(ct, { ...relay, windingResistance: 2, faultCurrent: 25 }).figure.tone, 'bad');
       same(warns(ct, { ...relay, faultCurrent: 12.5 }, 'کنترل نشد'), true);
       close(
         varied(ct, { ...relay, windingResistance: 2, faultCurrent: 12.5 }).value('ضریب حد دقت لازم'),
