@@ -66,9 +66,13 @@ function blend(color: string, ground: string, share: number): string {
   return `#${channels.map((value) => value.toString(16).padStart(2, '0')).join('')}`;
 }
 
-function huesOn(ground: string, mode: 'light' | 'dark'): Palette['hues'] {
+function huesOn(
+  ground: string,
+  textOf: (source: { light: string; dark: string }) => string,
+): Palette['hues'] {
   const shades = (hue: Hue): HueShades => {
-    const { base, fill, [mode]: text } = hueSources[hue];
+    const { base, fill } = hueSources[hue];
+    const text = textOf(hueSources[hue]);
     return { base, fill, text, tint: blend(base, ground, 0.12), border: blend(base, ground, 0.3) };
   };
   return {
@@ -94,7 +98,7 @@ const light: Palette = {
     text: '#111827',
     muted: '#656b79',
   },
-  hues: huesOn('#ffffff', 'light'),
+  hues: huesOn('#ffffff', (source) => source.light),
 };
 
 const dark: Palette = {
@@ -109,10 +113,10 @@ const dark: Palette = {
     text: '#f0f0f5',
     muted: '#9393a6',
   },
-  hues: huesOn('#111118', 'dark'),
+  hues: huesOn('#111118', (source) => source.dark),
 };
 
-const violetHues = huesOn('#2e1065', 'dark');
+const violetHues = huesOn('#2e1065', (source) => blend(source.dark, '#ffffff', 0.65));
 
 /** The violet page of sign-in, in both modes. Violet takes blue's place as the working colour. */
 const signIn: Palette = {
@@ -129,8 +133,7 @@ const signIn: Palette = {
   },
   hues: {
     ...violetHues,
-    blue: { ...violetHues.violet, text: '#c4b5fd' },
-    red: { ...violetHues.red, text: '#fca5a5' },
+    blue: violetHues.violet,
   },
 };
 

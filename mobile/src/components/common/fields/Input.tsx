@@ -49,6 +49,8 @@ export function Input({
     textAlign: inputAlignment[align],
     textAlignVertical: rest.multiline ? 'top' : 'center',
     writingDirection: ltr ? 'ltr' : 'rtl',
+    // Android ignores writingDirection, and orders text that has no letter by the view's own direction.
+    direction: ltr ? 'ltr' : 'rtl',
   };
   const Box = inSheet ? BottomSheetTextInput : TextInput;
   return (
