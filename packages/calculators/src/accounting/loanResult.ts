@@ -1,6 +1,6 @@
 import { effectiveRate } from '../economics/factors';
 import { abs, total } from '../maths/exact';
-import { superscript } from '../maths/notation';
+import { bracketed, superscript } from '../maths/notation';
 import { f, num } from '../model';
 import type { Block, Context, FigureBlock, ResultRow, SeriesBlock, Step, WarningBlock } from '../model';
 import { annuityLoan, oldFormulaLoan, qarzLoan, trueMonthlyRate } from './loan';
@@ -98,6 +98,8 @@ export function annuityResult(terms: LoanTerms, writers: Writers): Block[] {
   const percent = Number(terms.annualPercent);
   const monthlyRate = percent / 1200;
   const [P, A, r] = [amount(terms.principal), amount(loan.installment), num(monthlyRate, { digits: 8 })];
+  const gain = Math.expm1(terms.months * Math.log1p(monthlyRate));
+  const q = num(1 + gain, { digits: 10 });
   const firstCharge = loan.rows[0]?.charge ?? 0n;
   const steps: Step[] =
     percent === 0
@@ -110,8 +112,12 @@ export function annuityResult(terms: LoanTerms, writers: Writers): Block[] {
       : [
           { text: 'نرخ ماهانه', formula: f`r = ${num(percent, { digits: 12 })} / 1200 = ${r}` },
           {
+            text: 'رشد یک ریال تا پایان وام',
+            formula: f`q = (1 + r)ⁿ = (1 + ${r})${superscript(terms.months)} = ${q}`,
+          },
+          {
             text: 'قسط ماهانه',
-            formula: f`A = P × r(1 + r)ⁿ / ((1 + r)ⁿ − 1)\n= ${P} × ${r} × (1 + ${r})${superscript(terms.months)} / ((1 + ${r})${superscript(terms.months)} − 1)\n= ${A}`,
+            formula: f`A = P × r × q / (q − 1)\n= ${P} × ${r} × ${q} / ${bracketed(num(gain, { digits: 10 }))}\n≈ ${A}`,
           },
           {
             text: 'سود هر ماه از ماندهٔ همان ماه حساب می‌شود و بقیهٔ قسط از اصل کم می‌کند. سود ماه اول',

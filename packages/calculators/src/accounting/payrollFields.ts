@@ -5,6 +5,8 @@ import type { Context, Input, Today, WarningBlock } from '../model';
 import { PAYROLL_YEARS, payrollFigures } from './payrollYears';
 import type { PayrollFigures } from './payrollYears';
 
+const MILLION = 1_000_000;
+
 export const yearText = (year: number): string => toPersianDigits(String(year));
 
 export const yearField = field.choice({
@@ -19,7 +21,7 @@ export const yearField = field.choice({
       voucher,
       marriage,
       perChild,
-      taxBrackets: taxBrackets.map((row) => ({ ...row })),
+      taxBrackets: taxBrackets.map(({ annualAbove, percent }) => [Number(annualAbove) / MILLION, percent]),
     };
   },
 });
@@ -55,12 +57,12 @@ export const allowanceFields = {
 
 export const taxBracketsField = field.list({
   label: 'پله‌های مالیات حقوق',
-  hint: 'مبلغ‌ها سالانه‌اند. مبلغ پلهٔ اول همان سقف معافیت است.',
+  hint: 'درآمد سالانه را به میلیون ریال بنویسید. مبلغ پلهٔ اول همان سقف معافیت است.',
   rowName: 'پله',
   maxRows: 10,
   columns: {
-    annualAbove: field.money({ label: 'درآمد سالانه بیش از', min: 0 }),
-    percent: field.number({ label: 'نرخ مالیات', unit: 'درصد', min: 0, max: 90 }),
+    millions: field.number({ label: 'درآمد بیش از', min: 0, max: 1e9 }),
+    percent: field.number({ label: 'درصد مالیات', min: 0, max: 90 }),
   },
   ...EDITED,
 });
@@ -72,10 +74,14 @@ type EditedFigures = Partial<
 /** The chosen year's figures, with the user's edits. */
 export function figuresOf(input: EditedFigures & { year: string }): PayrollFigures {
   const figures = payrollFigures(Number(input.year));
-  const taxBrackets = input.taxBrackets ?? figures.taxBrackets;
+  const taxBrackets =
+    input.taxBrackets?.map(({ millions, percent }) => ({
+      annualAbove: BigInt(Math.round(millions * MILLION)),
+      percent,
+    })) ?? figures.taxBrackets;
   taxBrackets.forEach(({ annualAbove }, index) => {
     if (annualAbove <= (taxBrackets[index - 1]?.annualAbove ?? -1n)) {
-      blame(`taxBrackets.${index}.annualAbove`, 'مبلغی بیشتر از پلهٔ قبل بنویسید.');
+      blame(`taxBrackets.${index}.millions`, 'مبلغی بیشتر از پلهٔ قبل بنویسید.');
     }
   });
   return {

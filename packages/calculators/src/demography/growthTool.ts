@@ -1,5 +1,5 @@
 import { toPersianDigits } from '@pargar/persian';
-import { bracketed } from '../maths/notation';
+import { bracketed, superscript } from '../maths/notation';
 import { defineTool, f, field, num, sample, shown } from '../model';
 import type { Block, GraphBlock, HandOverBlock, Preset, ResultRow, Step } from '../model';
 import { CENSUS_CREDIT, CENSUS_TOTALS } from './census';
@@ -44,7 +44,10 @@ function project(
       { label: 'نرخ رشد نمایی (پیوسته)', value: 100 * exponential, unit: '٪', digits: 4 },
     ],
     steps: [
-      { text: 'پیش‌بینی هندسی', formula: f`P(1 + r)^k = ${population} × (1 + ${r})^${ahead} = ${projected}` },
+      {
+        text: 'پیش‌بینی هندسی',
+        formula: f`P(1 + r)^k = ${population} × (1 + ${r})${superscript(ahead)} = ${projected}`,
+      },
       ...(span ? [{ text: spanName, formula: f`ln 2 / |ln(1 + ${r})| = ${span}` }] : []),
     ],
     graph: {
@@ -152,7 +155,14 @@ export const growthTool = defineTool({
       half: true,
       ...FROM_RATE,
     }),
-    ahead: field.number({ label: 'افق پیش‌بینی', unit: 'سال بعد', default: 10, max: 200, half: true }),
+    ahead: field.number({
+      label: 'افق پیش‌بینی',
+      unit: 'سال بعد',
+      default: 10,
+      integer: true,
+      max: 200,
+      half: true,
+    }),
     census: field.choice({
       label: 'پر کردن از سرشماری‌های ایران',
       options: CENSUS_PERIODS,

@@ -85,7 +85,7 @@ function cubicSteps(a: Fraction, b: Fraction, c: Fraction, d: Fraction, answer: 
         text: 'دلتا مثبت است، پس یک ریشه حقیقی و دو ریشه مختلط است',
         formula: f`u = ³√(−q / 2 + √Δ) ≈ ${rounded(u)}\nv = ³√(−q / 2 − √Δ) ≈ ${rounded(v)}`,
       },
-      { text: 'سه مقدار t از فرمول کاردانو', formula: f`t = u + v\nt = −(u + v) / 2 ± i√3(u − v) / 2` },
+      { text: 'سه مقدار t از فرمول کاردانو', formula: f`t = u + v\nt = −(u + v) / 2 ± (u − v)i√3 / 2` },
     ];
   };
 

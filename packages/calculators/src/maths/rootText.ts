@@ -21,7 +21,12 @@ const nameOf = (index: number, roots: readonly PreciseRoot[]): string =>
 
 /** One line for each real root and one for a complex pair, with enough digits to tell close roots apart. */
 export function rootLines(roots: readonly PreciseRoot[], digits = ROOT_DIGITS): string[] {
-  const reals = roots.filter(({ im }) => im === 0n).map((root) => spell(root.re, root.denominator, digits));
+  const reals = roots
+    .filter(({ im }) => im === 0n)
+    .map(({ re, denominator }) => {
+      const inFull = spell(re, denominator, digits + 4);
+      return inFull.exact ? inFull : spell(re, denominator, digits);
+    });
   const distinct = new Set(reals.map(({ text }) => text)).size === reals.length;
   if (!distinct && digits < MOST_DIGITS) return rootLines(roots, digits + 4);
 

@@ -32,7 +32,7 @@ export const LAND_USES: readonly LandUseKind[] = [
   },
   { value: 'religious', label: 'مذهبی', suggested: 0.5, hint: 'از طرح یک شهر کوچک' },
   { value: 'sports', label: 'ورزشی', suggested: 1.2, hint: UNSOURCED },
-  { value: 'health', label: 'درمانی', suggested: 1, hint: UNSOURCED },
+  { value: 'health', label: 'بهداشتی و درمانی', suggested: 1, hint: UNSOURCED },
   { value: 'cultural', label: 'فرهنگی ـ هنری', suggested: 0.4, hint: UNSOURCED },
   { value: 'utilities', label: 'تأسیسات شهری' },
   { value: 'facilities', label: 'تجهیزات شهری' },

@@ -1,7 +1,7 @@
 import { exact } from '../maths/exact';
 import { perHundred, sum } from '../maths/ratio';
 import { blame, defineTool, f, field, num } from '../model';
-import type { Block, ResultRow, Step } from '../model';
+import type { Block, ResultRow, Step, Tone } from '../model';
 import { landUseBalance } from './landUse';
 import type { LandUseBalance, LandUseStatus } from './landUse';
 import { LAND_USES, residentialCeiling } from './landUseStandards';
@@ -17,24 +17,31 @@ interface Assessed extends LandUseBalance {
   service: boolean;
 }
 
-const STATUS: Record<LandUseStatus, Pick<ResultRow, 'note' | 'tone'>> = {
-  shortfall: { note: 'کمبود', tone: 'bad' },
-  met: { note: 'برابر با نیاز', tone: 'good' },
-  surplus: { note: 'مازاد', tone: 'good' },
-  'within-ceiling': { note: 'فاصله تا سقف' },
-  'above-ceiling': { note: 'بیش از سقف', tone: 'bad' },
+const STATUS: Record<LandUseStatus, { name: string; tone?: Tone }> = {
+  shortfall: { name: 'کمبود', tone: 'bad' },
+  met: { name: 'برابر با نیاز', tone: 'good' },
+  surplus: { name: 'مازاد', tone: 'good' },
+  'within-ceiling': { name: 'فاصله تا سقف' },
+  'above-ceiling': { name: 'بیش از سقف', tone: 'bad' },
 };
 
 const SQUARE_METRES = 'متر مربع';
 const PEOPLE = { unit: 'نفر', integer: true, max: 1e9 } as const;
 const kindOf = (use: string): LandUseKind | undefined => LAND_USES.find(({ value }) => value === use);
 
+function balanceRow({ label, perCapita, standard = 0, comparison }: Assessed): ResultRow[] {
+  if (!comparison) return [];
+  const { name, tone } = STATUS[comparison.status];
+  const note = `سرانهٔ موجود ${num(perCapita, { digits: 3 })}، معیار ${num(standard)}`;
+  return [{ label: `${label}: ${name}`, value: comparison.gap, unit: SQUARE_METRES, note, tone }];
+}
+
 function stepOf({ label, area, people, perCapita, standard, horizonPeople, comparison }: Assessed): Step {
   const existing = f`${area} / ${people} = ${perCapita}`;
   if (!comparison || standard === undefined) return { text: `${label}: سرانهٔ موجود`, formula: existing };
   const { required, gap, status } = comparison;
   return {
-    text: `${label}: سرانهٔ موجود، مساحت معیار و ${status === 'met' ? 'اختلاف' : STATUS[status].note}`,
+    text: `${label}: سرانهٔ موجود، مساحت معیار و ${status === 'met' ? 'اختلاف' : STATUS[status].name}`,
     formula: f`${existing}\n${standard} × ${horizonPeople} = ${required}\n${Math.max(area, required)} − ${Math.min(area, required)} = ${gap}`,
   };
 }
@@ -44,9 +51,7 @@ function landUseResult(uses: readonly Assessed[], population: number): Block[] {
   const shortfalls = uses.flatMap(({ comparison }) =>
     comparison?.status === 'shortfall' ? comparison.gap : [],
   );
-  const balances = uses.flatMap(({ label, comparison }) =>
-    comparison ? { label, value: comparison.gap, unit: SQUARE_METRES, ...STATUS[comparison.status] } : [],
-  );
+  const balances = uses.flatMap(balanceRow);
   const services = uses.filter(({ service }) => service);
   const charted = services.length > 0 ? services : uses;
   const standards = { label: 'معیار', values: services.map(({ standard = 0 }) => standard) };
@@ -163,19 +168,17 @@ export const landUseTool = defineTool({
         area: field.number({
           label: 'مساحت موجود',
           units: [
-            { id: 'm2', label: 'm²', factor: 1 },
+            { id: 'm2', label: SQUARE_METRES, factor: 1 },
             { id: 'ha', label: 'هکتار', factor: 10_000 },
           ],
           min: 0,
-          half: true,
         }),
         standard: field.number({
           label: 'سرانهٔ معیار',
-          unit: 'm²',
+          unit: SQUARE_METRES,
           min: 0,
           max: 10_000,
           optional: true,
-          half: true,
         }),
       },
       headings: {

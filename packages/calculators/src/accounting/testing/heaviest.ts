@@ -8,6 +8,6 @@ export const heaviest: Record<string, Preset> = {
     mode: 'net',
     amount: 10n ** 15n,
     editFigures: true,
-    taxBrackets: Array.from({ length: 10 }, (_, step) => [BigInt(step) * 10n ** 9n, LONGEST_RATE]),
+    taxBrackets: Array.from({ length: 10 }, (_, step) => [1000 * step, LONGEST_RATE]),
   },
 };

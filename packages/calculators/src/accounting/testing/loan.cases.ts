@@ -1,9 +1,10 @@
 import { allClose, allEqual, casesOf } from '../../maths/testing/rowsIn';
-import { check, same } from '../../model/testing/cases';
+import { check, close, same } from '../../model/testing/cases';
 import type { Case } from '../../model/testing/cases';
 import { errorsOf, resultOf } from '../../model/testing/typeInto';
 import { annuityLoan, oldFormulaLoan, qarzLoan, trueMonthlyRate } from '../loan';
 import { loanTool } from '../loanTool';
+import { heaviest } from './heaviest';
 import { ANNUITY_LOANS, OLD_FORMULA_LOANS, QARZ_LOANS } from './references';
 
 const termsOf = ([principal, annualPercent, months]: string[]) => ({
@@ -40,6 +41,17 @@ export const cases: Case[] = [
     run() {
       const { figure, warnings } = resultOf(loanTool);
       same([figure.value, figure.note, warnings], [9_167_999n, 'سود کل: ۱۰٬۰۱۵٬۹۹۱ ریال', []]);
+    },
+  },
+  {
+    name: 'the longest rate over the longest term stays within what Hermes can raise to a power',
+    run() {
+      const rate = Number(heaviest.loan.rate) / 1200;
+      close(
+        Number(resultOf(loanTool, heaviest.loan).figure.value),
+        (1e15 * rate) / (1 - (1 + rate) ** -600),
+        1e-13,
+      );
     },
   },
   {

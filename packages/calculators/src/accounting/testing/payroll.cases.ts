@@ -104,7 +104,7 @@ export const cases: Case[] = [
         net({ year: '1404', wage: 900_000_000n }),
       );
       same(
-        net({ editFigures: true, minDailyWage: 1000n, housing: 0n, voucher: 0n, taxBrackets: [[0n, 10]] }),
+        net({ editFigures: true, minDailyWage: 1000n, housing: 0n, voucher: 0n, taxBrackets: [[0, 10]] }),
         25_110n,
       );
     },
@@ -143,11 +143,11 @@ export const cases: Case[] = [
         blamed({
           editFigures: true,
           taxBrackets: [
-            [9n, 10],
-            [9n, 20],
+            [9, 10],
+            [9, 20],
           ],
         }),
-        ['taxBrackets.1.annualAbove'],
+        ['taxBrackets.1.millions'],
       );
     },
   },

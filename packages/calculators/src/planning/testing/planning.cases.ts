@@ -73,7 +73,7 @@ export const cases: Case[] = [
           ['religious', 4101],
         ],
       });
-      same([value('اداری و انتظامی'), value('مذهبی'), figure.value], [5881, 718, 6599]);
+      same([value('اداری و انتظامی: کمبود'), value('مذهبی: کمبود'), figure.value], [5881, 718, 6599]);
       allClose(
         tables[0].rows.flatMap((row) => [row[3], row[5]]),
         ['0.889811164142', '14457', '0.425503216435', '4819'],
