@@ -8,6 +8,7 @@ import { draftsSlice, draftsState } from './slices/drafts';
 import { outboxSlice, outboxState } from './slices/outbox';
 import { preferencesSlice, preferencesState } from './slices/preferences';
 import { readingSlice, readingState } from './slices/reading';
+import { recentSearchesSlice, recentSearchesState } from './slices/recentSearches';
 import { sessionSlice, sessionState } from './slices/session';
 import { toolHistorySlice, toolHistoryState } from './slices/toolHistory';
 import { toolsSlice, toolsState } from './slices/tools';
@@ -23,6 +24,7 @@ export const rootReducer = combineSlices(
   outboxSlice,
   preferencesSlice,
   readingSlice,
+  recentSearchesSlice,
   sessionSlice,
   toolHistorySlice,
   toolsSlice,
@@ -39,6 +41,7 @@ export const keptSlices: { [Name in keyof RootState]?: z.ZodType<RootState[Name]
   outbox: outboxState,
   preferences: preferencesState,
   reading: readingState,
+  recentSearches: recentSearchesState,
   session: sessionState,
   toolHistory: toolHistoryState,
   tools: toolsState,

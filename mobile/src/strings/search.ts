@@ -24,6 +24,7 @@ export const searchStrings = {
   forget: (query: string) => `حذف «${query}» از جست‌وجوهای اخیر`,
   idleTitle: 'دنبال چه می‌گردید؟',
   idleHint: 'آگهی استخدام، جزوه، ویدئو، کالا، ابزار محاسبه یا مقطع فولادی را با نامش پیدا کنید.',
+  suggested: 'پیشنهادها',
   examples: ['کارآموز', 'اتوکد', 'مقاومت مصالح', 'قسط وام', 'IPE 180'],
 
   nothing: (query: string) => `برای «${isolate(query)}» چیزی پیدا نشد`,

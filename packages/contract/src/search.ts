@@ -57,4 +57,13 @@ export const searchRoutes = {
     query: searchQuery,
     reply: searchResults,
   }),
+  /** One group alone, in the shape of any other list. */
+  section: defineRoute({
+    method: 'GET',
+    path: '/search/:section',
+    access: 'guest',
+    params: z.object({ section: z.enum(searchSections) }),
+    query: searchQuery.omit({ section: true }),
+    reply: searchedPageOf(searchHit),
+  }),
 };

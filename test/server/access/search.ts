@@ -1,4 +1,9 @@
 import { searchRoutes } from '@pargar/contract';
 import { everyone, expectAccess } from '../support/access';
 
-export const expectations = [expectAccess(searchRoutes.search, everyone, () => ({ query: { q: 'جزوه' } }))];
+const query = { q: 'جزوه' };
+
+export const expectations = [
+  expectAccess(searchRoutes.search, everyone, () => ({ query })),
+  expectAccess(searchRoutes.section, everyone, () => ({ params: { section: 'material' }, query })),
+];

@@ -1,8 +1,9 @@
 import { limits } from '@pargar/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useDevice } from '../../device';
-import { searchStrings, voiceStrings } from '../../strings/search';
+import { voiceStrings } from '../../strings/search';
 import { Column, IconButton, Notice, Row, SearchField } from '../common';
+import { CorrectionNote } from './CorrectionNote';
 import { useVoiceSearch } from './useVoiceSearch';
 import { VoiceSheet } from './VoiceSheet';
 
@@ -67,9 +68,7 @@ export function SearchBar({
           action={{ label: voiceStrings.openSettings, onPress: () => void permissions.openSettings() }}
         />
       )}
-      {correctedQuery ? (
-        <Notice hue="blue" icon="color-wand-outline" message={searchStrings.corrected(correctedQuery)} />
-      ) : null}
+      <CorrectionNote correctedQuery={correctedQuery} />
       <VoiceSheet voice={voice} />
     </Column>
   );

@@ -3,6 +3,7 @@ import { accountScreens } from './account';
 import { chatScreens } from './chat';
 import { fileScreens } from './files';
 import { libraryScreens } from './library';
+import { searchScreens } from './search';
 import { steelScreens } from './steel';
 import { submissionScreens } from './submissions';
 import { toolScreens } from './tools';
@@ -19,6 +20,7 @@ export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...chatScreens,
   ...fileScreens,
   ...libraryScreens,
+  ...searchScreens,
   ...submissionScreens,
   ...toolsTabScreens,
 };

@@ -4,5 +4,11 @@ import type { Module } from '../../module';
 import { search } from './service';
 
 export const searchModule: Module = {
-  routes: [serve(routes.search, (ctx, { user, query }) => search(ctx, user, query))],
+  routes: [
+    serve(routes.search, (ctx, { user, query }) => search(ctx, user, query)),
+    serve(routes.section, async (ctx, { user, params, query }) => {
+      const { groups, correctedQuery } = await search(ctx, user, { ...query, ...params });
+      return { items: [], nextCursor: null, ...groups[0], correctedQuery };
+    }),
+  ],
 };

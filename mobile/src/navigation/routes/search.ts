@@ -1,0 +1,6 @@
+import type { SearchSection } from '@pargar/contract';
+
+/** Tools and steel sections are searched on the phone; the rest, on the server. */
+export type SearchScope = SearchSection | 'tool';
+
+export type SearchRoutes = { Search: { q?: string; scope?: SearchScope } | undefined };
