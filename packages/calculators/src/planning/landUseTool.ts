@@ -174,7 +174,7 @@ export const landUseTool = defineTool({
           min: 0,
         }),
         standard: field.number({
-          label: 'سرانهٔ معیار',
+          label: 'معیار سرانه',
           unit: SQUARE_METRES,
           min: 0,
           max: 10_000,
@@ -184,7 +184,8 @@ export const landUseTool = defineTool({
       headings: {
         use: ['کاربری', 'عنوان', 'land use', 'use'],
         area: ['مساحت', 'سطح', 'area'],
-        standard: ['سرانه پیشنهادی', 'سرانه استاندارد', 'معیار', 'standard'],
+        // Unspaced, so that they match only whole: a column headed «سرانه» alone holds the existing figure.
+        standard: ['سرانهپیشنهادی', 'سرانهاستاندارد', 'سرانهمعیار', 'standard'],
       },
     }),
     students: field.number({

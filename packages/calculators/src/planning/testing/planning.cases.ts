@@ -2,6 +2,7 @@ import { allClose, casesOf } from '../../maths/testing/rowsIn';
 import { same } from '../../model/testing/cases';
 import type { Case } from '../../model/testing/cases';
 import { errorsOf, resultOf } from '../../model/testing/typeInto';
+import { pasted } from '../../paste/testing/paste.cases';
 import { labourIndicators } from '../employment';
 import { employmentTool } from '../employmentTool';
 import { landUseTool } from '../landUseTool';
@@ -107,6 +108,15 @@ export const cases: Case[] = [
         }).figure.value,
         0,
       ),
+  },
+  {
+    name: "a pasted table's existing per-capita figure is not taken for the standard",
+    run() {
+      const park = (heading) =>
+        pasted(landUseTool.fields.uses, `کاربری\tمساحت\t${heading}\nفضای سبز\t900\t2`);
+      same(['سرانه', 'سرانه موجود'].flatMap(park), ['park 900 7', 'park 900 7']);
+      same(['سرانه پیشنهادی', 'سرانهٔ معیار'].flatMap(park), ['park 900 2', 'park 900 2']);
+    },
   },
   {
     name: 'higher education counts students, and a use may appear once',
