@@ -38,3 +38,8 @@ input,
 textarea {
   outline: none;
 }
+/* Or Chromium scrolls a sheet's clipped frame when a field gets focus while the sheet slides in. */
+[role='dialog'] > div,
+div:has(> [role='dialog']) {
+  overflow: clip !important;
+}

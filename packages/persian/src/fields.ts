@@ -24,3 +24,6 @@ export const FIELD_IDS: readonly FieldId[] = FIELDS.map(({ id }) => id);
 export function fieldName(id: FieldId): string {
   return FIELDS.find((field) => field.id === id)?.name ?? id;
 }
+
+/** Its first part, for where there is little room: «عمران». */
+export const shortFieldName = (id: FieldId): string => fieldName(id).replace(/(،| و ).*/, '');

@@ -37,7 +37,7 @@ async function freePort() {
   return port;
 }
 
-const settled: Preferences = {
+const settled: Partial<Preferences> = {
   theme: 'system',
   digits: 'persian',
   welcomed: true,

@@ -2,7 +2,9 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 import { ErrorBoundary, TabBar, type TabItem, useKeyboardOpen } from '../../components/common';
 import { useUnread } from '../../hooks/useUnread';
+import { usePreferences } from '../../hooks/useStore';
 import { HomeScreen } from '../../screens/home/HomeScreen';
+import { WelcomeScreen } from '../../screens/home/WelcomeScreen';
 import { LibraryScreen } from '../../screens/library/LibraryScreen';
 import { SocialScreen } from '../../screens/social/SocialScreen';
 import { StoreScreen } from '../../screens/store/StoreScreen';
@@ -40,6 +42,7 @@ function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement | nu
 const ToolsStack = (): ReactElement => <ScreenStack first="Tools" screens={toolsTabScreens} />;
 
 export function MainTabs(): ReactElement {
+  if (!usePreferences().welcomed) return <WelcomeScreen />;
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -10,8 +10,11 @@ export const preferencesState = z.object({
   field: z.enum(FIELD_IDS).nullable(),
   standing: z.enum(['student', 'engineer']).nullable(),
   placeCode: z.int().nullable(),
+  /** The three above were chosen on this phone, and the career profile has yet to hear of it. */
+  ownFieldUnsent: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesState>;
+export type OwnField = Pick<Preferences, 'field' | 'standing' | 'placeCode'>;
 
 const initialState: Preferences = {
   theme: 'system',
@@ -20,12 +23,19 @@ const initialState: Preferences = {
   field: null,
   standing: null,
   placeCode: null,
+  ownFieldUnsent: false,
 };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
+    ownFieldChosen: (state, { payload }: PayloadAction<OwnField>) => ({
+      ...state,
+      ...payload,
+      welcomed: true,
+      ownFieldUnsent: true,
+    }),
     preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({
       ...state,
       ...payload,
@@ -33,4 +43,4 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { preferencesChanged } = preferencesSlice.actions;
+export const { ownFieldChosen, preferencesChanged } = preferencesSlice.actions;
