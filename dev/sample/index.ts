@@ -1,10 +1,12 @@
 import type { RunningServer } from '../../server/src/server';
 import { testLogins } from '../logins';
 import { loadChats } from './chat';
+import { loadLibrary } from './library';
 import { createStage, type Stage } from './stage';
 
 const samples: Record<string, (stage: Stage) => Promise<unknown>> = {
   logins: (stage) => Promise.all(Object.values(testLogins).map(stage.as)),
+  library: loadLibrary,
   chats: loadChats,
 };
 

@@ -1,28 +1,12 @@
-import {
-  type MaterialInput,
-  materialRoutes,
-  type MediaFile,
-  mediaRoutes,
-  submissionRoutes,
-  type VideoInput,
-  videoRoutes,
-} from '@pargar/contract';
+import { type MaterialInput, materialRoutes, type VideoInput, videoRoutes } from '@pargar/contract';
 import sharp from 'sharp';
 import { makeColourMp4 } from '../../../dev/files/mp4';
 import { makePdf } from '../../../dev/files/pdf';
 import type { Client } from '../../../dev/apiClient';
+import { upload } from '../../../dev/files/upload';
 
-export function fileForm(bytes: Buffer | string, name: string) {
-  const form = new FormData();
-  form.append('file', new Blob([bytes]), name);
-  return form;
-}
-
-export async function upload(person: Client, bytes: Buffer | string, name: string) {
-  const response = await person.send(mediaRoutes.upload, { body: fileForm(bytes, name) });
-  if (!response.ok) throw new Error(`The upload of ${name} was refused: ${await response.text()}`);
-  return (await response.json()) as MediaFile;
-}
+export { fileForm, upload } from '../../../dev/files/upload';
+export { approve } from '../../../dev/sample/approve';
 
 export const plainPicture = (width = 64, height = 48) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
@@ -34,9 +18,6 @@ export const uploadVideo = (person: Client) => upload(person, makeColourMp4(), '
 /** The quickest file to upload, since the server opens it in no other process. */
 export const uploadDrawing = (person: Client) =>
   upload(person, '  0\nSECTION\n  0\nENDSEC\n  0\nEOF\n', 'پلان.dxf');
-
-export const approve = (moderator: Client, { id, version }: { id: string; version: number }) =>
-  moderator.call(submissionRoutes.approve, { params: { id }, body: { version } });
 
 export async function submitMaterial(person: Client, given: Partial<MaterialInput> = {}) {
   return person.call(materialRoutes.create, {

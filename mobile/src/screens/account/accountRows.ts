@@ -2,6 +2,8 @@ import type { Me, Role } from '@pargar/contract';
 import type { IconName } from '../../components/common';
 import type { AppNavigation } from '../../navigation/routes';
 import { accountStrings } from '../../strings/account';
+import { moderationStrings } from '../../strings/moderation';
+import { submissionStrings } from '../../strings/submissions';
 import type { Hue } from '../../theme';
 
 export const accountGroups = ['work', 'activity', 'more'] as const;
@@ -20,6 +22,24 @@ interface AccountRow {
 
 /** Every way out of the Account screen, in order within its group. */
 const accountRows: AccountRow[] = [
+  {
+    title: moderationStrings.title,
+    subtitle: moderationStrings.subtitle,
+    icon: 'shield-checkmark-outline',
+    hue: 'amber',
+    group: 'work',
+    shownTo: 'moderator',
+    open: (navigation) => navigation.navigate('Moderation'),
+  },
+  {
+    title: submissionStrings.mine.title,
+    subtitle: submissionStrings.mine.subtitle,
+    icon: 'cloud-upload-outline',
+    hue: 'orange',
+    group: 'activity',
+    shownTo: 'member',
+    open: (navigation) => navigation.navigate('MySubmissions'),
+  },
   {
     ...accountStrings.rows.chats,
     icon: 'chatbubbles-outline',
