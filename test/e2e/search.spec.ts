@@ -114,7 +114,7 @@ test('with the microphone denied, a tap shows the hint and text search still wor
   await expect(text(page, 'صدایی شنیده نشد')).toBeVisible();
   await inspect(page, 'search-heard-nothing');
   await steer(page, { hears: 'مهندس عمران' });
-  await tap(page, 'دوباره می‌گویم');
+  await tap(page, 'تلاش دوباره');
   await expect(box(page)).toHaveValue('مهندس عمران');
   await expect(button(page, /مهندس عمران/)).toBeVisible();
 

@@ -84,6 +84,16 @@ test('word counts stay exact through simultaneous approvals and a cascading dele
   expect(await lexicon()).toEqual([]);
 });
 
+test('the rebuild task indexes what is public afresh, and nothing else', async () => {
+  await publish('نام پیشین');
+  await submit('در انتظار');
+  await server.db.updateTable('jobs').set({ title: 'جوشکار' }).execute();
+  await sql`select graphile_worker.add_job('search.rebuild')`.execute(server.db);
+  await server.runDueTasks();
+  expect(await titles('جوشکار')).toEqual(['جوشکار']);
+  expect(await lexicon()).toContainEqual({ word: 'جوشکار', items: 1, titles: 1 });
+});
+
 test('ranks the whole title, then titles, then bodies, at any page size', async () => {
   await publish('مقاومت مصالح');
   for (const title of ['حل مسائل مقاومت مصالح', 'مصالح و مقاومت آن‌ها']) await publish(title);

@@ -16,10 +16,13 @@ export interface Tier extends Condition {
   indexed: string;
   /** The share of the section that would match if its terms were independent. */
   share: number;
+  /** Even its rarest term is common, so the index has much to read. */
+  common: boolean;
 }
 
-/** With so few candidates, testing each costs less than reading the index entries of common words. */
-const FEW_CANDIDATES = 500;
+/** Testing a row costs about as much as reading this many entries of the index. */
+const ENTRIES_PER_ROW = 20;
+const COMMON_SHARE = 0.05;
 
 const sum = (counts: number[]): number => counts.reduce((total, count) => total + count, 0);
 
@@ -79,6 +82,19 @@ export function termCondition(term: Term, lexicon: Lexicon, section: SearchSecti
   ]);
 }
 
+/** The rarest condition, and each other that rules out more rows than its index entries cost. */
+function worthIndexing(conditions: Condition[], size: number): Condition[] {
+  let candidates = size;
+  return conditions
+    .toSorted((a, b) => a.atMost - b.atMost)
+    .filter(({ atMost }, index) => {
+      const left = candidates * Math.min(1, atMost / size);
+      if (index > 0 && atMost > ENTRIES_PER_ROW * (candidates - left)) return false;
+      candidates = left;
+      return true;
+    });
+}
+
 /** The whole title, then every term in the title, then the rest; or, unranked, all of them as one. Empty tiers are left out. */
 export function tiersOf(query: Query, lexicon: Lexicon, section: SearchSection, ranked: boolean): Tier[] {
   const size = lexicon.count(EVERY_ITEM, section);
@@ -87,12 +103,12 @@ export function tiersOf(query: Query, lexicon: Lexicon, section: SearchSection, 
 
   const tier = (rank: number, required: Condition[], above?: Condition): Tier => {
     const { tsquery, atMost } = allOf(required);
-    const rarest = required.find((condition) => condition.atMost === atMost);
     return {
       rank,
       atMost,
       tsquery: above?.atMost ? `${tsquery}&!${above.tsquery}` : tsquery,
-      indexed: rarest && atMost <= FEW_CANDIDATES ? rarest.tsquery : tsquery,
+      indexed: allOf(worthIndexing(required, size)).tsquery,
+      common: atMost > COMMON_SHARE * size,
       share: required.reduce((share, condition) => share * Math.min(1, condition.atMost / size), 1),
     };
   };
@@ -105,7 +121,7 @@ export function tiersOf(query: Query, lexicon: Lexicon, section: SearchSection, 
   const wholeTitle = { tsquery: quoted(lexeme), atMost: lexicon.count(lexeme, section) };
   const inTitle = termsIn('titles');
   return [
-    tier(0, [wholeTitle, ...inTitle]),
+    { ...tier(0, [wholeTitle]), ...allOf([wholeTitle, ...inTitle]) },
     tier(1, inTitle, wholeTitle),
     tier(2, anywhere, allOf(inTitle)),
   ].filter(({ atMost }) => atMost > 0);

@@ -19,7 +19,8 @@ export interface Listing<DB, Table extends keyof DB, Row> {
 // Left alone, the planner cannot tell a word that the newest rows are full of from one that only old rows hold.
 // So we choose: scan a bounded run of the list when matches are many, and ask the index when that falls short.
 
-const SCAN = { margin: 4, minRows: 400, maxRows: 4000 };
+/** Fetching one row that the index names costs as much as scanning `rowsPerFetch`. */
+const SCAN = { rowsPerFetch: 2, margin: 4, minRows: 400, maxRows: 4000 };
 /** Collecting more than this gets a time limit, and the memory to keep its bitmap exact. */
 const MANY_MATCHES = 20_000;
 
@@ -42,6 +43,8 @@ async function tierPage<DB, Table extends keyof DB, Row>(
     sql`${search} @@ ${tier.tsquery}::tsquery`.as('matches'),
     ...keys.map((key, index) => sql`${key}`.as(`key${index}`)),
   ]);
+  const inOrder = <Columns>(rows: SelectQueryBuilder<DB, Table, Columns>): typeof rows =>
+    keys.reduce<typeof rows>((ordered, key) => ordered.orderBy(key, 'desc'), rows);
   const load = (db: Context['db'], rows: Expression<unknown>): Promise<Page<Simplify<Row>>> => {
     const found = query.clearWhere().where(sql<boolean>`${id} = any(${firstMatches(rows, keys, limit + 1)})`);
     return keysetPage(found, { cursor, limit }, keys, 'desc', db);
@@ -49,17 +52,21 @@ async function tierPage<DB, Table extends keyof DB, Row>(
 
   const expected = Math.ceil((SCAN.margin * (limit + 1)) / tier.share);
   const scanned = Math.min(SCAN.maxRows, Math.max(SCAN.minRows, expected));
-  if (scanned < tier.atMost) {
-    let run = keys
-      .reduce<typeof candidates>((ordered, key) => ordered.orderBy(key, 'desc'), candidates)
-      .limit(scanned);
-    if (seq) {
-      // A rare filter must not stretch the run over more rows than the index would give.
+  const affordable = SCAN.rowsPerFetch * tier.atMost;
+  if (scanned < affordable) {
+    let run = inOrder(candidates).limit(scanned);
+    if (seq && !tier.common) {
+      // A rare filter must not stretch the run until it costs more than the index would.
       const newest = remaining.select(sql`max(${seq})`.as('newest'));
-      run = run.where(sql<boolean>`${seq} > ${newest} - ${tier.atMost}`);
+      run = run.where(sql<boolean>`${seq} > ${newest} - ${affordable}`);
     }
     const page = await load(ctx.db, run);
     if (page.nextCursor) return page;
+    // A narrow filter may leave so few rows that the run has seen them all.
+    const beyondRun = inOrder(remaining.select(id.as('id')))
+      .offset(scanned)
+      .limit(1);
+    if (tier.common && !(await beyondRun.executeTakeFirst())) return page;
   }
 
   // The subquery hides the words from the planner, and the offset keeps it from walking the list's order instead.

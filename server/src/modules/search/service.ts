@@ -56,7 +56,7 @@ interface Registered extends Pick<SectionSearch, 'add'> {
   group(ctx: Context, viewer: SignedInUser | null, attempt: Attempt, limit: number): Promise<SearchGroup>;
 }
 
-const registry = new Map<SearchSection, Registered>();
+export const registry = new Map<SearchSection, Registered>();
 
 /** Registers a section with `GET /search`, and gives it the means to keep its index and search its own lists. */
 export function defineSearch<DB, Table extends keyof DB, Row extends { id: string }>(
