@@ -25,6 +25,10 @@ export interface Mention {
 const EVERYDAY_ALIASES =
   wordSet(`کوثر دیر دشتی درمیان سلسله خاتم سیمرغ رستم گلشن هامون نیمروز کارون کرخه دنا ترکمن گنبد
   پاسارگاد صدرا سرچشمه بهارستان تفتان خدابنده`);
+/** Towns whose names engineers use as plain words, so they are also matched as such. */
+const EVERYDAY_TOWNS = wordSet(
+  'مقاومت کشاورز اندیشه اهرم تراز دامنه سرباز جنگل بلوک کوره بافت صحنه ابریشم زرگر',
+);
 /** Phrases that hold a name without meaning it. */
 const LOOK_ALIKES = ['fluent English', 'fluent in', 'قابل رویت', 'سیف الله', 'word press', 'ورد پرس'];
 const PREPOSITIONS = wordSet('از با بر به تا در و');
@@ -63,6 +67,7 @@ const tables = lazy(() => {
   provinces.forEach(add);
   for (const { name, aliases } of allPlaces())
     link([name, ...aliases.filter((alias) => !provinces.includes(alias))]);
+  for (const town of EVERYDAY_TOWNS) add(town).descriptive = true;
   for (const phrase of LOOK_ALIKES) add(phrase).solid = true;
   return { names, skills: allSkills().flatMap(({ name, aliases }) => link([name, ...aliases])) };
 });

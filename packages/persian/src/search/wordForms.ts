@@ -22,7 +22,8 @@ const SPELLINGS = [
   ['هیدرولیک', 'ییدرولیک'],
 ];
 
-const BROKEN_PLURALS = [
+const IRREGULAR_PLURALS = [
+  ['معادله', 'معادلات'],
   ['کتاب', 'کتب'],
   ['درس', 'دروس'],
   ['شغل', 'مشاغل'],
@@ -79,15 +80,14 @@ export function spellingsOf(word: string): string[] {
 /** What the word may be a plural or -ی form of. A wrong guess is harmless unless it is a word too. */
 export function stemsOf(word: string, { closesCompound }: { closesCompound: boolean }): string[] {
   if (UNINFLECTED.has(word)) return [];
+  const irregular = IRREGULAR_PLURALS.find((pair) => pair.includes(word));
+  if (irregular) return irregular.filter((form) => form !== word);
   const stems = ENDINGS.map(([ending, replacement]) => word.replace(ending, replacement)).filter(
     (stem) => stem.length >= MIN_STEM || SHORT_STEMS.has(stem) || (closesCompound && VERB_STEMS.has(stem)),
   );
   const protectedStem = stems.find((stem) => UNINFLECTED.has(stem));
   if (protectedStem) return [protectedStem];
-  stems.push(
-    word.replace(/(..)ها(ی|یی)?$/, '$1'),
-    ...(BROKEN_PLURALS.find((pair) => pair.includes(word)) ?? []),
-  );
+  stems.push(word.replace(/(..)ها(ی|یی)?$/, '$1'));
   return [...new Set(stems)].filter((stem) => stem !== word);
 }
 
