@@ -7,7 +7,7 @@ export const toolStrings = {
   favourites: 'برگزیده‌ها',
   recent: 'ابزارهای اخیر',
   groups: 'گروه‌ها',
-  yourField: 'رشتهٔ شما',
+  yourField: 'برای رشتهٔ شما',
   units: 'واحدها',
   sections: 'پروفیل‌ها',
   all: 'همه',
@@ -47,6 +47,7 @@ export const toolStrings = {
   result: {
     region: 'نتیجه',
     steps: 'راه‌حل',
+    wideTable: 'برای دیدن همهٔ ستون‌ها جدول را به پهلو بکشید.',
     save: 'ذخیره در تاریخچه',
     saved: 'در تاریخچه ذخیره شد.',
     share: 'ارسال',

@@ -10,9 +10,11 @@ import {
 import type { Conversion, ConverterEntries, Preset } from '@pargar/calculators';
 import { isolateRuns } from '@pargar/persian';
 import { useState, type ReactElement } from 'react';
+import { styled } from 'styled-components/native';
 import {
   Chip,
   ChipRail,
+  Column,
   FigureCard,
   IconButton,
   Notice,
@@ -117,27 +119,29 @@ function Converter({ preset }: { preset?: Preset }): ReactElement {
         value={digits(value)}
         onChange={(typed) => change({ value: regroup(value, typed) })}
       />
-      <Row gap={2} align="end">
-        <SelectField
-          flex
-          label={strings.from}
-          options={options}
-          value={from}
-          onChange={(id) => change({ from: id })}
-        />
-        <IconButton
-          variant="filled"
-          icon="swap-horizontal"
-          label={strings.swap}
-          onPress={() => change({ from: to, to: from })}
-        />
-        <SelectField
-          flex
-          label={strings.to}
-          options={options}
-          value={to}
-          onChange={(id) => change({ to: id })}
-        />
+      <Row gap={6}>
+        <Column flex gap={8}>
+          <SelectField
+            label={strings.from}
+            options={options}
+            value={from}
+            onChange={(id) => change({ from: id })}
+          />
+          <SelectField
+            label={strings.to}
+            options={options}
+            value={to}
+            onChange={(id) => change({ to: id })}
+          />
+        </Column>
+        <Swap>
+          <IconButton
+            variant="filled"
+            icon="swap-vertical"
+            label={strings.swap}
+            onPress={() => change({ from: to, to: from })}
+          />
+        </Swap>
       </Row>
       {quantity.id === 'temperature' && (
         <SwitchField
@@ -162,3 +166,8 @@ export function ConverterScreen({ route }: ScreenProps<'Converter'>): ReactEleme
   const preset = route.params?.preset;
   return <Converter key={JSON.stringify(preset)} preset={preset} />;
 }
+
+/** Level with the gap between the two boxes. */
+const Swap = styled(Column)`
+  padding-top: 26px;
+`;

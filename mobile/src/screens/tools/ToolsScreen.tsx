@@ -5,11 +5,11 @@ import {
   IconButton,
   LargeHeader,
   Screen,
-  SearchField,
   SectionTitle,
   SettingsRow,
   Tag,
 } from '../../components/common';
+import { SearchBar } from '../../components/search/SearchBar';
 import { groupHues, iconOf } from '../../components/tools/looks';
 import { ToolChips } from '../../components/tools/ToolChips';
 import { ToolSearchResults } from '../../components/tools/ToolSearchResults';
@@ -17,8 +17,6 @@ import { useOpenTool } from '../../components/tools/useOpenTool';
 import { useAppSelector, usePreferences } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
 import { toolStrings } from '../../strings/tools';
-
-const MAX_QUERY_LENGTH = 100;
 
 function Directory(): ReactElement {
   const navigation = useAppNavigation();
@@ -70,9 +68,9 @@ export function ToolsScreen(): ReactElement {
       scroll
       header={<LargeHeader title={toolStrings.title} subtitle={toolStrings.subtitle} actions={history} />}
     >
-      <SearchField
+      <SearchBar
         placeholder={toolStrings.search}
-        maxLength={MAX_QUERY_LENGTH}
+
         value={query}
         onChange={setQuery}
       />

@@ -71,7 +71,9 @@ export const hasPersianLetters = (text: string): boolean => /[آ-يپچژکگی]
 export function formatValue(measured: Measured, currency: Currency = 'rial'): string {
   const unit = unitText(measured, currency);
   const text = valueText(measured, currency) + (unit === '٪' ? unit : unit ? ` ${unit}` : '');
-  return /[A-Za-zΩ]/.test(text) && !hasPersianLetters(text) ? ltr(text) : text;
+  return /[A-Za-zΩ]/.test(text) && !hasPersianLetters(text)
+    ? ltr(text.replace(` ${unit}`, `\u00a0${unit}`))
+    : text;
 }
 
 const WHOLE_PART = /^([-−]?)([\d۰-۹٬,]{1,40})([./٫][\d۰-۹]*)?$/;

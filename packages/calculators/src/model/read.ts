@@ -29,7 +29,7 @@ export function readNumber(text: string): Read<NumberReading> {
   if (parsed.kind === 'number') return { value: parsed };
   if (parsed.kind === 'invalid') return { message: 'این عدد خوانده نشد. فقط عدد بنویسید، مثل ۱۲٫۵.' };
   return {
-    message: 'این عدد دو جور خوانده می‌شود. یکی را انتخاب کنید.',
+    message: 'یکی را انتخاب کنید.',
     readings: parsed.readings.map(({ value }) => typedText(value)),
   };
 }

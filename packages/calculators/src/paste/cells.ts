@@ -49,6 +49,7 @@ const wordsOf = (text: string): string => ` ${foldText(text.replace(/[()[\]:،,_
 
 /** The unit of the column that a heading, title or cell names. */
 export function unitNamedIn(text: string, spec: NumericField): FieldUnit | undefined {
+  if (text === '') return undefined;
   const words = wordsOf(text);
   return unitsOf(spec)
     .flatMap((unit) => [unit.label, unit.id, ...(UNIT_NAMES[unit.id] ?? [])].map((name) => ({ unit, name })))
@@ -107,7 +108,7 @@ export function readNumberCell(
   }
   const { number, suffix } = splitCell(cell);
   const plain = style.decimalComma ? number.replace(/\./g, '').replace(',', '٫') : number;
-  const scale = scaleNamedIn(suffix) || style.scale;
+  const scale = (suffix && scaleNamedIn(suffix)) || style.scale;
   const parsed = parseNumber(spec.kind === 'money' && scale === 0 ? groupMoney(plain) : plain);
   if (parsed.kind !== 'number') {
     const readings = parsed.kind === 'ambiguous' ? parsed.readings.map(({ value }) => typedText(value)) : [];

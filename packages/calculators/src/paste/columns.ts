@@ -26,14 +26,15 @@ export const columnsOf = (list: ListField): Column[] =>
 const spaced = (text: string): string => ` ${foldText(text.replace(/[()[\]:،,_/-]/g, ' '))} `;
 
 /** 0 when the cell does not name the column; higher for a closer name. */
-function closeness(cell: string, { headings }: Column): number {
+function closeness(cell: string, { headings, spec }: Column): number {
   const bare = cell.replace(/[([].*/, '');
   if (foldKey(bare) === '') return 0;
   return Math.max(
     ...headings.map((heading) => {
       if (foldKey(heading) === foldKey(bare)) return 1000;
       if (spaced(cell).includes(spaced(heading))) return 100 + heading.length;
-      return spaced(heading).startsWith(spaced(bare)) ? 1 : 0;
+      // Half a name is too little for a column that may be absent: «سرانه» is not «سرانهٔ معیار».
+      return !spec.optional && spaced(heading).startsWith(spaced(bare)) ? 1 : 0;
     }),
   );
 }

@@ -12,7 +12,7 @@ import { axisOf, scaleOf, shortTicks } from './scale';
 function besideMark(mark: Point, text: string, drawn: Point[]): Label {
   const half = labelWidth(text) / 2;
   const places = [0, half + 4, -half - 4].flatMap((dx) =>
-    [-16, 16].map((dy) => ({ x: mark.x + dx, y: mark.y + dy })),
+    [-16, 16, -30, 30].map((dy) => ({ x: mark.x + dx, y: mark.y + dy })),
   );
   const free = places.find(
     ({ x, y }) =>
@@ -31,7 +31,10 @@ export function GraphChart({ block, width }: { block: GraphBlock; width: number 
     points.map(({ x }) => x),
     false,
   );
-  const up = axisOf([0, ...points.map(({ y }) => y)]);
+  const heights = points.map(({ y }) => y);
+  const { low, high } = axisOf(heights, false);
+  // Zero is shown unless that would flatten the curve.
+  const up = axisOf(Math.max(low, -high) > 2 * (high - low) ? heights : [0, ...heights]);
   const { word, label } = shortTicks(up);
   const { y, from, to, grid, labels } = valueFrame(up, label, width);
   const x = scaleOf(across, from, to);

@@ -1,11 +1,21 @@
-import { fillsOf, type ChoiceField, type Fields } from '@pargar/calculators';
+import { fillsOf, type ChoiceField, type Field, type Fields } from '@pargar/calculators';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { FieldFrame, Segments, SelectField } from '../../common';
+import { ChoiceChips, FieldFrame, Segments, SelectField } from '../../common';
 import { today } from './useToolForm';
 
 /** As many letters as fit across a small phone. */
-const SEGMENT_LETTERS = 36;
+const LINE_LETTERS = 36;
+const HALF_LINE_LETTERS = 16;
+
+const fits = ({ options, optional }: ChoiceField, letters: number): boolean =>
+  !optional &&
+  options.length <= 4 &&
+  options.reduce((sum, { label }) => sum + label.length + 2, 0) <= letters;
+
+/** Two short options, which can share a line with another such choice. */
+export const isSmallChoice = (spec: Field): boolean =>
+  spec.kind === 'choice' && spec.options.length === 2 && fits(spec, HALF_LINE_LETTERS);
 
 interface ChoiceInputProps {
   spec: ChoiceField;
@@ -14,9 +24,10 @@ interface ChoiceInputProps {
   fields: Fields;
   /** The path of its list row with a final dot, or empty. */
   prefix: string;
+  heads: boolean;
 }
 
-export function ChoiceInput({ spec, name, fields, prefix }: ChoiceInputProps): ReactElement {
+export function ChoiceInput({ spec, name, fields, prefix, heads }: ChoiceInputProps): ReactElement {
   const { getValues, setValue, clearErrors } = useFormContext();
   const { field, fieldState } = useController({ name: prefix + name });
   const { label, options, optional } = spec;
@@ -31,9 +42,11 @@ export function ChoiceInput({ spec, name, fields, prefix }: ChoiceInputProps): R
   }
 
   const error = fieldState.error?.message;
-  const letters = options.reduce((sum, option) => sum + option.label.length + 2, 0);
-  if (!optional && options.length <= 4 && letters <= SEGMENT_LETTERS / (spec.half ? 2.25 : 1)) {
+  if (fits(spec, spec.half ? HALF_LINE_LETTERS : LINE_LETTERS)) {
     const hint = options.find(({ value }) => value === field.value)?.hint ?? spec.hint;
+    // Only a choice that heads the form, as its mode, has the weight of segments.
+    if (!heads)
+      return <ChoiceChips {...{ label, hint, error, options }} value={field.value} onChange={choose} />;
     return (
       <FieldFrame label={label} hint={hint} error={error}>
         <Segments label={label} options={options} value={field.value} onChange={choose} />

@@ -1,10 +1,20 @@
-import { isShown, MAX_TEXT_LENGTH, type Field, type Fields, type ListField } from '@pargar/calculators';
+import {
+  isNumeric,
+  isShown,
+  isSigned,
+  unitsOf,
+  MAX_TEXT_LENGTH,
+  type Field,
+  type Fields,
+  type ListField,
+} from '@pargar/calculators';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Column, Form, Row } from '../../common';
-import { ChoiceInput } from './ChoiceInput';
+import { ChoiceInput, isSmallChoice } from './ChoiceInput';
 import { CoefficientsInput } from './CoefficientsInput';
 import { NumericInput } from './NumericInput';
+import { ROOM_FOR_PAIRS, useRoom } from './useRoom';
 
 export type NamedField = [name: string, spec: Field];
 
@@ -16,11 +26,19 @@ export function useShownFields(fields: Fields, prefix = ''): NamedField[] {
   return Object.entries(fields).filter(([name]) => isShown(fields, name, entries));
 }
 
-function inLines(shown: NamedField[]): NamedField[][] {
+/** A ± key and a unit picker together fill half a line on most phones. */
+const ROOM_FOR_TWO_KEYS = 400;
+
+function inLines(shown: NamedField[], room: number): NamedField[][] {
+  const isHalf = (spec: Field): boolean => {
+    const twoKeys = isNumeric(spec) && isSigned(spec) && unitsOf(spec).length > 0;
+    return spec.half === true && room >= (twoKeys ? ROOM_FOR_TWO_KEYS : ROOM_FOR_PAIRS);
+  };
   const lines: NamedField[][] = [];
   for (const named of shown) {
     const line = lines[lines.length - 1];
-    if (named[1].half && line?.length === 1 && line[0]?.[1].half) line.push(named);
+    const pair = [...(line ?? []), named].map(([, spec]) => spec);
+    if (line?.length === 1 && (pair.every(isHalf) || pair.every(isSmallChoice))) line.push(named);
     else lines.push([named]);
   }
   return lines;
@@ -37,13 +55,16 @@ interface FieldSetProps {
 
 export function FieldSet({ fields, shown, prefix = '', renderList }: FieldSetProps): ReactElement {
   const { control } = useFormContext();
+  const room = useRoom();
 
-  function input([name, spec]: NamedField): ReactNode {
+  function input([name, spec]: NamedField, alone: boolean): ReactNode {
     const path = prefix + name;
     const { label, hint } = spec;
     switch (spec.kind) {
       case 'choice':
-        return <ChoiceInput {...{ spec, name, fields, prefix }} />;
+        return (
+          <ChoiceInput {...{ spec, name, fields, prefix }} heads={alone && path === Object.keys(fields)[0]} />
+        );
       case 'switch':
         return <Form.Switch {...{ control, label, hint }} name={path} />;
       case 'text':
@@ -66,11 +87,11 @@ export function FieldSet({ fields, shown, prefix = '', renderList }: FieldSetPro
 
   return (
     <Column gap={12}>
-      {inLines(shown).map((line) => (
+      {inLines(shown, room).map((line) => (
         <Row key={line[0]?.[0]} gap={10} align="start">
           {line.map((named) => (
             <Column key={named[0]} flex>
-              {input(named)}
+              {input(named, line.length === 1)}
             </Column>
           ))}
         </Row>

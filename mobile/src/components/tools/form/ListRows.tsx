@@ -7,6 +7,7 @@ import { layout } from '../../../theme';
 import { Card, Column, Divider, Icon, IconButton, Row, Tap, Text } from '../../common';
 import { FieldSet, useShownFields } from './FieldSet';
 import { NumericInput } from './NumericInput';
+import { ROOM_FOR_PAIRS, useRoom } from './useRoom';
 
 const TITLE_WIDTH = 56;
 
@@ -23,37 +24,45 @@ function RemoveButton({ title, onRemove }: Pick<RowProps, 'title' | 'onRemove'>)
 }
 
 export function GridHeadings({ columns }: { columns: Columns }): ReactElement {
+  const Line = useRoom() < ROOM_FOR_PAIRS ? Row : Headings;
   return (
-    <Headings gap={6} aria-hidden>
+    <Line gap={6} aria-hidden>
       {Object.values(columns).map(({ label }) => (
         <Text key={label} variant="caption" tone="muted" flex>
           {label}
         </Text>
       ))}
-    </Headings>
+    </Line>
   );
 }
 
-/** One or two numbers on a line. */
+/** One or two numbers on a line. Where room is short, two get a line of their own under the title. */
 export function GridRow({ columns, path, title, onRemove }: RowProps): ReactElement {
-  return (
-    <Row align="start">
-      <GridTitle justify="center">
-        <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
-          {title}
-        </Text>
-      </GridTitle>
-      <Row flex gap={6} align="start">
-        {Object.entries(columns).map(([name, spec]) => (
-          <Column key={name} flex>
-            {isNumeric(spec) && (
-              <NumericInput spec={spec} path={`${path}.${name}`} cellLabel={`${spec.label}، ${title}`} />
-            )}
-          </Column>
-        ))}
-      </Row>
-      <RemoveButton title={title} onRemove={onRemove} />
+  const stacked = useRoom() < ROOM_FOR_PAIRS && Object.keys(columns).length > 1;
+  const cells = (
+    <Row flex={!stacked} gap={6} align="start">
+      {Object.entries(columns).map(([name, spec]) => (
+        <Column key={name} flex>
+          {isNumeric(spec) && (
+            <NumericInput spec={spec} path={`${path}.${name}`} cellLabel={`${spec.label}، ${title}`} />
+          )}
+        </Column>
+      ))}
     </Row>
+  );
+  return (
+    <Column>
+      <Row align="start">
+        <GridTitle flex={stacked} justify="center">
+          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        </GridTitle>
+        {!stacked && cells}
+        <RemoveButton title={title} onRemove={onRemove} />
+      </Row>
+      {stacked && cells}
+    </Column>
   );
 }
 
@@ -68,6 +77,12 @@ export function CardRow({ columns, path, title, invalid, onRemove }: RowProps): 
   });
   if (invalid && !open) setOpen(true);
 
+  // A row goes by what its first column names, where that is a word.
+  const [first] = shown;
+  const naming = first && !isNumeric(first[1]) ? first : undefined;
+  const name = naming ? inputSummary(Object.fromEntries([naming]), entries) : '';
+  const details = inputSummary(columns, naming ? { ...entries, [naming[0]]: '' } : entries);
+
   return (
     <Card pad={0} gap={0} role="group" aria-label={title}>
       <Row>
@@ -75,10 +90,10 @@ export function CardRow({ columns, path, title, invalid, onRemove }: RowProps): 
           <Row gap={8} padY={8}>
             <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} tone="muted" />
             <Column flex>
-              <Text variant="label">{title}</Text>
+              <Text variant="label">{name || title}</Text>
               {!open && (
                 <Text variant="caption" tone="muted" numberOfLines={2}>
-                  {inputSummary(columns, entries)}
+                  {details}
                 </Text>
               )}
             </Column>

@@ -8,23 +8,55 @@ import { Column, Row, Text, useDigits } from '../../common';
 export const upright = (text: string): string =>
   hasPersianLetters(text) ? text : ltr(text.replace('%', '٪'));
 
-/** A long line breaks before an operator, and every part of it stays on the left. */
+const LONGEST_TERM = 26;
+const POWER = /\^(\([^()]*\)|−?[\w۰-۹٫α-ω]+)/g;
+
+/** Where a line may break: before a relation or a sum, and inside a product only when it is long. */
+const termsOf = (line: string): string[] =>
+  line
+    .replace(POWER, (power) => power.replace(/ /g, ''))
+    .split(/ (?=[=≈≤≥<>→⇒+−±] )/)
+    .flatMap((term) => (term.length > LONGEST_TERM ? term.split(/ (?=[×/] )/) : term));
+
+function Term({ text }: { text: string }): ReactElement {
+  const parts = text.split(POWER);
+  if (parts.length === 1) return <Text ltr>{text}</Text>;
+  return (
+    <Row ltr align="start">
+      {parts.map((part, index) =>
+        index % 2 === 0 ? (
+          <Text key={index} ltr>
+            {part}
+          </Text>
+        ) : (
+          <Power key={index} ltr variant="caption">
+            {part.replace(/[()]/g, '')}
+          </Power>
+        ),
+      )}
+    </Row>
+  );
+}
+
+/** Every part of a broken line stays on the left, and whatever follows ^ is raised. */
 export function Formula({ children }: { children: string }): ReactElement {
   const digits = useDigits();
   return (
     <Column accessible role="math" aria-label={digits(children)} gap={2}>
       {children.split('\n').map((line, row) => (
         <Terms key={row} ltr wrap>
-          {line.split(/ (?=[=≈≤≥<>→⇒+−×/±] )/).map((term, index) => (
-            <Text key={index} ltr>
-              {term}
-            </Text>
+          {termsOf(line).map((term, index) => (
+            <Term key={index} text={term} />
           ))}
         </Terms>
       ))}
     </Column>
   );
 }
+
+const Power = styled(Text)`
+  margin-top: -4px;
+`;
 
 const Terms = styled(Row)`
   column-gap: 4px;

@@ -28,7 +28,7 @@ export const cases = casesOf({
     same(result({ outside: '32', outsideUnit: 'fahrenheit' }).value('دما'), 0);
     same(result({ outside: '122', outsideUnit: 'fahrenheit' }).value('دما'), 50);
     same(errors({ outside: '123', outsideUnit: 'fahrenheit' }), {
-      outside: 'نباید بیشتر از \u2066۱۲۲ °F\u2069 باشد.',
+      outside: 'نباید بیشتر از \u2066۱۲۲\u00a0°F\u2069 باشد.',
     });
   },
   'a default follows the date'() {
@@ -99,18 +99,18 @@ export const cases = casesOf({
       'نمونه',
       '',
       'شهر: تبریز',
-      'دمای بیرون: −۱۳ °C',
+      'دمای بیرون: −۱۳\u00a0°C',
       'سال: ۱۴۰۵',
       'با قیمت: بله',
       'قیمت: ۲۵۰۰ ریال',
       'ax + b: a = ۲, b = −۳',
       'اتاق‌ها:',
-      'اتاق ۱: هال، مساحت ۰٫۱ m²',
-      'اتاق ۲: خواب، مساحت ۰٫۲ m²',
+      'اتاق ۱: هال، مساحت ۰٫۱\u00a0m²',
+      'اتاق ۲: خواب، مساحت ۰٫۲\u00a0m²',
       '',
-      'مساحت: ۰٫۳ m² (۲٬۵۰۰ ریال)',
+      'مساحت: ۰٫۳\u00a0m² (۲٬۵۰۰ ریال)',
       '',
-      'دما: −۱۳ °C',
+      'دما: −۱۳\u00a0°C',
       'سال: ۱٬۴۰۵',
       'نرخ: ندارد',
       'ریشه: ۱٫۵',

@@ -65,6 +65,8 @@ export const cases: Case[] = [
     'no header': 'مسكوني\t125000\nفضای سبز\t8000',
     'row numbers': '1\tمسکونی\t125000\n2\tپارک\t8000',
     'another order, in hectares': 'مساحت (هکتار)\tدرصد\tشرح\n۱۲/۵\t94\tمسکونی\n۰/۸\t6\tپارک',
+    'the present figure per person is no standard':
+      'کاربری\tمساحت\tسرانه\nمسکونی\t125000\t25\nپارک\t8000\t1.6',
     'a line of units': 'کاربری\tمساحت\n\tهکتار\nمسکونی\t12.5\nپارک\t0.8',
     'spaces for thousands, in a code block': '```csv\nمسکونی;125 000,0\nپارک;8 000,0\n```',
     'dots for thousands': 'مسکونی;125.000,0\nپارک;8.000,0',

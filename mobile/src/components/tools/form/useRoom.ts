@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Below this much room, two fields on a line would cut off their numbers. */
+export const ROOM_FOR_PAIRS = 340;
+
+/** The window's width as text sees it: large text makes a phone narrower. */
+export function useRoom(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
