@@ -33,6 +33,7 @@ export const chatStrings = {
   placeholder: 'پیام خود را بنویسید',
   send: 'فرستادن',
   addPhoto: 'افزودن عکس',
+  photosDenied: 'برای فرستادن عکس، دسترسی را در تنظیمات روشن کنید.',
   photoNeedsNetwork: 'عکس را پس از اتصال بفرستید.',
   tooLong: (length: number): string =>
     `پیام ${formatNumber(length - limits.messageLength)} نویسه بلندتر از اندازه است. آن را در چند بخش بفرستید.`,

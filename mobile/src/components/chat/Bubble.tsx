@@ -9,6 +9,7 @@ import { hueOf } from './conversationLooks';
 import { isSent, type ThreadMessage, type ThreadRow } from './threadRows';
 
 const PHOTO_WIDTH = 216;
+const TAIL = 4;
 
 function ratioOf(message: ThreadMessage): number {
   const ratio = isSent(message) && message.width && message.height ? message.width / message.height : 4 / 3;
@@ -83,11 +84,11 @@ export function Bubble({ message, own, named, onOpenPhoto, onMenu }: BubbleProps
 const Ground = styled(Tap)<{ $look: 'own' | 'other' | 'queued' | 'failed' }>`
   max-width: 84%;
   padding: 4px;
-  border-radius: ${radius.card}px;
-  ${({ $look }) =>
-    $look === 'other'
-      ? 'align-self: flex-end; border-bottom-end-radius: 4px;'
-      : 'align-self: flex-start; border-bottom-start-radius: 4px;'}
+  align-self: ${({ $look }) => ($look === 'other' ? 'flex-end' : 'flex-start')};
+  border-top-start-radius: ${radius.card}px;
+  border-top-end-radius: ${radius.card}px;
+  border-bottom-start-radius: ${({ $look }) => ($look === 'other' ? radius.card : TAIL)}px;
+  border-bottom-end-radius: ${({ $look }) => ($look === 'other' ? TAIL : radius.card)}px;
   background-color: ${({ theme: { colors, hues }, $look }) =>
     ({ own: hues.blue.fill, other: colors.well, queued: hues.blue.tint, failed: hues.red.tint })[$look]};
 `;

@@ -7,16 +7,15 @@ import { useOnline } from '../../hooks/useStore';
 import { chatStrings } from '../../strings/chat';
 import { describeReason } from '../../strings/errors';
 import { radius } from '../../theme';
-import { Column, IconButton, Input, Notice, Row, useToast } from '../common';
+import { Column, Icon, IconButton, Input, Notice, Row, Tap, Text, useToast } from '../common';
 import type { Attachment } from '../uploads/attachment';
 import { AttachmentCard } from '../uploads/AttachmentCard';
-import { PhotoPermissionHint } from '../uploads/PhotoPermissionHint';
 import { useAttachments } from '../uploads/useAttachments';
 
 type Draft = { text: string; photos: Attachment[] };
 
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
-  const { chat } = useServices().live;
+  const { live, device } = useServices();
   const online = useOnline();
   const toast = useToast();
   const { form, dropDraft } = useDraftForm<Draft>(`chat:${conversationId}`, {
@@ -46,15 +45,24 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
     // The second of a double tap finds the box empty.
     if (form.getValues('text') !== draft.text || form.getValues('photos').length !== draft.photos.length)
       return;
-    chat.send({ conversationId, text, mediaUrl: photo?.url ?? null, thumbUrl: photo?.thumbUrl ?? null });
+    live.chat.send({ conversationId, text, mediaUrl: photo?.url ?? null, thumbUrl: photo?.thumbUrl ?? null });
     form.reset();
   }
 
   return (
     <Bar padY={6} gap={6}>
-      {(denied || photo || !textFits) && (
+      {denied && isEmpty && (
+        <Tap onPress={() => device.permissions.openSettings()}>
+          <Row gap={8} padX={16}>
+            <Icon name="settings-outline" size={16} tone="amber" />
+            <Text variant="caption" tone="amber">
+              {chatStrings.photosDenied}
+            </Text>
+          </Row>
+        </Tap>
+      )}
+      {(photo || !textFits) && (
         <Column padX={12} padY={2} gap={6}>
-          {denied && <PhotoPermissionHint />}
           {entries.map((entry) => (
             <AttachmentCard key={entry.attachment.key} {...entry} icon="image-outline" />
           ))}

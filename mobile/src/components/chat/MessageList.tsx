@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useAppNavigation } from '../../navigation/routes';
 import { chatStrings } from '../../strings/chat';
@@ -26,7 +25,7 @@ function Earlier({ history }: Pick<Thread, 'history'>): ReactElement | null {
 /** `named` puts each sender's name over their messages. */
 export function MessageList({ rows, history, named }: Thread & { named: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const list = useRef<FlashListRef<ThreadRow>>(null);
+  const list = useRef<FlatList<ThreadRow>>(null);
   const [following, setFollowing] = useState(true);
   const [menuKey, setMenuKey] = useState<string>();
   const inMenu = rows.find(({ key }) => key === menuKey);
@@ -84,12 +83,14 @@ export function MessageList({ rows, history, named }: Thread & { named: boolean 
           action={{ label: kitStrings.retry, onPress: history.refresh }}
         />
       ) : null}
-      <FlashList
+      {/* An inverted FlashList scrolls the wrong way under a mouse wheel, so this one is a FlatList. */}
+      <FlatList
         ref={list}
         inverted
         data={rows}
         keyExtractor={({ key }) => key}
-        getItemType={({ message }) => (message.mediaUrl ? 'photo' : 'text')}
+        initialNumToRender={14}
+        windowSize={7}
         renderItem={renderRow}
         ListFooterComponent={
           <Column padY={8}>
@@ -99,7 +100,11 @@ export function MessageList({ rows, history, named }: Thread & { named: boolean 
         onEndReached={() => !history.offline && history.loadMore()}
         onEndReachedThreshold={0.5}
         onScroll={({ nativeEvent }) => setFollowing(nativeEvent.contentOffset.y < FOLLOWING_DISTANCE)}
-        maintainVisibleContentPosition={{ disabled: following }}
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: FOLLOWING_DISTANCE,
+        }}
+        scrollEventThrottle={50}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 12, paddingVertical: 10 }}
       />

@@ -30,7 +30,7 @@ export function createChat(core: CoreServices, link: Link): Chat {
   const chats = liveList(store, chatRoutes.list, {});
   const threadOf = (id: string): LiveList<ChatMessage> =>
     liveList(store, chatRoutes.messages, { params: { id } });
-  const recount = (): Promise<void> => refetchReply(store, chatRoutes.unread, {});
+  const recount = (): Promise<{ count: number } | undefined> => refetchReply(store, chatRoutes.unread, {});
   let watchedId: string | null = null;
 
   const listed = (id: string, pages = chats.pages()): Conversation | undefined =>
@@ -94,9 +94,12 @@ export function createChat(core: CoreServices, link: Link): Chat {
     add(message);
   }
 
-  function catchUp(): void {
-    void recount();
+  async function catchUp(): Promise<void> {
     if (watchedId) void threadOf(watchedId).refetch();
+    // The list is fetched only if it is missing or behind, so that the chats can be opened offline.
+    const counted = await recount();
+    const held = chats.pages()?.flatMap(({ items }) => items.filter(({ unread }) => unread > 0));
+    if (counted && counted.count !== held?.length) await chats.refetch();
   }
 
   return {

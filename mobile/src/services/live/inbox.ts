@@ -12,7 +12,7 @@ export interface Inbox {
   /** Never rejects: offline, the item stays unread. */
   markRead(id: string): Promise<void>;
   /** Fetches the number behind the bell's dot. */
-  recount(): Promise<void>;
+  recount(): Promise<unknown>;
   start(): Unsubscribe;
 }
 
@@ -22,7 +22,7 @@ export function createInbox(
 ): Inbox {
   /** A tap reports only its link. */
   const raisedLinks = new Map<string, string>();
-  const recount = (): Promise<void> => refetchReply(store, inboxRoutes.unread, {});
+  const recount = (): Promise<unknown> => refetchReply(store, inboxRoutes.unread, {});
 
   async function markRead(id: string): Promise<void> {
     raisedLinks.delete(id);

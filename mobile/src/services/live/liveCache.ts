@@ -1,4 +1,4 @@
-import type { Page, Route, RouteInput } from '@pargar/contract';
+import type { Page, Route, RouteInput, RouteReply } from '@pargar/contract';
 import type { AppStore } from '../../store/openStore';
 import { api } from '../api';
 import type { ItemOf } from '../cachePatches';
@@ -6,6 +6,11 @@ import { requestOf } from '../request';
 
 // A request that is under way when an event arrives may predate it, and its reply replaces the cached one.
 // So a change is made again after such a request, and a refetch waits for it.
+
+const ANEW = { subscribe: false, forceRefetch: true };
+
+// Asking on behalf of a guest would open the sign-in screen.
+const isSignedIn = (store: AppStore): boolean => store.getState().session.signedIn;
 
 export interface LiveList<Item> {
   /** Undefined while the list is not cached. */
@@ -43,13 +48,9 @@ export async function refetchReply<R extends Route>(
   store: AppStore,
   route: R,
   input: RouteInput<R>,
-): Promise<void> {
+): Promise<RouteReply<R> | undefined> {
   const request = requestOf(route, input);
   await store.dispatch(api.util.getRunningQueryThunk('read', request));
-  if (isSignedIn(store)) await store.dispatch(api.endpoints.read.initiate(request, ANEW));
+  if (!isSignedIn(store)) return undefined;
+  return (await store.dispatch(api.endpoints.read.initiate(request, ANEW))).data as RouteReply<R> | undefined;
 }
-
-const ANEW = { subscribe: false, forceRefetch: true };
-
-// Asking on behalf of a guest would open the sign-in screen.
-const isSignedIn = (store: AppStore): boolean => store.getState().session.signedIn;

@@ -9,12 +9,13 @@ import { eitherHasBlocked, shownTo } from './blocks';
 import { selectMessages, toMessage } from './messages';
 
 // For a query on `conversations` and the reader's row of `conversation_members`.
-function unreadMessages(readerId: string): RawBuilder<unknown> {
-  return sql`
+function countUnread(readerId: string, atMost: number): RawBuilder<number> {
+  return sql`(select count(*) from (
     select from messages
     where messages.conversation_id = conversations.id and messages.seq > conversation_members.read_seq
       and messages.sender_id <> ${readerId} and ${shownTo(readerId)}
-    order by messages.seq limit ${limits.unreadCount}`;
+    order by messages.seq limit ${atMost}
+  ) unread)`;
 }
 
 /** Those of `ids` that the reader is a member of, as the reader sees them, in the same order. */
@@ -26,7 +27,7 @@ async function describe(ctx: Context, readerId: string, ids: string[]): Promise<
     .where('conversationMembers.conversationId', '=', sql<string>`any(${ids})`)
     .select(['conversations.id', 'kind', 'subjectId', 'title', 'pairKey', 'readSeq'])
     .select((eb) => [
-      sql<number>`(select count(*) from (${unreadMessages(readerId)}) unread)`.as('unread'),
+      countUnread(readerId, limits.unreadCount).as('unread'),
       eb
         .selectFrom('messages')
         .select('messages.id')
@@ -96,7 +97,7 @@ export function countUnreadConversations({ db }: Context, readerId: string): Pro
     .select('conversations.id')
     .where('userId', '=', readerId)
     .whereRef('lastSeq', '>', 'readSeq')
-    .where(sql<boolean>`exists (${unreadMessages(readerId)})`)
+    .where(countUnread(readerId, 1), '>', 0)
     .limit(limits.unreadCount);
   return db
     .selectFrom(unread.as('unread'))

@@ -15,7 +15,9 @@ export const chatModule: Module = {
     serve(chatRoutes.messages, (ctx, { user, params, query }) =>
       listMessages(ctx, user.id, params.id, query),
     ),
-    serve(chatRoutes.markRead, (ctx, { user, params, body }) => markRead(ctx, user.id, params.id, body.seq)),
+    serve(chatRoutes.markRead, (ctx, { user, params, body }) => markRead(ctx, user.id, params.id, body.seq), {
+      openToSuspended: true,
+    }),
   ],
   events: [serveEvent('message:send', (ctx, { user, body }) => sendMessage(ctx, user.id, body))],
 };

@@ -20,8 +20,12 @@ export const inboxModule: Module = {
   routes: [
     serve(inboxRoutes.list, (ctx, { user, query }) => listInbox(ctx, user.id, query)),
     serve(inboxRoutes.unread, (ctx, { user }) => countUnread(ctx, user.id)),
-    serve(inboxRoutes.markRead, (ctx, { user, params }) => markRead(ctx, user.id, params.id, '=')),
-    serve(inboxRoutes.markReadUpTo, (ctx, { user, body }) => markRead(ctx, user.id, body.upToId, '<=')),
+    serve(inboxRoutes.markRead, (ctx, { user, params }) => markRead(ctx, user.id, params.id, '='), {
+      openToSuspended: true,
+    }),
+    serve(inboxRoutes.markReadUpTo, (ctx, { user, body }) => markRead(ctx, user.id, body.upToId, '<='), {
+      openToSuspended: true,
+    }),
   ],
   tasks: [sweepInbox],
 };
