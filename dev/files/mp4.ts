@@ -4,6 +4,8 @@ export interface Slideshow extends Size {
   /** Three bytes a pixel. */
   slides: Buffer[];
   secondsPerSlide: number;
+  /** Where it was recorded, as a phone notes it: `+35.6892+051.3890/`. */
+  location?: string;
 }
 
 const FRAMES_PER_SECOND = 5;
@@ -17,7 +19,7 @@ const u32 = (...values: number[]): Buffer => numbers(4, values);
 
 function box(type: string, ...parts: Buffer[]): Buffer {
   const body = Buffer.concat(parts);
-  return Buffer.concat([u32(8 + body.length), Buffer.from(type), body]);
+  return Buffer.concat([u32(8 + body.length), Buffer.from(type, 'latin1'), body]);
 }
 
 const UNTURNED = u32(0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000);
@@ -50,7 +52,7 @@ function codecDescription(size: Size): Buffer {
 }
 
 /** A silent MP4 that shows each slide in turn, and really plays and seeks. */
-export function makeMp4({ slides, secondsPerSlide, ...size }: Slideshow): Buffer {
+export function makeMp4({ slides, secondsPerSlide, location, ...size }: Slideshow): Buffer {
   const perSlide = secondsPerSlide * FRAMES_PER_SECOND;
   const frames = slides
     .flatMap((slide, index) =>
@@ -61,6 +63,10 @@ export function makeMp4({ slides, secondsPerSlide, ...size }: Slideshow): Buffer
     .map((frame) => Buffer.concat([u32(frame.length), frame]));
   const count = frames.length;
   const timing = u32(0, 0, 0, FRAMES_PER_SECOND, count);
+
+  const notes = location
+    ? [box('udta', box('©xyz', u16(location.length, 0x15c7), Buffer.from(location)))]
+    : [];
 
   const index = (dataOffset: number): Buffer => {
     const samples = box(
@@ -96,15 +102,17 @@ export function makeMp4({ slides, secondsPerSlide, ...size }: Slideshow): Buffer
     const movie = box('mvhd', timing, u32(0x10000), u16(0x100), zeros(10), UNTURNED, zeros(24), u32(2));
     return Buffer.concat([
       box('ftyp', Buffer.from('isom'), u32(0), Buffer.from('isomavc1')),
-      box('moov', movie, box('trak', track, media)),
+      box('moov', movie, box('trak', track, media), ...notes),
     ]);
   };
   return Buffer.concat([index(index(0).length + 8), box('mdat', Buffer.concat(frames))]);
 }
 
-/** A tiny video in plain colours, one after another: by default red, green and blue. */
-export function makeColourMp4(secondsPerSlide = 10, colours = ['ff0000', '00ff00', '0000ff']): Buffer {
+/** A tiny video that is red, then green, then blue. */
+export function makeColourMp4(secondsPerSlide = 10, location?: string): Buffer {
   const size = { width: 64, height: 48 };
-  const slides = colours.map((colour) => Buffer.alloc(3 * size.width * size.height, colour, 'hex'));
-  return makeMp4({ ...size, slides, secondsPerSlide });
+  const slides = ['ff0000', '00ff00', '0000ff'].map((colour) =>
+    Buffer.alloc(3 * size.width * size.height, colour, 'hex'),
+  );
+  return makeMp4({ ...size, slides, secondsPerSlide, location });
 }

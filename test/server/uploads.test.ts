@@ -76,6 +76,16 @@ test('a video is measured, and exactly an hour is allowed', async () => {
   });
 });
 
+test('a video loses its location and nothing else', async () => {
+  const place = '+35.6892+051.3890/';
+  const recorded = makeColourMp4(10, place);
+  const file = await upload(member, recorded, 'VID_0001.mp4');
+  const stored = Buffer.from(await (await member.fetch(file.url)).arrayBuffer());
+  expect([recorded.includes(place), stored.includes(place), file.durationSec]).toEqual([true, false, 30]);
+  const frames = recorded.indexOf('mdat');
+  expect(stored.subarray(frames).equals(recorded.subarray(frames))).toBe(true);
+});
+
 test('a photo is turned upright, loses its location, and gets a thumbnail', async () => {
   const taken = await plainPicture(1200, 800)
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 41/1 21/1' } })
@@ -97,6 +107,8 @@ test.each([
   ['page.html', 'page.zip', zip()],
   ['پروژه‌ها نسخهٔ 1.2', 'پروژه‌ها نسخهٔ 1.2.rar', rar],
   ['.xls', 'file.xls', oldOffice],
+  ['دانلودشده.pdf', 'دانلودشده.pdf', Buffer.concat([Buffer.from('\ufeff\r\n'), pdf])],
+  ['with a trailer.mp4', 'with a trailer.mp4', Buffer.concat([video, Buffer.alloc(300, 'junk')])],
   ['plan.dwg', 'plan.dwg', padded('AC1032', 200)],
   [`${'ب'.repeat(300)}.rar`, `${'ب'.repeat(100)}.rar`, rar],
 ])('the name %s is stored as %s', async (given, stored, bytes) => {
@@ -187,6 +199,18 @@ test('a full disk is named, leaves nothing, and stops nothing else', async () =>
   disk.isFull = false;
   expect(refusal).toMatchObject({ status: 503, code: 'storage_full' });
   expect(await filesOnDisk()).toEqual(before);
+  expect((await uploadDrawing(member)).kind).toBe('document');
+});
+
+test('one member cannot fill the disk with files that are attached to nothing', async () => {
+  const hoarder = await server.signIn();
+  const { id } = await uploadDrawing(hoarder);
+  await server.db
+    .updateTable('media')
+    .set({ bytes: 5 * limits.videoBytes })
+    .where('id', '=', id)
+    .execute();
+  await expect(uploadDrawing(hoarder)).rejects.toThrow('rate_limited');
   expect((await uploadDrawing(member)).kind).toBe('document');
 });
 

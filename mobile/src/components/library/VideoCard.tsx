@@ -16,8 +16,8 @@ export function VideoCard({ video }: { video: VideoSummary }): ReactElement {
           uri={useMediaUrl(video.thumbUrl)}
           icon="play-circle-outline"
           hue="orange"
-          width={104}
-          ratio={3 / 2}
+          width={112}
+          ratio={16 / 9}
         />
       }
       tags={[{ label: formatDuration(video.durationSec), icon: 'play', hue: 'orange' }]}

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { DraftForm } from '../../hooks/useDraftForm';
 import { useAppNavigation } from '../../navigation/routes';
-import { describeFailure } from '../../strings/errors';
 import { submissionStrings as words } from '../../strings/submissions';
 import { Button, type ButtonProps, Notice, Screen, useConfirm, useToast } from '../common';
 import { StandingNotice } from './StandingNotice';
@@ -44,7 +43,7 @@ export function SubmissionFormFrame<Values extends FieldValues, Body>(
       showSent();
     },
     // The faulty field may be out of sight.
-    () => toast(describeFailure({ code: 'invalid_input' }), { kind: 'error' }),
+    () => toast(words.form.incomplete, { kind: 'error' }),
   );
   return (
     <Screen

@@ -17,7 +17,7 @@ import {
   ProgressBar,
   Text,
 } from '../common';
-import type { Attachment } from './attachment';
+import { type Attachment, WHILE_SENDING } from './attachment';
 import { DropZone } from './DropZone';
 import { PhotoPermissionHint } from './PhotoPermissionHint';
 import { type AttachmentEntry, useAttachments } from './useAttachments';
@@ -57,7 +57,7 @@ function PhotoTile({ attachment, transfer, remove, name }: AttachmentEntry & { n
 }
 
 function Photos({ max, value, onChange, ...field }: Props): ReactElement {
-  const { entries, add, hasRoom, denied } = useAttachments({
+  const { entries, add, sending, hasRoom, denied } = useAttachments({
     accept: 'photo',
     max,
     value: value ?? [],
@@ -68,6 +68,7 @@ function Photos({ max, value, onChange, ...field }: Props): ReactElement {
   return (
     <FieldFrame
       {...field}
+      {...(sending && WHILE_SENDING)}
       counter={
         <Text variant="caption" tone="muted">
           {kitStrings.countOf(entries.length, max)}

@@ -10,7 +10,7 @@ import {
   IconTile,
   Text,
 } from '../common';
-import type { Accept, Attachment } from './attachment';
+import { type Accept, type Attachment, WHILE_SENDING } from './attachment';
 import { AttachmentCard } from './AttachmentCard';
 import { DropZone } from './DropZone';
 import { PhotoPermissionHint } from './PhotoPermissionHint';
@@ -40,10 +40,15 @@ function Files({
   onChange,
   ...field
 }: OwnProps & { max: number } & Bound<Attachment[]>): ReactElement {
-  const { entries, add, hasRoom, denied } = useAttachments({ accept, max, value: value ?? [], onChange });
+  const { entries, add, sending, hasRoom, denied } = useAttachments({
+    accept,
+    max,
+    value: value ?? [],
+    onChange,
+  });
   const disabled = denied || field.disabled;
   return (
-    <FieldFrame {...field}>
+    <FieldFrame {...field} {...(sending && WHILE_SENDING)}>
       <Column gap={8}>
         {entries.map((entry) => (
           <AttachmentCard key={entry.attachment.key} {...entry} icon={icons[accept]} />

@@ -34,6 +34,9 @@ export const attachedUrl = z
   .transform(({ url }) => url)
   .pipe(z.string(uploadStrings.unfinished));
 
+/** For a field's frame: an upload that is under way is no fault. */
+export const WHILE_SENDING = { error: undefined, hint: uploadStrings.unfinished };
+
 export const ACCEPTED_KINDS = {
   any: ['pdf', 'document', 'image'],
   document: ['pdf', 'document'],

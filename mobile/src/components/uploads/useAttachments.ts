@@ -29,6 +29,7 @@ export interface Attachments {
   /** Opens the picker, and uploads what is chosen. */
   add(): Promise<void>;
   hasRoom: boolean;
+  sending: boolean;
   denied: boolean;
 }
 
@@ -117,15 +118,13 @@ export function useAttachments({ accept, max, value, onChange }: Options): Attac
     },
   }));
 
-  usePreventRemove(
-    entries.some(({ transfer }) => transfer.stage === 'sending'),
-    async ({ data }) => {
-      if (await confirm({ ...uploadStrings.leave, icon: 'cloud-upload-outline', destructive: true })) {
-        navigation.dispatch(data.action);
-      }
-    },
-  );
+  const sending = entries.some(({ transfer }) => transfer.stage === 'sending');
+  usePreventRemove(sending, async ({ data }) => {
+    if (await confirm({ ...uploadStrings.leave, icon: 'cloud-upload-outline', destructive: true })) {
+      navigation.dispatch(data.action);
+    }
+  });
 
   const usesGallery = accept === 'photo' || accept === 'video';
-  return { entries, add, hasRoom: value.length < max, denied: usesGallery && gallery.denied };
+  return { entries, add, sending, hasRoom: value.length < max, denied: usesGallery && gallery.denied };
 }

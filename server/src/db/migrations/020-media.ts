@@ -12,7 +12,7 @@ create table media (
   height integer,
   created_at timestamptz not null
 );
-create index on media (owner_id);
+create index on media (owner_id, created_at);
 
 create table media_holds (
   holder_type text not null,

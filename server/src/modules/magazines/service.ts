@@ -123,7 +123,7 @@ async function columnsOf(
 async function save(ctx: Context, write: Promise<MagazineRow>): Promise<Magazine> {
   const row = await write.catch((error: unknown) => {
     if (sqlState(error) !== '23505') throw error;
-    throw new ApiError('conflict', 'This field has an issue with that number', {
+    throw new ApiError('invalid_input', 'This field has an issue with that number', {
       fields: { issueNo: 'taken' },
     });
   });

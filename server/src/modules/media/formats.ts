@@ -75,6 +75,9 @@ const SIGNATURES: [FormatName, RegExp][] = [
 // Told here, since file-type would read on past the head to look for an Office document inside.
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 
+// What file-type calls some of our formats. Older Android phones mark their MP4s as 3GPP.
+const ALIASES: Record<string, FormatName> = { cfb: 'cfb', apng: 'png', '3gp': 'mp4' };
+
 export async function detectFormat(head: Buffer): Promise<FormatName | undefined> {
   const opening = head.toString('latin1', 0, 32);
   if (opening.startsWith(ZIP_SIGNATURE)) return 'zip';
@@ -82,5 +85,7 @@ export async function detectFormat(head: Buffer): Promise<FormatName | undefined
   if (signed) return signed[0];
   // It throws where a container's first part runs past the head.
   const detected = await fileTypeFromBuffer(head).catch(() => undefined);
-  return detected?.ext === 'cfb' ? 'cfb' : formatOfExtension(detected?.ext ?? '');
+  if (detected) return ALIASES[detected.ext] ?? formatOfExtension(detected.ext);
+  // Download sites often put a few stray bytes before a PDF, and readers allow for that.
+  return head.subarray(0, 1024).includes('%PDF-') ? 'pdf' : undefined;
 }

@@ -60,6 +60,9 @@ export function defineMediaHolder(rules: HolderRules): MediaHolder {
   };
 }
 
+/** A condition on a row of `media`. */
+export const isUnheld = sql<boolean>`not exists (select from media_holds where media_id = media.id)`;
+
 /** Asks each feature that holds the file. */
 export async function isEntitled(ctx: Context, user: SignedInUser, mediaId: string): Promise<boolean> {
   const holders = await ctx.db

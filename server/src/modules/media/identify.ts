@@ -9,8 +9,11 @@ export interface Identity {
   name: string;
 }
 
-// Leaves room for the extension within the 255 bytes that phones allow, at two bytes a Persian letter.
-const STEM_LETTERS = 100;
+// Leaves room for the extension within the 255 bytes that phones allow.
+const STEM_BYTES = 200;
+
+const shorten = (stem: string): string =>
+  stem.slice(0, new TextEncoder().encodeInto(stem, new Uint8Array(STEM_BYTES)).read);
 
 /** Drops folders, and characters that file systems refuse or that could disguise the extension. */
 function splitName(given: string): { stem: string; extension: string } {
@@ -20,7 +23,7 @@ function splitName(given: string): { stem: string; extension: string } {
     .trim();
   const [, stem = name, extension = ''] = /^(.*)\.(7z|[a-z][a-z0-9]{1,4})$/is.exec(name) ?? [];
   return {
-    stem: [...stem.replace(/^[.\s]+/, '')].slice(0, STEM_LETTERS).join('') || 'file',
+    stem: shorten(stem.replace(/^[.\s]+/, '')) || 'file',
     extension: extension.toLowerCase(),
   };
 }

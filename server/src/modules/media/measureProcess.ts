@@ -1,5 +1,6 @@
 // The entry point of a short-lived child process; see measure.ts.
 import { open, readFile } from 'node:fs/promises';
+import { blankLocation, isCutOff } from './videoBoxes';
 
 export interface MeasureRequest {
   kind: 'pdf' | 'video';
@@ -34,15 +35,19 @@ async function measurePdf(path: string): Promise<Measurement> {
 
 async function measureVideo(path: string): Promise<Measurement> {
   const { default: mediaInfoFactory } = await import('mediainfo.js');
-  const [mediaInfo, file] = await Promise.all([mediaInfoFactory(), open(path)]);
-  const { media } = await mediaInfo.analyzeData((await file.stat()).size, async (length, position) => {
-    const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, position);
-    return buffer.subarray(0, bytesRead);
-  });
+  const [mediaInfo, file] = await Promise.all([mediaInfoFactory(), open(path, 'r+')]);
+  const { size } = await file.stat();
+  if (await isCutOff(file, size)) return { result: 'cut_off' };
+  await blankLocation(file, 0, size);
+  const { media } = await mediaInfo
+    .analyzeData(size, async (length, position) => {
+      const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, position);
+      return buffer.subarray(0, bytesRead);
+    })
+    .catch(() => ({ media: undefined }));
   await file.close();
   const general = media?.track.find((track) => track['@type'] === 'General');
   const video = media?.track.find((track) => track['@type'] === 'Video');
-  if (general?.extra?.IsTruncated === 'Yes') return { result: 'cut_off' };
   const seconds = Math.max(general?.Duration ?? 0, video?.Duration ?? 0);
   if (!seconds || !video?.Width || !video.Height) return { result: 'damaged' };
   // Phones store an upright recording on its side, with a rotation to apply.

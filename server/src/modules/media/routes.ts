@@ -1,16 +1,12 @@
 import multipart from '@fastify/multipart';
 import { idParams, mediaRoutes } from '@pargar/contract';
 import { z } from 'zod';
-import { HOUR } from '../../clock';
-import { limitRate, type RateLimit } from '../../http/rateLimit';
 import { type ServedRoute, serveRaw } from '../../http/serve';
 import type { Module } from '../../module';
 import { mediaUrl, toMediaFile, type Use } from './addresses';
 import { deliver } from './deliver';
 import { removeFiles, sweepUploads } from './tasks';
 import { storeUpload } from './uploads';
-
-const UPLOADS: RateLimit = { name: 'uploads', max: 300, perMs: HOUR };
 
 const signatureQuery = z.object({ sig: z.string().max(100).optional() });
 
@@ -28,7 +24,6 @@ export const mediaModule: Module = {
   },
   routes: [
     serveRaw(mediaRoutes.upload, async (ctx, { user }, request) => {
-      await limitRate(ctx, UPLOADS, user.id);
       const file = await storeUpload(ctx, user.id, request);
       // The thumbnail is signed so that a form can show it. The `url` only names the file.
       return { ...toMediaFile(ctx, file, 'signed'), url: mediaUrl(file.id) };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { DAY } from '../../clock';
 import { type Context, transaction } from '../../context';
 import { defineTask, enqueue } from '../../tasks/task';
-import { lastingHolderTypes } from './holders';
+import { isUnheld, lastingHolderTypes } from './holders';
 import { removeAbandonedStaging, removeStored } from './store';
 
 const SWEEP_BATCH = 500;
@@ -28,9 +28,7 @@ async function sweepBatch(ctx: Context): Promise<number> {
     .selectFrom('media')
     .select('id')
     .where('createdAt', '<', ctx.clock.iso(-DAY))
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('mediaHolds').whereRef('mediaId', '=', 'media.id'))),
-    )
+    .where(isUnheld)
     .limit(SWEEP_BATCH)
     .forUpdate()
     .skipLocked();

@@ -3,14 +3,41 @@ import { join } from 'node:path';
 import { mediaIdOf, type MediaKind } from '@pargar/contract';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
+import { DAY, HOUR, SECOND } from '../../clock';
 import type { Context } from '../../context';
 import type { MediaRow } from '../../db/tables/media';
 import { ApiError } from '../../http/errors';
+import { limitRate, type RateLimit } from '../../http/rateLimit';
+import { isUnheld } from './holders';
 import { inspect } from './inspect';
 import { receiveFile } from './receive';
 import { isDiskFull, moveIntoStore, withStaging } from './store';
 
+const UPLOADS: RateLimit = { name: 'uploads', max: 300, perMs: HOUR };
+const UNATTACHED_GB = 5;
+
+/** No moderator ever sees a file that is attached to nothing, so one member cannot be allowed many. */
+async function limitUnattached(ctx: Context, ownerId: string): Promise<void> {
+  const dayAgo = ctx.clock.iso(-DAY);
+  const { bytes, oldest } = await ctx.db
+    .selectFrom('media')
+    .select([
+      sql<number>`coalesce(sum(bytes), 0)::bigint`.as('bytes'),
+      ctx.db.fn.min<string>('createdAt').as('oldest'),
+    ])
+    .where('ownerId', '=', ownerId)
+    .where('createdAt', '>', dayAgo)
+    .where(isUnheld)
+    .executeTakeFirstOrThrow();
+  if (bytes < UNATTACHED_GB * 2 ** 30) return;
+  throw new ApiError('rate_limited', `The limit on unattached uploads is ${UNATTACHED_GB} GB a day`, {
+    retryAfterSec: Math.ceil((Date.parse(oldest) - Date.parse(dayAgo)) / SECOND),
+  });
+}
+
 export async function storeUpload(ctx: Context, ownerId: string, request: FastifyRequest): Promise<MediaRow> {
+  await limitRate(ctx, UPLOADS, ownerId);
+  await limitUnattached(ctx, ownerId);
   const id = randomUUID();
   const { mediaDir } = ctx.settings;
   try {
