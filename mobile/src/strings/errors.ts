@@ -1,4 +1,4 @@
-import { type FieldReason, fieldReasonCodes, limits } from '@pargar/contract';
+import { type FieldReason, fieldReasonCodes, jobLimits, limits } from '@pargar/contract';
 import { formatBytes, formatNumber } from '@pargar/persian';
 import type { Failure, FailureCode } from '../services/failure';
 
@@ -47,6 +47,14 @@ const failures: Record<FailureCode, string> = {
   video_too_long: `ویدئو بیش از ${formatNumber(limits.videoSeconds / 60)} دقیقه است. آن را کوتاه‌تر کنید.`,
   storage_full: 'فضای سرور فعلاً پر است. کمی بعد دوباره تلاش کنید.',
 
+  // Jobs
+  job_closed: 'این آگهی بسته شده است. آگهی‌های مشابه را ببینید.',
+  own_job: 'این آگهی از خود شماست. درخواست‌هایش را در «آگهی‌های من» ببینید.',
+  already_applied: 'برای این آگهی پیش‌تر درخواست داده‌اید. آن را در «درخواست‌های من» دنبال کنید.',
+  too_many_saved_jobs: `${formatNumber(jobLimits.saved)} آگهی نشان کرده‌اید. چند تا را بردارید.`,
+  too_many_alerts: `${formatNumber(jobLimits.alerts)} جست‌وجوی ذخیره‌شده دارید. یکی را حذف کنید.`,
+  email_missing: 'حساب شما ایمیل ندارد. نخست در حساب کاربری ایمیل اضافه کنید.',
+
   // Submissions
   version_changed: 'فرستنده این مورد را ویرایش کرده است. نسخهٔ تازه را بررسی کنید.',
 };
@@ -65,6 +73,7 @@ const reasons: Record<FieldReason, string> = {
   invalid_characters: 'متن نویسهٔ نامعتبر دارد. آن را دوباره بنویسید.',
   invalid_date: 'تاریخ درست نیست. آن را از تقویم انتخاب کنید.',
   in_the_past: 'این تاریخ گذشته است. امروز یا روزی پس از آن را انتخاب کنید.',
+  below_minimum: 'سقف نباید از کف کمتر باشد. یکی از دو مبلغ را اصلاح کنید.',
   invalid_email: 'نشانی ایمیل را کامل و درست بنویسید.',
   invalid_phone: 'شمارهٔ همراه را مانند ۰۹۱۲۳۴۵۶۷۸۹ بنویسید.',
   invalid_code: 'کد شش‌رقمی را کامل بنویسید.',

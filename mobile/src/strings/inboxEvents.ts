@@ -1,6 +1,7 @@
 import type { InboxEvent, SubmissionKind } from '@pargar/contract';
 import type { IconName } from '../components/common';
 import type { Hue } from '../theme';
+import { jobEventNotes } from './jobEvents';
 
 /** How an event shows, in the inbox and as a notification. */
 export interface EventNote {
@@ -14,15 +15,19 @@ export interface EventNote {
 
 type EventOf<Type> = Extract<InboxEvent, { type: Type }>;
 
+export type EventNotes = { [Type in InboxEvent['type']]: (event: EventOf<Type>) => EventNote };
+
 const MY_SUBMISSIONS = 'pargar://submissions';
 const publishedAt: Partial<Record<SubmissionKind, string>> = {
   material: 'materials',
   video: 'videos',
   product: 'products',
   job: 'jobs',
+  employer: 'employers',
 };
 
-const notes: { [Type in InboxEvent['type']]: (event: EventOf<Type>) => EventNote } = {
+const notes: EventNotes = {
+  ...jobEventNotes,
   submission_published: ({ kind, submissionId, title }) => ({
     title: 'ارسال شما منتشر شد',
     body: `«${title}» تأیید شد و همه می‌توانند آن را ببینند.`,

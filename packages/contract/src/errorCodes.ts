@@ -41,6 +41,14 @@ export const errorStatus = {
   video_too_long: 400,
   storage_full: 503,
 
+  // Jobs
+  job_closed: 409,
+  own_job: 400,
+  already_applied: 409,
+  too_many_saved_jobs: 409,
+  too_many_alerts: 409,
+  email_missing: 409,
+
   // Submissions
   version_changed: 409,
 } as const;
@@ -62,6 +70,7 @@ export const fieldReasonCodes = [
   'invalid_characters',
   'invalid_date',
   'in_the_past',
+  'below_minimum',
   'invalid_email',
   'invalid_phone',
   'invalid_code',

@@ -1,11 +1,28 @@
 import { z } from 'zod';
+import { applicationStages, rejectionReasons } from './applications';
+import { jobEndings } from './jobs';
 import { submissionKinds } from './submissions';
-import { id } from './values';
+import { day, id } from './values';
 
 const ofSubmission = { submissionId: id, kind: z.enum(submissionKinds), title: z.string() };
+const ofJob = { jobId: id, title: z.string() };
+const ofApplication = { applicationId: id, title: z.string() };
 
 /** Everything that can reach a member's inbox. Each carries what the app needs to word it and to open it. */
 export const inboxEvent = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('application_received'), ...ofApplication, applicantName: z.string() }),
+  z.object({ type: z.literal('application_withdrawn'), ...ofApplication, applicantName: z.string() }),
+  z.object({
+    type: z.literal('application_moved'),
+    ...ofApplication,
+    employer: z.string(),
+    status: z.enum(applicationStages),
+    reason: z.enum(rejectionReasons).nullable(),
+  }),
+  z.object({ type: z.literal('job_ended'), title: z.string(), ending: z.enum(jobEndings) }),
+  z.object({ type: z.literal('job_expiring'), ...ofJob, expiresAt: day }),
+  z.object({ type: z.literal('job_expired'), ...ofJob }),
+  z.object({ type: z.literal('job_matched'), ...ofJob, employer: z.string(), city: z.string() }),
   z.object({ type: z.literal('submission_published'), ...ofSubmission }),
   z.object({ type: z.literal('submission_rejected'), ...ofSubmission, reason: z.string() }),
   z.object({ type: z.literal('submission_taken_down'), ...ofSubmission, reason: z.string() }),

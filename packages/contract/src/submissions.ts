@@ -5,7 +5,7 @@ import { defineRoute } from './route';
 import { defineTransitions } from './transitions';
 import { id, idParams, text, timestamp } from './values';
 
-export const submissionKinds = ['material', 'video', 'product', 'job'] as const;
+export const submissionKinds = ['material', 'video', 'product', 'job', 'employer'] as const;
 export type SubmissionKind = (typeof submissionKinds)[number];
 
 export const submissionStatuses = ['pending', 'published', 'rejected', 'withdrawn'] as const;

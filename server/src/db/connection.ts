@@ -25,6 +25,8 @@ export function openDatabase(url: string): Database {
     max: 12,
     connectionTimeoutMillis: 15 * SECOND,
     keepAlive: true,
+    // PostgreSQL compiles a query by its estimated cost, even of parts that never run. That takes longer than any of ours.
+    options: '-c jit=off',
   });
   // A cut connection fails its own query and leaves the pool. Unheard, it would also end the process.
   const ignore = (): void => undefined;

@@ -82,7 +82,10 @@ export async function takeDown(
   id: string,
   reason: string,
 ): Promise<Submission> {
-  return decide(ctx, moderatorId, await lockSubmission(ctx, id), reason);
+  const item = await lockSubmission(ctx, id);
+  const decided = await decide(ctx, moderatorId, item, reason);
+  await hooksOf(item.submissionKind).onTakenDown?.(ctx, item);
+  return decided;
 }
 
 async function flagsOf(ctx: Context, items: SubmissionRow[]): Promise<Map<string, ReviewFlag[]>> {

@@ -1,0 +1,52 @@
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { Bounds } from '../../db/tables/jobs';
+import { beyondCursor } from '../../http/paging';
+import { allOf, type Condition, isPublished, withinBounds } from './filters';
+
+// The planner takes filters to be independent, and they are not: few well-paid ads suit students. Left to
+// choose, it would walk the whole list for matches that it wrongly expects at every step. So the query walks
+// a fixed stretch, which is enough whenever matches are common, and otherwise gathers them all by an index,
+// which is quick because they are not.
+
+/** Among a million ads, a walk that falls short then costs about as much as the gathering after it can. */
+const stretchFor = (count: number): number => Math.round(1300 * Math.sqrt(count));
+
+export interface Selection {
+  bounds: Partial<Bounds>;
+  /** Further conditions on the columns that the list indexes hold. */
+  conditions: Condition[];
+  byPay: boolean;
+}
+
+export const keysOf = ({ byPay }: Selection): Expression<unknown>[] =>
+  byPay ? [sql`jobs.pay_key`, sql`jobs.seq`] : [sql`jobs.seq`];
+
+export const conditionOf = ({ bounds, conditions }: Selection): Condition =>
+  allOf([...withinBounds(bounds), ...conditions]);
+
+/** Holds for just the first `count` published ads of the selection after the cursor. */
+export function amongFirst(count: number, selection: Selection, cursor?: string): Condition {
+  const { traits, ...otherBounds } = selection.bounds;
+  const keys = keysOf(selection);
+  const remaining = cursor ? allOf([isPublished, beyondCursor(cursor, keys)]) : isPublished;
+  const matching = conditionOf(selection);
+  const first = (limit: number): RawBuilder<unknown> =>
+    sql`order by ${sql.join(keys.map((key) => sql`${key} desc`))} limit ${sql.lit(limit)}`;
+
+  const walked = sql`
+    select seq from (select * from jobs where ${remaining} ${first(stretchFor(count))}) as jobs
+    where ${matching} ${first(count)}`;
+
+  // Beginners' ads are many, yet far down in the order of pay, so there each value of traits gives only its best.
+  const gathered =
+    selection.byPay && traits
+      ? sql`unnest(${traits}::smallint[]) as accepted, lateral (
+          select seq, pay_key from jobs
+          where ${remaining} and traits = accepted and ${conditionOf({ ...selection, bounds: otherBounds })}
+          ${first(count)})`
+      : sql`(select seq, pay_key from jobs where ${remaining} and ${matching} offset 0)`;
+
+  return sql`${isPublished} and jobs.seq = any(coalesce(
+    (select array_agg(seq) from (${walked}) as walked having count(*) = ${sql.lit(count)}),
+    array(select seq from ${gathered} as jobs ${first(count)})))`;
+}

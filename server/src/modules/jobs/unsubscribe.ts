@@ -1,0 +1,58 @@
+import { timingSafeEqual } from 'node:crypto';
+import { id, pathOf } from '@pargar/contract';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { type Html, html, htmlPage } from '../../http/html';
+import { type ServedRoute, serveRaw } from '../../http/serve';
+import { keyedHash } from '../../keyedHash';
+
+const link = {
+  path: '/job-alerts/unsubscribe/:id/:signature',
+  access: 'guest',
+  params: z.object({ id, signature: z.string() }),
+} as const;
+
+const sign = (ctx: Context, userId: string): string => keyedHash(ctx.settings, 'job digest', userId);
+
+export const unsubscribeUrl = (ctx: Context, userId: string): string =>
+  ctx.settings.publicUrl + pathOf({ ...link, method: 'GET' }, { id: userId, signature: sign(ctx, userId) });
+
+function sendPage(reply: FastifyReply, title: string, body: Html): FastifyReply {
+  const page = htmlPage({
+    title,
+    body: html`<h1>${title}</h1>
+      ${body}`,
+  });
+  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page);
+}
+
+function serveSigned(
+  method: 'GET' | 'POST',
+  answer: (ctx: Context, userId: string, reply: FastifyReply) => Promise<unknown>,
+): ServedRoute {
+  return serveRaw({ ...link, method }, async (ctx, { params }, _request, reply) => {
+    const [given, expected] = [Buffer.from(params.signature), Buffer.from(sign(ctx, params.id))];
+    if (given.length === expected.length && timingSafeEqual(given, expected))
+      return answer(ctx, params.id, reply);
+    const advice = html`<p>پیوند را کامل از ایمیل باز کنید، یا ایمیل روزانه را در برنامه خاموش کنید.</p>`;
+    return sendPage(reply.code(404), 'این پیوند درست نیست', advice);
+  });
+}
+
+/** Mail scanners open every link, so opening it only asks. The button, like a mail program's own, posts. */
+export const unsubscribeRoutes = [
+  serveSigned('GET', async (_ctx, _userId, reply) =>
+    sendPage(
+      reply,
+      'ایمیل روزانهٔ آگهی‌ها لغو شود؟',
+      html`<p>جست‌وجوهای ذخیره‌شده‌تان می‌مانند و آگهی‌های تازه را در خود برنامه می‌بینید.</p>
+        <form method="post"><button class="button">لغو ایمیل‌ها</button></form>`,
+    ),
+  ),
+  serveSigned('POST', async ({ db }, userId, reply) => {
+    await db.updateTable('jobAlerts').set({ email: false }).where('userId', '=', userId).execute();
+    const undo = html`<p>هر وقت خواستید، آن را در «جست‌وجوهای ذخیره‌شده» دوباره روشن کنید.</p>`;
+    return sendPage(reply, 'ایمیل روزانه لغو شد', undo);
+  }),
+];
