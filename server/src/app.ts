@@ -42,6 +42,7 @@ export async function buildApp(parts: AppParts): Promise<{ app: FastifyInstance;
     clock,
     sockets,
     log: app.log,
+    modules,
     afterCommit: (effect) => effect(),
   };
 

@@ -3,6 +3,7 @@ import type { Server } from 'socket.io';
 import type { Clock } from './clock';
 import type { Db } from './db/connection';
 import type { Gateways } from './gateways';
+import type { Module } from './module';
 import type { Settings } from './settings';
 
 /** What every service function takes first. */
@@ -13,6 +14,8 @@ export interface Context {
   gateways: Gateways;
   clock: Clock;
   log: FastifyBaseLogger;
+  /** For the mechanisms that every area joins: reports, share links, the console's counts and erasure. */
+  modules: readonly Module[];
   /** Use it through realtime/push.ts. */
   sockets: Pick<Server, 'to'>;
   /** Runs `effect` once the work so far is committed, and never if it is rolled back. */

@@ -2,6 +2,7 @@ import type { InboxEvent, SubmissionKind } from '@pargar/contract';
 import type { IconName } from '../components/common';
 import type { Hue } from '../theme';
 import { jobEventNotes } from './jobEvents';
+import { moderationEventNotes } from './moderationEvents';
 
 /** How an event shows, in the inbox and as a notification. */
 export interface EventNote {
@@ -28,6 +29,7 @@ const publishedAt: Partial<Record<SubmissionKind, string>> = {
 
 const notes: EventNotes = {
   ...jobEventNotes,
+  ...moderationEventNotes,
   submission_published: ({ kind, submissionId, title }) => ({
     title: 'ارسال شما منتشر شد',
     body: `«${title}» تأیید شد و همه می‌توانند آن را ببینند.`,

@@ -42,6 +42,8 @@ export const me = userSummary.extend({
   email: z.string().nullable(),
   createdAt: timestamp,
   deletionRequested: z.boolean(),
+  /** Present while a deletion request stands. */
+  erasesAt: timestamp.optional(),
   suspended: z.boolean(),
 });
 export type Me = z.infer<typeof me>;
@@ -110,6 +112,13 @@ export const accountRoutes = {
     path: '/me/contacts/verify',
     access: 'member',
     body: contactWithCode,
+    reply: me,
+  }),
+  requestDeletion: defineRoute({ method: 'POST', path: '/me/deletion-request', access: 'member', reply: me }),
+  withdrawDeletion: defineRoute({
+    method: 'DELETE',
+    path: '/me/deletion-request',
+    access: 'member',
     reply: me,
   }),
   config: defineRoute({ method: 'GET', path: '/config', access: 'guest', reply: serverConfig }),

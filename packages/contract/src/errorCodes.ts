@@ -23,6 +23,10 @@ export const errorStatus = {
   contact_taken: 409,
   account_suspended: 403,
 
+  // Moderation
+  report_own: 400,
+  suspend_moderator: 400,
+
   // Chat
   chat_closed: 403,
   chat_with_self: 400,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { applicationStages, rejectionReasons } from './applications';
 import { jobEndings } from './jobs';
+import { itemTypes } from './items';
+import { reportOutcomes } from './reports';
 import { submissionKinds } from './submissions';
 import { day, id } from './values';
 
@@ -23,6 +25,11 @@ export const inboxEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('job_expiring'), ...ofJob, expiresAt: day }),
   z.object({ type: z.literal('job_expired'), ...ofJob }),
   z.object({ type: z.literal('job_matched'), ...ofJob, employer: z.string(), city: z.string() }),
+  z.object({ type: z.literal('account_suspended'), reason: z.string() }),
+  z.object({ type: z.literal('account_reinstated'), reason: z.string() }),
+  z.object({ type: z.literal('item_taken_down'), itemType: z.enum(itemTypes), reason: z.string() }),
+  z.object({ type: z.literal('report_decided'), title: z.string(), outcome: z.enum(reportOutcomes) }),
+  z.object({ type: z.literal('suggestion_answered'), answer: z.string() }),
   z.object({ type: z.literal('submission_published'), ...ofSubmission }),
   z.object({ type: z.literal('submission_rejected'), ...ofSubmission, reason: z.string() }),
   z.object({ type: z.literal('submission_taken_down'), ...ofSubmission, reason: z.string() }),

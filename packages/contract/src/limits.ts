@@ -13,6 +13,7 @@ export const limits = {
   bioLength: 300,
   reasonLength: 500,
   captionLength: 2000,
+  suggestionLength: 2000,
   messageLength: 4000,
   descriptionLength: 8000,
 
@@ -32,4 +33,6 @@ export const limits = {
   codeSeconds: 5 * 60,
   codeTries: 5,
   codeResendSeconds: 60,
+  /** How long a deletion request can be withdrawn. */
+  deletionDays: 14,
 } as const;

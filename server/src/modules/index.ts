@@ -2,16 +2,22 @@ import type { Module } from '../module';
 import { accountsModule } from './accounts/routes';
 import { categoriesModule } from './categories/routes';
 import { chatModule } from './chat/routes';
+import { erasureModule } from './erasure/routes';
 import { inboxModule } from './inbox/routes';
 import { jobsModule } from './jobs/routes';
 import { magazinesModule } from './magazines/routes';
 import { materialsModule } from './materials/routes';
 import { mediaModule } from './media/routes';
+import { moderationModule } from './moderation/routes';
+import { reportsModule } from './reports/routes';
 import { searchModule } from './search/routes';
+import { sharingModule } from './sharing/routes';
 import { submissionsModule } from './submissions/routes';
+import { suggestionsModule } from './suggestions/routes';
 import { videosModule } from './videos/routes';
 import { systemModule } from './system/routes';
 
+/** Each comes after those that it builds on, since an erasure goes through them backwards. */
 // prettier-ignore
 export const modules: Module[] = [
   systemModule,
@@ -22,6 +28,11 @@ export const modules: Module[] = [
   categoriesModule,
   submissionsModule,
   searchModule,
+  reportsModule,
+  sharingModule,
+  moderationModule,
+  suggestionsModule,
+  erasureModule,
   materialsModule,
   videosModule,
   magazinesModule,

@@ -6,6 +6,7 @@ import { chatStrings } from '../../strings/chat';
 import { kitStrings } from '../../strings/kit';
 import { layout } from '../../theme';
 import { Column, EmptyState, ErrorState, IconButton, Notice, Row, Spinner, Tag } from '../common';
+import { ReportSheet } from '../reports/ReportSheet';
 import { Bubble } from './Bubble';
 import { MessageMenu } from './MessageMenu';
 import { isSent, type ThreadRow } from './threadRows';
@@ -28,6 +29,7 @@ export function MessageList({ rows, history, named }: Thread & { named: boolean 
   const list = useRef<FlatList<ThreadRow>>(null);
   const [following, setFollowing] = useState(true);
   const [menuKey, setMenuKey] = useState<string>();
+  const [reportedId, setReportedId] = useState<string>();
   const inMenu = rows.find(({ key }) => key === menuKey);
 
   const justWritten = rows[0] && !isSent(rows[0].message) ? rows[0].key : undefined;
@@ -118,7 +120,16 @@ export function MessageList({ rows, history, named }: Thread & { named: boolean 
           />
         </Floating>
       )}
-      {inMenu && <MessageMenu message={inMenu.message} onClose={() => setMenuKey(undefined)} />}
+      {inMenu && (
+        <MessageMenu
+          message={inMenu.message}
+          onClose={() => setMenuKey(undefined)}
+          onReport={inMenu.own ? undefined : setReportedId}
+        />
+      )}
+      {reportedId ? (
+        <ReportSheet type="message" id={reportedId} open onClose={() => setReportedId(undefined)} />
+      ) : null}
     </Column>
   );
 }

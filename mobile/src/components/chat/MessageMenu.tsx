@@ -5,6 +5,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { messageLeftOutbox, messageQueued } from '../../store/slices/outbox';
 import { chatStrings } from '../../strings/chat';
 import { describeFailure, describeReason } from '../../strings/errors';
+import { reportStrings } from '../../strings/reports';
 import { ActionSheet, useToast } from '../common';
 import { isSent, type ThreadMessage } from './threadRows';
 
@@ -18,9 +19,12 @@ function describeState(message: ThreadMessage): string {
 export function MessageMenu({
   message,
   onClose,
+  onReport,
 }: {
   message: ThreadMessage;
   onClose: () => void;
+  /** Left out for the user's own message. */
+  onReport?: (messageId: string) => void;
 }): ReactElement {
   const { clipboard } = useDevice();
   const dispatch = useAppDispatch();
@@ -46,6 +50,13 @@ export function MessageMenu({
           icon: 'copy-outline',
           onPress: () => clipboard.write(text).then(() => toast(chatStrings.copied)),
         },
+        onReport &&
+          isSent(message) && {
+            label: reportStrings.report('message'),
+            icon: 'flag-outline',
+            destructive: true,
+            onPress: () => onReport(message.id),
+          },
         unsent && {
           label: chatStrings.discard,
           icon: 'trash-outline',

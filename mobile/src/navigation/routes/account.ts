@@ -1,1 +1,1 @@
-export type AccountRoutes = { SignIn: undefined; Account: undefined };
+export type AccountRoutes = { SignIn: undefined; Account: undefined; Suggestions: undefined };

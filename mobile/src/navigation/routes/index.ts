@@ -5,6 +5,7 @@ import type { AccountRoutes } from './account';
 import type { ChatRoutes } from './chat';
 import type { FileRoutes } from './files';
 import type { LibraryRoutes } from './library';
+import type { ModerationRoutes } from './moderation';
 import type { SearchRoutes } from './search';
 import type { ShellRoutes, TabRoutes } from './shell';
 import type { SteelRoutes } from './steel';
@@ -17,6 +18,7 @@ export type Routes =
   & ChatRoutes
   & FileRoutes
   & LibraryRoutes
+  & ModerationRoutes
   & SearchRoutes
   & ShellRoutes
   & SubmissionRoutes

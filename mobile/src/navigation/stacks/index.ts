@@ -3,6 +3,7 @@ import { accountScreens } from './account';
 import { chatScreens } from './chat';
 import { fileScreens } from './files';
 import { libraryScreens } from './library';
+import { moderationScreens } from './moderation';
 import { searchScreens } from './search';
 import { steelScreens } from './steel';
 import { submissionScreens } from './submissions';
@@ -20,6 +21,7 @@ export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...chatScreens,
   ...fileScreens,
   ...libraryScreens,
+  ...moderationScreens,
   ...searchScreens,
   ...submissionScreens,
   ...toolsTabScreens,

@@ -14,6 +14,7 @@ import {
 } from '../../components/common';
 import { FirstPage } from '../../components/library/FirstPage';
 import { ReadOrDownload } from '../../components/library/ReadOrDownload';
+import { ItemActions } from '../../components/reports/ItemActions';
 import { useRead } from '../../hooks/useRead';
 import { useUser } from '../../hooks/useStore';
 import { useWrite } from '../../hooks/useWrite';
@@ -67,6 +68,7 @@ export function MagazineScreen({ route: { params } }: ScreenProps<'Magazine'>): 
   return (
     <Screen
       title={words.name}
+      actions={<ItemActions type="magazine" item={query.data} />}
       scroll
       refresh={query}
       footer={query.data && <ReadOrDownload item={query.data} itemType="magazine" />}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Loaded, Screen } from '../../components/common';
 import { MaterialDetails } from '../../components/library/MaterialDetails';
 import { ReadOrDownload } from '../../components/library/ReadOrDownload';
+import { ItemActions } from '../../components/reports/ItemActions';
 import { StandingNotice } from '../../components/submissions/StandingNotice';
 import { useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +14,7 @@ export function MaterialScreen({ route: { params } }: ScreenProps<'Material'>): 
   return (
     <Screen
       title={materialStrings.name}
+      actions={<ItemActions type="material" item={query.data} ownerId={query.data?.submitterId} />}
       scroll
       refresh={query}
       footer={query.data && <ReadOrDownload item={query.data} itemType="material" />}

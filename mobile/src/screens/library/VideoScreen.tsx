@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Loaded, Screen, SectionTitle } from '../../components/common';
 import { VideoCard } from '../../components/library/VideoCard';
 import { VideoDetails } from '../../components/library/VideoDetails';
+import { ItemActions } from '../../components/reports/ItemActions';
 import { StandingNotice } from '../../components/submissions/StandingNotice';
 import { useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,7 +13,12 @@ export function VideoScreen({ route: { params } }: ScreenProps<'Video'>): ReactE
   const query = useRead(videoRoutes.get, { params });
   const related = useRead(videoRoutes.related, { params }).data?.items ?? [];
   return (
-    <Screen title={words.name} scroll refresh={query}>
+    <Screen
+      title={words.name}
+      actions={<ItemActions type="video" item={query.data} ownerId={query.data?.submitterId} />}
+      scroll
+      refresh={query}
+    >
       <Loaded query={query}>
         {(video) => (
           <>

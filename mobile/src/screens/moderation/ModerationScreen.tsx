@@ -1,33 +1,44 @@
+import { moderationRoutes } from '@pargar/contract';
 import type { ReactElement } from 'react';
-import { FigureCard, Screen, SectionTitle, SettingsRow } from '../../components/common';
+import { FigureCard, Loaded, Notice, Screen, SectionTitle, SettingsRow } from '../../components/common';
 import { ModeratorOnly } from '../../components/moderation/ModeratorOnly';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useRead } from '../../hooks/useRead';
 import { useAppNavigation } from '../../navigation/routes';
-import { serverDataChanged } from '../../store/slices/connection';
 import { moderationStrings as words } from '../../strings/moderation';
+import { caseStrings, reportStrings } from '../../strings/reports';
 import { queues, tasks } from './queues';
 
 function Console(): ReactElement {
-  const [navigation, dispatch] = [useAppNavigation(), useAppDispatch()];
-  // The table is constant, so its hooks always run in the same order.
-  const counts = queues.map((queue) => queue.useCount());
-  const total = counts.includes(undefined) ? undefined : counts.reduce((sum = 0, count = 0) => sum + count);
+  const navigation = useAppNavigation();
+  const query = useRead(moderationRoutes.counts, {});
   return (
-    <Screen
-      title={words.title}
-      scroll
-      gap={10}
-      refresh={{ refreshing: false, refresh: () => dispatch(serverDataChanged()) }}
-    >
-      <FigureCard label={words.waiting} value={total === undefined ? '…' : words.waitingCount(total)} />
-      <SectionTitle title={words.queues} />
-      {queues.map(({ open, useCount, ...row }, index) => (
-        <SettingsRow key={row.title} {...row} count={counts[index]} onPress={() => open(navigation)} />
-      ))}
-      <SectionTitle title={words.tasks} />
-      {tasks.map(({ open, ...row }) => (
-        <SettingsRow key={row.title} {...row} onPress={() => open(navigation)} />
-      ))}
+    <Screen title={words.title} scroll gap={10} refresh={query}>
+      <Loaded query={query} skeleton="rows">
+        {(counts) => (
+          <>
+            <FigureCard
+              label={words.waiting}
+              value={words.waitingCount(queues.reduce((sum, { name }) => sum + counts[name], 0))}
+            />
+            {counts.fraudReports > 0 && (
+              <Notice
+                hue="red"
+                icon="warning-outline"
+                message={caseStrings.fraudWaiting(counts.fraudReports)}
+                action={{ label: reportStrings.handleNow, onPress: () => navigation.navigate('ReportQueue') }}
+              />
+            )}
+            <SectionTitle title={words.queues} />
+            {queues.map(({ open, name, ...row }) => (
+              <SettingsRow key={name} {...row} count={counts[name]} onPress={() => open(navigation)} />
+            ))}
+            <SectionTitle title={words.tasks} />
+            {tasks.map(({ open, ...row }) => (
+              <SettingsRow key={row.title} {...row} onPress={() => open(navigation)} />
+            ))}
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

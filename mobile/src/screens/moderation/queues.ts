@@ -1,9 +1,11 @@
-import { submissionRoutes } from '@pargar/contract';
+import type { QueueName } from '@pargar/contract';
 import type { IconName } from '../../components/common';
-import { useRead } from '../../hooks/useRead';
 import type { AppNavigation } from '../../navigation/routes';
 import { magazineStrings } from '../../strings/library';
+import { suspensionStrings } from '../../strings/moderation';
+import { caseStrings } from '../../strings/reports';
 import { reviewStrings } from '../../strings/submissions';
+import { suggestionStrings } from '../../strings/suggestions';
 import type { Hue } from '../../theme';
 
 interface ConsoleRow {
@@ -15,8 +17,8 @@ interface ConsoleRow {
 }
 
 interface Queue extends ConsoleRow {
-  /** How many wait for a moderator, once that is known. */
-  useCount: () => number | undefined;
+  /** Which of the server's counts is its own. */
+  name: QueueName;
 }
 
 /** The queues of the moderator's console, in order. */
@@ -27,12 +29,35 @@ export const queues: Queue[] = [
     icon: 'file-tray-full-outline',
     hue: 'amber',
     open: (navigation) => navigation.navigate('ReviewQueue'),
-    useCount: () => useRead(submissionRoutes.queueCounts, {}).data?.total,
+    name: 'submissions',
+  },
+  {
+    title: caseStrings.queue,
+    subtitle: caseStrings.queueHint,
+    icon: 'flag-outline',
+    hue: 'red',
+    open: (navigation) => navigation.navigate('ReportQueue'),
+    name: 'reports',
+  },
+  {
+    title: suggestionStrings.title,
+    subtitle: suggestionStrings.queueHint,
+    icon: 'bulb-outline',
+    hue: 'blue',
+    open: (navigation) => navigation.navigate('SuggestionQueue'),
+    name: 'suggestions',
   },
 ];
 
 /** What else a moderator does there. */
 export const tasks: ConsoleRow[] = [
+  {
+    title: suspensionStrings.title,
+    subtitle: suspensionStrings.hint,
+    icon: 'ban-outline',
+    hue: 'orange',
+    open: (navigation) => navigation.navigate('Suspensions'),
+  },
   {
     title: magazineStrings.publish,
     subtitle: magazineStrings.publishHint,

@@ -11,6 +11,7 @@ export const accounts = `
     suspended_at timestamptz,
     deletion_requested_at timestamptz
   );
+  create index on users (deletion_requested_at) where deletion_requested_at is not null;
 
   create table sessions (
     token_hash text collate "C" primary key,

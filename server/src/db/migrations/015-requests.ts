@@ -3,7 +3,7 @@ export const requests = `
     user_id uuid not null references users on delete cascade,
     key text not null,
     request_hash text not null,
-    reply text,
+    reply bytea,
     expires_at timestamptz not null,
     primary key (user_id, key)
   );

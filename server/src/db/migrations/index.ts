@@ -4,6 +4,7 @@ import { search } from './018-search';
 import { media } from './020-media';
 import { inbox } from './024-inbox';
 import { chat } from './026-chat';
+import { moderation } from './028-moderation';
 import { categories } from './030-categories';
 import { submissions } from './040-submissions';
 import { library } from './050-library';
@@ -17,6 +18,7 @@ export const migrations: Record<string, string> = {
   '020-media': media,
   '024-inbox': inbox,
   '026-chat': chat,
+  '028-moderation': moderation,
   '030-categories': categories,
   '040-submissions': submissions,
   '050-library': library,

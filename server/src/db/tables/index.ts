@@ -5,6 +5,7 @@ import type { InboxTables } from './inbox';
 import type { JobTables } from './jobs';
 import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
+import type { ModerationTables } from './moderation';
 import type { SubmissionTables } from './submissions';
 import type { RequestTables } from './requests';
 
@@ -18,5 +19,6 @@ export type Tables =
   & JobTables
   & LibraryTables
   & MediaTables
+  & ModerationTables
   & SubmissionTables
   & RequestTables;

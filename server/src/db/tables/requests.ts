@@ -3,7 +3,7 @@ export interface RequestTables {
     userId: string;
     key: string;
     requestHash: string;
-    reply: string | null;
+    reply: Buffer | null;
     expiresAt: string;
   };
   rateLimits: { key: string; used: number; expiresAt: string };

@@ -1,6 +1,15 @@
 import { randomBytes } from 'node:crypto';
-import type { Contact, Me, ProfileChanges, Role, Session, UserSummary } from '@pargar/contract';
+import {
+  type Contact,
+  limits,
+  type Me,
+  type ProfileChanges,
+  type Role,
+  type Session,
+  type UserSummary,
+} from '@pargar/contract';
 import type { Selectable, Updateable } from 'kysely';
+import { DAY } from '../../clock';
 import type { Context } from '../../context';
 import { sqlState } from '../../db/connection';
 import type { Tables } from '../../db/tables';
@@ -22,6 +31,9 @@ export function toUserSummary(user: Pick<UserRow, 'id' | 'displayName' | 'avatar
   };
 }
 
+const endOfGrace = (requestedAt: string): string =>
+  new Date(Date.parse(requestedAt) + limits.deletionDays * DAY).toISOString();
+
 function toMe(user: UserRow): Me {
   const { bio, role, phone, email, createdAt } = user;
   return {
@@ -32,6 +44,7 @@ function toMe(user: UserRow): Me {
     email,
     createdAt,
     deletionRequested: user.deletionRequestedAt !== null,
+    ...(user.deletionRequestedAt && { erasesAt: endOfGrace(user.deletionRequestedAt) }),
     suspended: user.suspendedAt !== null,
   };
 }

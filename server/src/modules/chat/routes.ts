@@ -3,6 +3,8 @@ import { serve } from '../../http/serve';
 import type { Module } from '../../module';
 import { serveEvent } from '../../realtime/serveEvent';
 import { countUnreadConversations, getConversation, listConversations, markRead } from './conversations';
+import { eraseChatsOf } from './erase';
+import { messageItem } from './item';
 import { openPairConversation } from './members';
 import { listMessages, sendMessage } from './messages';
 
@@ -20,4 +22,6 @@ export const chatModule: Module = {
     }),
   ],
   events: [serveEvent('message:send', (ctx, { user, body }) => sendMessage(ctx, user.id, body))],
+  items: [messageItem],
+  erase: eraseChatsOf,
 };

@@ -1,6 +1,7 @@
 import { magazineRoutes as routes } from '@pargar/contract';
 import { serve } from '../../http/serve';
 import type { Module } from '../../module';
+import { magazineItem } from './item';
 import { editMagazine, getMagazine, listMagazines, removeMagazine, publishMagazine } from './service';
 
 export const magazinesModule: Module = {
@@ -11,4 +12,5 @@ export const magazinesModule: Module = {
     serve(routes.update, (ctx, { user, params, body }) => editMagazine(ctx, user.id, params.id, body)),
     serve(routes.remove, (ctx, { params }) => removeMagazine(ctx, params.id)),
   ],
+  items: [magazineItem],
 };

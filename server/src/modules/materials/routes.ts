@@ -1,6 +1,7 @@
 import { materialRoutes as routes } from '@pargar/contract';
 import { serve } from '../../http/serve';
 import type { Module } from '../../module';
+import { materialItem } from './item';
 import { editMaterial, getMaterial, listMaterials, removeMaterial, submitMaterial } from './service';
 
 export const materialsModule: Module = {
@@ -11,4 +12,5 @@ export const materialsModule: Module = {
     serve(routes.update, (ctx, { user, params, body }) => editMaterial(ctx, user, params.id, body)),
     serve(routes.remove, (ctx, { user, params }) => removeMaterial(ctx, user.id, params.id)),
   ],
+  items: [materialItem],
 };

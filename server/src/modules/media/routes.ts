@@ -5,7 +5,7 @@ import { type ServedRoute, serveRaw } from '../../http/serve';
 import type { Module } from '../../module';
 import { mediaUrl, toMediaFile, type Use } from './addresses';
 import { deliver } from './deliver';
-import { removeFiles, sweepUploads } from './tasks';
+import { eraseFilesOf, removeFiles, sweepUploads } from './tasks';
 import { storeUpload } from './uploads';
 
 const signatureQuery = z.object({ sig: z.string().max(100).optional() });
@@ -34,4 +34,5 @@ export const mediaModule: Module = {
     serveFile('/media/:id/preview', 'preview'),
   ],
   tasks: [sweepUploads, removeFiles],
+  erase: eraseFilesOf,
 };

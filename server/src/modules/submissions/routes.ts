@@ -1,7 +1,7 @@
 import { submissionRoutes as routes } from '@pargar/contract';
 import { serve } from '../../http/serve';
 import type { Module } from '../../module';
-import { listOwnSubmissions, removeSubmission, withdrawSubmission } from './owners';
+import { eraseSubmissionsOf, listOwnSubmissions, removeSubmission, withdrawSubmission } from './owners';
 import { approve, countQueue, listQueue, reject, takeDown } from './review';
 
 export const submissionsModule: Module = {
@@ -15,4 +15,6 @@ export const submissionsModule: Module = {
     serve(routes.reject, (ctx, { user, params, body }) => reject(ctx, user.id, params.id, body)),
     serve(routes.takeDown, (ctx, { user, params, body }) => takeDown(ctx, user.id, params.id, body.reason)),
   ],
+  waiting: { submissions: async (ctx) => (await countQueue(ctx)).total },
+  erase: eraseSubmissionsOf,
 };

@@ -1,6 +1,7 @@
 import { videoRoutes as routes } from '@pargar/contract';
 import { serve } from '../../http/serve';
 import type { Module } from '../../module';
+import { videoItem } from './item';
 import { editVideo, getVideo, listRelatedVideos, listVideos, removeVideo, submitVideo } from './service';
 
 export const videosModule: Module = {
@@ -12,4 +13,5 @@ export const videosModule: Module = {
     serve(routes.update, (ctx, { user, params, body }) => editVideo(ctx, user, params.id, body)),
     serve(routes.remove, (ctx, { user, params }) => removeVideo(ctx, user.id, params.id)),
   ],
+  items: [videoItem],
 };

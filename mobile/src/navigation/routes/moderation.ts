@@ -1,0 +1,6 @@
+export type ModerationRoutes = {
+  ReportQueue: undefined;
+  ReportCase: { id: string };
+  SuggestionQueue: undefined;
+  Suspensions: undefined;
+};
