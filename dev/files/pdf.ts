@@ -6,6 +6,8 @@ export interface PdfOptions {
   bytes?: number;
   /** Declares a password that nobody knows. */
   locked?: boolean;
+  /** Writes each page's dictionary beside its picture, as scanner apps do, where a reader must seek it out. */
+  scattered?: boolean;
 }
 
 const stream = (dictionary: string, data: Buffer): Buffer =>
@@ -16,10 +18,14 @@ const stream = (dictionary: string, data: Buffer): Buffer =>
   ]);
 
 /** A valid PDF of any size, made in milliseconds. Page n reads "Page n". */
-export function makePdf({ pages = 3, bytes = 0, locked = false }: PdfOptions = {}): Buffer {
+export function makePdf({
+  pages = 3,
+  bytes = 0,
+  locked = false,
+  scattered = false,
+}: PdfOptions = {}): Buffer {
   const side = Math.max(1, Math.floor(Math.sqrt(bytes / pages)));
   const indexes = Array.from({ length: pages }, (_, index) => index);
-  // Pages come first and together, so that a reader finds them all in one range.
   const pageNo = (index: number): number => 4 + index;
   const contentNo = (index: number): number => 4 + pages + 2 * index;
   const objects = [
@@ -45,17 +51,20 @@ export function makePdf({ pages = 3, bytes = 0, locked = false }: PdfOptions = {
 
   const parts = [Buffer.from('%PDF-1.4\n')];
   let offset = '%PDF-1.4\n'.length;
-  let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  for (const [index, body] of objects.entries()) {
+  const entries: string[] = [];
+  const rank = (number: number): number =>
+    scattered && number >= pageNo(0) && number < pageNo(pages) ? contentNo(number - pageNo(0)) : number;
+  for (const [index, body] of [...objects.entries()].sort(([a], [b]) => rank(a + 1) - rank(b + 1))) {
     const part = Buffer.concat([
       Buffer.from(`${index + 1} 0 obj\n`),
       Buffer.from(body),
       Buffer.from('\nendobj\n'),
     ]);
-    table += `${String(offset).padStart(10, '0')} 00000 n \n`;
+    entries[index] = `${String(offset).padStart(10, '0')} 00000 n \n`;
     parts.push(part);
     offset += part.length;
   }
+  const table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n${entries.join('')}`;
   const key = `<${'ab'.repeat(32)}>`;
   const lock = locked
     ? `/ID [${key} ${key}] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O ${key} /U ${key} >>`

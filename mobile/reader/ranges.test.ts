@@ -37,7 +37,7 @@ test('every range gets its own bytes, however the requests overlap', async () =>
 
 test('a walk through neighbouring chunks takes one read', async () => {
   const { reads, chunk } = open();
-  for (const index of [10, 11, 12, 13]) await chunk(index);
+  for (const index of [12, 13, 11, 10]) await chunk(index);
   expect(reads).toHaveLength(1);
 });
 

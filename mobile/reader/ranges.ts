@@ -4,12 +4,12 @@
  */
 export const CHUNK_BYTES = 2048;
 
-/** A lone request is a step in a walk through the file, and what follows it is often the next step. */
-const READ_AHEAD_BYTES = 16 * CHUNK_BYTES;
+/** A lone request is a step in a walk through the file, and the next step often lies in the same block. */
+const BLOCK_BYTES = 16 * CHUNK_BYTES;
 /** Fetching a gap this small costs less than another round trip. */
 const GAP_BYTES = 4 * CHUNK_BYTES;
 const LARGEST_READ = 128 * CHUNK_BYTES;
-const REMEMBERED_SPANS = 16;
+const REMEMBERED_BLOCKS = 16;
 const GATHER_MS = 2;
 
 interface Range {
@@ -44,7 +44,7 @@ export function createRangeReader(
   read: Read,
 ): (begin: number, end: number) => Promise<Uint8Array> {
   let gathered: Request[] = [];
-  let readAhead: Span[] = [];
+  let blocks: Span[] = [];
 
   function fetchSpan({ begin, end }: Range): Span {
     const bytes = new Uint8Array(end - begin);
@@ -59,11 +59,12 @@ export function createRangeReader(
     resolve((await span.bytes).slice(begin - span.begin, end - span.begin));
   }
 
-  function fetchAhead({ begin }: Range): Span {
-    // At the file's end it reaches back instead, where the cross-reference table is.
-    const end = Math.min(size, begin + READ_AHEAD_BYTES);
-    const span = fetchSpan({ begin: Math.max(0, end - READ_AHEAD_BYTES), end });
-    readAhead = [span, ...readAhead].slice(0, REMEMBERED_SPANS);
+  function fetchAround({ begin, end }: Range): Span {
+    // Counted from the file's end, so that the cross-reference table there comes in a full block.
+    const edge = (at: number, round: (count: number) => number): number =>
+      Math.max(0, size - round((size - at) / BLOCK_BYTES) * BLOCK_BYTES);
+    const span = fetchSpan({ begin: edge(begin, Math.ceil), end: edge(end, Math.floor) });
+    blocks = [span, ...blocks].slice(0, REMEMBERED_BLOCKS);
     return span;
   }
 
@@ -73,7 +74,7 @@ export function createRangeReader(
     const lone = groups.length === 1 && busy === 0;
     gathered = [];
     for (const group of groups) {
-      const span = lone && group.end - group.begin < READ_AHEAD_BYTES ? fetchAhead(group) : fetchSpan(group);
+      const span = lone && group.end - group.begin < BLOCK_BYTES ? fetchAround(group) : fetchSpan(group);
       busy++;
       void span.bytes.then(() => busy--);
       for (const request of group.requests) void answer(request, span);
@@ -83,7 +84,7 @@ export function createRangeReader(
   return (begin, end) =>
     new Promise((resolve) => {
       const request = { begin, end, resolve };
-      const known = readAhead.find((span) => span.begin <= begin && end <= span.end);
+      const known = blocks.find((span) => span.begin <= begin && end <= span.end);
       if (known) void answer(request, known);
       else if (gathered.push(request) === 1) setTimeout(flush, GATHER_MS);
     });

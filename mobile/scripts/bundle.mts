@@ -63,6 +63,7 @@ function build(platform: Platform): Record<string, string> {
     '--entry-file=index.js',
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
+    `--assets-dest=${join(OUTPUT, platform)}`,
   );
   refuseTooling(`${script}.map`);
   const { app, reader } = measure(script);

@@ -16,6 +16,7 @@ export interface Reader {
   webView: { ref: RefObject<WebViewHandle | null>; onMessage: (text: string) => void; onError: () => void };
   /** Null until the first page is drawn. */
   view: ReaderView | null;
+  fetchedBytes: number;
   problem: ReaderProblem | null;
   retry: () => void;
   send: (message: MessageToPage) => void;
@@ -27,6 +28,7 @@ export function useReader({ url, title, bytes }: PdfDocument): Reader {
   const ref = useRef<WebViewHandle>(null);
   const [attempt, setAttempt] = useState(0);
   const [view, setView] = useState<ReaderView | null>(null);
+  const [fetchedBytes, setFetchedBytes] = useState(0);
   const [problem, setProblem] = useState<ReaderProblem | null>(null);
   const [send] = useState(
     () => (message: MessageToPage) => ref.current?.postMessage(JSON.stringify(message)),
@@ -39,6 +41,7 @@ export function useReader({ url, title, bytes }: PdfDocument): Reader {
         { url, title, bytes },
         {
           toPage: send,
+          onFetched: setFetchedBytes,
           onView: (next) => setView((shown) => (shown || next.drawn ? next : null)),
           onProblem: setProblem,
         },
@@ -69,6 +72,7 @@ export function useReader({ url, title, bytes }: PdfDocument): Reader {
       onError: () => setProblem('stopped'),
     },
     view,
+    fetchedBytes,
     problem,
     retry,
     send,

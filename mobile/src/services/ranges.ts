@@ -11,6 +11,8 @@ const spanOf = ({ position, length }: ByteRange): string => `${position}-${posit
 
 export const rangeHeaders = (range: ByteRange): Record<string, string> => ({
   Range: `bytes=${spanOf(range)}`,
+  // A cache makes requests for one address wait for each other.
+  'Cache-Control': 'no-cache',
 });
 
 /** A signature runs out, so whatever is kept for later goes without one and sends the token instead. */

@@ -4,7 +4,6 @@ export const downloadStrings = {
   title: 'دانلودها',
   download: (bytes: number) => `دانلود (${formatBytes(bytes)})`,
   downloadOf: (title: string, bytes: number) => `دانلود ${title}، ${formatBytes(bytes)}`,
-  started: 'دانلود آغاز شد.',
   startsOnline: 'دانلود با برگشتن اتصال آغاز می‌شود.',
   queued: 'در صف دانلود',
   waiting: 'در انتظار اتصال',

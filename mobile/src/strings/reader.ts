@@ -1,10 +1,11 @@
-import { formatNumber } from '@pargar/persian';
+import { formatBytes, formatNumber } from '@pargar/persian';
 
 const number = (value: number): string => formatNumber(value, { grouping: false });
 
 export const readerStrings = {
   document: (title: string) => `متن ${title}`,
   opening: 'در حال باز کردن فایل…',
+  fetched: (bytes: number) => `${formatBytes(bytes)} دریافت شد`,
   place: (page: number, pages: number) => `صفحهٔ ${number(page)} از ${number(pages)}`,
   zoomIn: 'بزرگ‌نمایی',
   zoomOut: 'کوچک‌نمایی',

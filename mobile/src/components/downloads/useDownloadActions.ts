@@ -30,9 +30,10 @@ export function useDownloadActions(): DownloadActions {
   return {
     async start(item) {
       if (!(await downloads.add(item))) return;
-      toast(store.getState().connection.online ? text.started : text.startsOnline, {
-        action: { label: text.title, onPress: () => navigation.navigate('Downloads') },
-      });
+      if (!store.getState().connection.online) toast(text.startsOnline, { kind: 'info' });
+      const failure = await downloads.outcomeOf(item);
+      const action = { label: text.title, onPress: () => navigation.navigate('Downloads') };
+      if (failure) toast(text.failures[failure], { kind: 'error', action });
     },
     retry: downloads.retry,
     open: (download) => open(download).catch(() => toast(text.openFailed, { kind: 'error' })),

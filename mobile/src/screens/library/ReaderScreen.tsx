@@ -14,7 +14,7 @@ const FINAL: ReaderProblem[] = ['gone', 'damaged', 'locked'];
 
 export function ReaderScreen({ route: { params } }: ScreenProps<'Reader'>): ReactElement {
   const { WebView } = useDevice();
-  const { attempt, webView, view, problem, retry, send } = useReader(params);
+  const { attempt, webView, view, fetchedBytes, problem, retry, send } = useReader(params);
   const message = problem ? readerStrings.problems[problem] : undefined;
   const onRetry = problem && !FINAL.includes(problem) ? retry : undefined;
 
@@ -39,7 +39,12 @@ export function ReaderScreen({ route: { params } }: ScreenProps<'Reader'>): Reac
           <Waiting style={StyleSheet.absoluteFill}>
             <Card align="center">
               <Spinner large />
-              {!view && <Text tone="muted">{readerStrings.opening}</Text>}
+              {!view && <Text>{readerStrings.opening}</Text>}
+              {!view && fetchedBytes > 0 && (
+                <Text variant="caption" tone="muted">
+                  {readerStrings.fetched(fetchedBytes)}
+                </Text>
+              )}
             </Card>
           </Waiting>
         )}

@@ -125,6 +125,7 @@ test('a file that cannot fit fails before any data is spent on it', async () => 
   await app.downloads.add(file.item);
   await settle();
   expect(app.list()).toMatchObject([{ state: 'failed', failure: 'storageFull' }]);
+  expect(await app.downloads.outcomeOf(file.item)).toBe('storageFull');
   expect(device.files.requests).toEqual([]);
 });
 

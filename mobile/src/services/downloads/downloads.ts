@@ -6,6 +6,7 @@ import {
   downloadFailed,
   downloadQueued,
   downloadRemoved,
+  isActive,
   selectDownload,
 } from '../../store/slices/downloads';
 import type { CoreServices } from '../coreServices';
@@ -20,6 +21,8 @@ export type Downloadable = Pick<Download, 'itemId' | 'itemType' | 'title'> &
 export interface Downloads {
   /** Has a guest sign in first. Resolves to whether the file was queued. */
   add(item: Downloadable): Promise<boolean>;
+  /** Resolves when its download is no longer under way: to the failure, if there was one. */
+  outcomeOf(item: Downloadable): Promise<Download['failure']>;
   retry(download: Download): Promise<boolean>;
   /** Cancels it if it runs, and deletes its file. */
   remove(download: Download): void;
@@ -104,6 +107,17 @@ export function createDownloads(core: CoreServices): Downloads {
 
   return {
     add: (item) => enqueue(toDownload(item)),
+    outcomeOf: ({ fileUrl }) =>
+      new Promise((resolve) => {
+        const unsubscribe = store.subscribe(check);
+        function check(): void {
+          const download = selectDownload(store.getState(), mediaIdOf(fileUrl));
+          if (download && isActive(download)) return;
+          unsubscribe();
+          resolve(download?.failure ?? null);
+        }
+        check();
+      }),
     retry: enqueue,
     remove: ({ id }) => void store.dispatch(downloadRemoved(id)),
     async isOnPhone({ id, state, localPath, bytes }) {

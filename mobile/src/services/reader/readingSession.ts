@@ -19,6 +19,8 @@ export type ReaderProblem = 'unreachable' | 'gone' | 'signedOut' | 'damaged' | '
 
 export interface ReadingListeners {
   toPage: (message: MessageToPage) => void;
+  /** The bytes fetched from the server so far. */
+  onFetched: (bytes: number) => void;
   onView: (view: ReaderView) => void;
   onProblem: (problem: ReaderProblem) => void;
 }
@@ -39,7 +41,7 @@ function problemOf({ code }: Failure): ReaderProblem {
 export function createReadingSession(
   services: Services,
   { url, title, bytes }: PdfDocument,
-  { toPage, onView, onProblem }: ReadingListeners,
+  { toPage, onFetched, onView, onProblem }: ReadingListeners,
 ): ReadingSession {
   const { store, device, downloads } = services;
   const id = mediaIdOf(url) ?? url;
@@ -47,12 +49,16 @@ export function createReadingSession(
   const address = unsigned(url).replace(/\/download$/, '');
   const fromServer = readFromServer(services, address, bytes);
   let supply: Supply | undefined;
+  let fetched = 0;
 
   const read: ReadRange = async (position, length, signal) => {
     const download = selectDownload(store.getState(), id);
-    return download && (await downloads.isOnPhone(download))
-      ? device.files.readBase64(download.localPath, position, length)
-      : fromServer(position, length, signal);
+    if (download && (await downloads.isOnPhone(download))) {
+      return device.files.readBase64(download.localPath, position, length);
+    }
+    const base64 = await fromServer(position, length, signal);
+    onFetched((fetched += length));
+    return base64;
   };
 
   function open(): void {
