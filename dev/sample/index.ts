@@ -1,12 +1,14 @@
 import type { RunningServer } from '../../server/src/server';
 import { testLogins } from '../logins';
 import { loadChats } from './chat';
+import { loadJobs } from './jobs';
 import { loadLibrary } from './library';
 import { createStage, type Stage } from './stage';
 
 const samples: Record<string, (stage: Stage) => Promise<unknown>> = {
   logins: (stage) => Promise.all(Object.values(testLogins).map(stage.as)),
   library: loadLibrary,
+  jobs: loadJobs,
   chats: loadChats,
 };
 

@@ -5,10 +5,12 @@ import { connectionSlice } from './slices/connection';
 import { downloadProgressSlice } from './slices/downloadProgress';
 import { downloadsSlice, downloadsState } from './slices/downloads';
 import { draftsSlice, draftsState } from './slices/drafts';
+import { jobSearchSlice, jobSearchState } from './slices/jobSearch';
 import { outboxSlice, outboxState } from './slices/outbox';
 import { preferencesSlice, preferencesState } from './slices/preferences';
 import { readingSlice, readingState } from './slices/reading';
 import { recentSearchesSlice, recentSearchesState } from './slices/recentSearches';
+import { savedJobsSlice, savedJobsState } from './slices/savedJobs';
 import { sessionSlice, sessionState } from './slices/session';
 import { toolHistorySlice, toolHistoryState } from './slices/toolHistory';
 import { toolsSlice, toolsState } from './slices/tools';
@@ -21,10 +23,12 @@ export const rootReducer = combineSlices(
   downloadProgressSlice,
   downloadsSlice,
   draftsSlice,
+  jobSearchSlice,
   outboxSlice,
   preferencesSlice,
   readingSlice,
   recentSearchesSlice,
+  savedJobsSlice,
   sessionSlice,
   toolHistorySlice,
   toolsSlice,
@@ -38,10 +42,12 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const keptSlices: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
   downloads: downloadsState,
   drafts: draftsState,
+  jobSearch: jobSearchState,
   outbox: outboxState,
   preferences: preferencesState,
   reading: readingState,
   recentSearches: recentSearchesState,
+  savedJobs: savedJobsState,
   session: sessionState,
   toolHistory: toolHistoryState,
   tools: toolsState,

@@ -14,6 +14,8 @@ export const jobLimits = {
   aboutLength: 2000,
   saved: 100,
   alerts: 20,
+  /** The poster is reminded this many days before an ad's last. */
+  reminderDays: 3,
   /** Counting the ads that match stops past this. */
   counted: 100,
 } as const;

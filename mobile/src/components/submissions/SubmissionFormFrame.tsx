@@ -11,11 +11,13 @@ import { StandingNotice } from './StandingNotice';
 export const draftName = (kind: SubmissionKind, item?: Submitted): string =>
   item ? `${kind}:${item.id}:${item.version}` : kind;
 
-/** Call once the server has a submission: it says what happens next, and shows My submissions. */
-export function useShowSent(): () => void {
+type OwnList = 'MySubmissions' | 'MyJobs';
+
+/** Call once the server has a submission: it says what happens next, and shows the list that holds it. */
+export function useShowSent(list: OwnList = 'MySubmissions'): () => void {
   const [navigation, confirm] = [useAppNavigation(), useConfirm()];
   return () => {
-    navigation.popTo('MySubmissions');
+    navigation.popTo(list);
     void confirm({ ...words.sent, icon: 'checkmark-circle-outline', hue: 'emerald', cancelLabel: null });
   };
 }
@@ -27,6 +29,9 @@ interface Props<Values extends FieldValues, Body> {
   draft: DraftForm<Values, Body>;
   send: (body: Body) => Promise<{ ok: boolean }>;
   button: Pick<ButtonProps, 'loading' | 'disabledReason'>;
+  listedIn?: OwnList;
+  /** In the header. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
@@ -35,7 +40,7 @@ export function SubmissionFormFrame<Values extends FieldValues, Body>(
   props: Props<Values, Body>,
 ): ReactElement {
   const { title, item, draft, send, button, children } = props;
-  const [showSent, toast] = [useShowSent(), useToast()];
+  const [showSent, toast] = [useShowSent(props.listedIn), useToast()];
   const submit = draft.form.handleSubmit(
     async (body) => {
       if (!(await send(body)).ok) return;
@@ -48,6 +53,7 @@ export function SubmissionFormFrame<Values extends FieldValues, Body>(
   return (
     <Screen
       title={title}
+      actions={props.actions}
       scroll
       gap={14}
       footer={<Button {...button} icon="send-outline" label={words.form.send} onPress={submit} />}

@@ -1,5 +1,7 @@
 import {
+  employerRoutes,
   type idParams,
+  jobRoutes,
   materialRoutes,
   type Route,
   type SubmissionKind,
@@ -9,9 +11,13 @@ import {
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import type { AppNavigation } from '../../navigation/routes';
+import { employerStrings } from '../../strings/hiring';
+import { jobStrings } from '../../strings/jobs';
 import { materialStrings, videoStrings } from '../../strings/library';
 import type { Hue } from '../../theme';
 import type { IconName } from '../common';
+import { EmployerDetails } from '../jobs/EmployerDetails';
+import { JobDetails } from '../jobs/JobDetails';
 import { MaterialDetails } from '../library/MaterialDetails';
 import { ReadOrDownload } from '../library/ReadOrDownload';
 import { VideoDetails } from '../library/VideoDetails';
@@ -63,6 +69,26 @@ export const kindRows: KindRow[] = [
     openForm: (navigation, id) => navigation.navigate('VideoForm', { id }),
     route: videoRoutes.get,
     preview: (video) => <VideoDetails video={video} />,
+  }),
+  row({
+    kind: 'job',
+    words: jobStrings,
+    icon: 'briefcase-outline',
+    hue: 'emerald',
+    open: (navigation, id) => navigation.navigate('Job', { id }),
+    openForm: (navigation, id) => navigation.navigate('JobForm', { id }),
+    route: jobRoutes.get,
+    preview: (job) => <JobDetails job={job} />,
+  }),
+  row({
+    kind: 'employer',
+    words: employerStrings,
+    icon: 'business-outline',
+    hue: 'emerald',
+    open: (navigation, id) => navigation.navigate('Employer', { id }),
+    openForm: (navigation, id) => navigation.navigate('EmployerForm', { id }),
+    route: employerRoutes.get,
+    preview: (employer) => <EmployerDetails employer={employer} />,
   }),
 ];
 

@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { AccountRoutes } from './account';
 import type { ChatRoutes } from './chat';
 import type { FileRoutes } from './files';
+import type { JobRoutes } from './jobs';
 import type { LibraryRoutes } from './library';
 import type { ModerationRoutes } from './moderation';
 import type { SearchRoutes } from './search';
@@ -17,6 +18,7 @@ export type Routes =
   & AccountRoutes
   & ChatRoutes
   & FileRoutes
+  & JobRoutes
   & LibraryRoutes
   & ModerationRoutes
   & SearchRoutes

@@ -2,6 +2,7 @@ import type { Routes } from '../routes';
 import { accountScreens } from './account';
 import { chatScreens } from './chat';
 import { fileScreens } from './files';
+import { jobScreens } from './jobs';
 import { libraryScreens } from './library';
 import { moderationScreens } from './moderation';
 import { searchScreens } from './search';
@@ -20,6 +21,7 @@ export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...accountScreens,
   ...chatScreens,
   ...fileScreens,
+  ...jobScreens,
   ...libraryScreens,
   ...moderationScreens,
   ...searchScreens,

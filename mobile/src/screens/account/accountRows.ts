@@ -2,6 +2,7 @@ import type { Me, Role } from '@pargar/contract';
 import type { IconName } from '../../components/common';
 import type { AppNavigation } from '../../navigation/routes';
 import { accountStrings } from '../../strings/account';
+import { careerStrings } from '../../strings/career';
 import { moderationStrings } from '../../strings/moderation';
 import { submissionStrings } from '../../strings/submissions';
 import type { Hue } from '../../theme';
@@ -30,6 +31,15 @@ const accountRows: AccountRow[] = [
     group: 'work',
     shownTo: 'moderator',
     open: (navigation) => navigation.navigate('Moderation'),
+  },
+  {
+    title: careerStrings.hub,
+    subtitle: careerStrings.hubHint,
+    icon: 'briefcase-outline',
+    hue: 'blue',
+    group: 'activity',
+    shownTo: 'member',
+    open: (navigation) => navigation.navigate('Career'),
   },
   {
     title: submissionStrings.mine.title,

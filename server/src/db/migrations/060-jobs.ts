@@ -115,6 +115,7 @@ create table applications (
   seq bigint generated always as identity,
   job_id uuid references jobs on delete set null,
   applicant_id uuid not null references users on delete cascade,
+  poster_id uuid not null references users on delete cascade,
   job_title text not null,
   employer text not null,
   status text not null default 'sent',
@@ -129,6 +130,7 @@ create table applications (
   unique (applicant_id, job_id)
 );
 create index on applications (applicant_id, moved_at, seq);
+create index on applications (poster_id);
 create index on applications (job_id, seq) include (status);
 
 create table job_alerts (

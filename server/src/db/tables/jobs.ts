@@ -80,6 +80,7 @@ export interface JobTables {
     seq: Generated<number>;
     jobId: string | null;
     applicantId: string;
+    posterId: string;
     jobTitle: string;
     employer: string;
     status: Generated<ApplicationStatus>;

@@ -84,7 +84,10 @@ export const sendJobAlerts = defineTask({
   name: 'sendJobAlerts',
   payload: idParams,
   async run(outer, { id }) {
-    const open = outer.db.selectFrom('jobs').select(['title', 'employer', 'city']).where(isOpen(outer));
+    const open = outer.db
+      .selectFrom('jobs')
+      .select(['title', 'employer', 'city', 'ownerId'])
+      .where(isOpen(outer));
     const job = await open.where('id', '=', id).executeTakeFirst();
     if (!job) return;
     const alerts = await alertsMatching(outer, id);
@@ -93,12 +96,11 @@ export const sendJobAlerts = defineTask({
       alerts.filter(({ email }) => email).map((alert) => [alert.userId, alert.id]),
     );
     const event = { type: 'job_matched', jobId: id, ...job } as const;
+    const once = { onceKey: `matched ${id}`, actorId: job.ownerId };
 
     for (let start = 0; start < seekers.length; start += BATCH) {
       await transaction(outer, async (ctx) => {
-        const told = await notify(ctx, seekers.slice(start, start + BATCH), event, {
-          onceKey: `matched ${id}`,
-        });
+        const told = await notify(ctx, seekers.slice(start, start + BATCH), event, once);
         await sql`
           insert into job_alert_matches (alert_id, job_id)
           select id, ${id} from job_alerts

@@ -90,14 +90,8 @@ export async function moveApplicant(
     .set({ ...withStep(ctx, status, message), rejectReason: reason })
     .where('id', '=', id);
   await changeStatus(update, applicationTransitions, status);
-  await notify(ctx, person.id, {
-    type: 'application_moved',
-    applicationId: id,
-    title,
-    employer,
-    status,
-    reason,
-  });
+  const event = { type: 'application_moved', applicationId: id, title, employer, status, reason } as const;
+  await notify(ctx, person.id, event, { actorId: posterId });
   return getApplicant(ctx, posterId, id);
 }
 

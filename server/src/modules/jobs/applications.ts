@@ -49,7 +49,7 @@ const sentCvs = defineMediaHolder({
       .where('id', '=', sql<string>`any(${ids})`)
       .where('status', '<>', 'withdrawn')
       .where(recipientId, '=', user.id);
-    return (await received.limit(1).executeTakeFirst()) !== undefined;
+    return !user.suspended && (await received.limit(1).executeTakeFirst()) !== undefined;
   },
 });
 
@@ -101,6 +101,7 @@ export async function apply(
     .values({
       jobId,
       applicantId,
+      posterId,
       jobTitle: title,
       employer,
       note,
@@ -160,12 +161,10 @@ export async function withdrawApplication(
     .updateTable('applications')
     .set(withStep(ctx, 'withdrawn'))
     .where('id', '=', id)
-    .returningAll()
-    .returning(recipientId.as('posterId'));
+    .returningAll();
   const row = await changeStatus(update, applicationTransitions, 'withdrawn');
   // Only an employer who expects them needs to hear of it.
-  if (status === 'interview' && row.posterId)
-    await tellEmployer(ctx, row.posterId, 'application_withdrawn', row);
+  if (status === 'interview') await tellEmployer(ctx, row.posterId, 'application_withdrawn', row);
   return withCv(ctx, row);
 }
 
@@ -179,4 +178,17 @@ export async function contactOtherSide(ctx: Context, userId: string, id: string)
   if (!posterId || !jobId) throw new ApiError('job_closed', 'The ad is gone');
   const peerId = userId === applicantId ? posterId : applicantId;
   return openPairConversation(ctx, userId, peerId, { kind: 'job', subjectId: jobId, title: jobTitle });
+}
+
+/** The applications that an erased employer received go with them, and so must let go of their CVs. */
+export async function releaseReceivedCvs(ctx: Context, posterId: string): Promise<void> {
+  const received = await ctx.db
+    .selectFrom('applications')
+    .select('id')
+    .where('posterId', '=', posterId)
+    .execute();
+  await sentCvs.release(
+    ctx,
+    received.map(({ id }) => id),
+  );
 }

@@ -1,4 +1,4 @@
-import { describePay, type JobSummary } from '@pargar/contract';
+import { describePay, type JobSummary, sharePath } from '@pargar/contract';
 import { formatNumber } from '@pargar/persian';
 import type { Mail } from '../../gateways/mail';
 import { html } from '../../http/html';
@@ -14,7 +14,7 @@ export function digestMail(to: string, ads: Ad[], publicUrl: string, unsubscribe
   const entries = ads.slice(0, MOST_LISTED).map((ad) => ({
     title: ad.title,
     facts: [ad.employer, ad.city, describePay(ad)].join('، '),
-    url: `${publicUrl}/s/jobs/${ad.id}`,
+    url: publicUrl + sharePath('job', ad.id),
   }));
   const unlisted = ads.length - entries.length;
   const rest = unlisted > 0 ? `${formatNumber(unlisted)} آگهی دیگر را در اعلان‌های برنامه ببینید.` : '';

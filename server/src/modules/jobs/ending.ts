@@ -14,7 +14,7 @@ export async function endJob(ctx: Context, id: string, given?: JobEnding): Promi
       pastViews: sql`past_views + (select count(*) from job_views where job_id = ${id})`,
     })
     .where((eb) => eb.and({ id, running: true }))
-    .returning(['title', 'expiresAt'])
+    .returning(['title', 'expiresAt', 'ownerId'])
     .executeTakeFirst();
   if (!job) return;
   await ctx.db.deleteFrom('jobViews').where('jobId', '=', id).execute();
@@ -34,5 +34,6 @@ export async function endJob(ctx: Context, id: string, given?: JobEnding): Promi
     .execute();
   const waiting = [...unanswered, ...invited].map(({ applicantId }) => applicantId);
   const ending = given ?? (job.expiresAt < today(ctx) ? 'expired' : 'closed');
-  if (waiting.length > 0) await notify(ctx, waiting, { type: 'job_ended', title: job.title, ending });
+  if (waiting.length > 0)
+    await notify(ctx, waiting, { type: 'job_ended', title: job.title, ending }, { actorId: job.ownerId });
 }

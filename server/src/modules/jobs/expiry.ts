@@ -1,3 +1,4 @@
+import { jobLimits } from '@pargar/contract';
 import { addDays } from '@pargar/persian';
 import { sql } from 'kysely';
 import { type Context, transaction } from '../../context';
@@ -7,7 +8,6 @@ import { withdrawSubmission } from '../submissions/service';
 import { endJob } from './ending';
 import { isOpen, today } from './filters';
 
-const REMINDER_DAYS = 3;
 const isRunning = sql<boolean>`running`;
 
 async function endOneExpired(ctx: Context): Promise<boolean> {
@@ -45,7 +45,7 @@ export const remindOfExpiry = defineTask({
       .select(['id as jobId', 'ownerId', 'title', 'expiresAt'])
       .where(isRunning)
       .where(isOpen(ctx))
-      .where('expiresAt', '<=', addDays(today(ctx), REMINDER_DAYS))
+      .where('expiresAt', '<=', addDays(today(ctx), jobLimits.reminderDays))
       .execute();
     for (const { ownerId, ...job } of expiring) {
       await notify(

@@ -16,12 +16,14 @@ import {
   contactOtherSide,
   getApplication,
   listApplications,
+  releaseReceivedCvs,
   withdrawApplication,
 } from './applications';
 import { getCareer, updateCareer } from './careers';
 import { queueJobDigests, sendJobDigest } from './digest';
 import { editEmployer, getEmployer, getOwnEmployer, submitEmployer } from './employers';
 import { endExpiredJobs, remindOfExpiry } from './expiry';
+import { jobItem } from './item';
 import { countWithAdvice, listEmployerJobs, listJobs } from './lists';
 import { closeJob, editJob, removeJob, submitJob } from './posting';
 import { contactPoster, listOwnJobs, viewJob } from './reading';
@@ -81,5 +83,7 @@ const forEmployers = [
 
 export const jobsModule: Module = {
   routes: [...forAnyone, ...forSeekers, ...forEmployers],
+  items: [jobItem],
+  erase: releaseReceivedCvs,
   tasks: [sendJobAlerts, queueJobDigests, sendJobDigest, endExpiredJobs, remindOfExpiry],
 };

@@ -1,5 +1,2 @@
 export { latestMovedApplication } from './applications';
-export { getCareer } from './careers';
-export { getEmployer } from './employers';
-export { countJobs, listJobs, newestJobs } from './lists';
-export { getJob } from './reading';
+export { countJobs, newestJobs } from './lists';

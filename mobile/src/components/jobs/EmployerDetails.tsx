@@ -1,0 +1,36 @@
+import type { Employer } from '@pargar/contract';
+import { placeByCode } from '@pargar/persian';
+import type { ReactElement } from 'react';
+import { useDevice } from '../../device';
+import { useMediaUrl } from '../../hooks/useServices';
+import { employerStrings as words } from '../../strings/hiring';
+import { Column, joinFacts, Picture, Row, SettingsRow, Text } from '../common';
+
+export function EmployerDetails({ employer }: { employer: Employer }): ReactElement {
+  const { links } = useDevice();
+  const { placeCode, size, website } = employer;
+  return (
+    <Column gap={12}>
+      <Row gap={14}>
+        <Picture uri={useMediaUrl(employer.logoUrl)} icon="business-outline" width={72} />
+        <Column flex>
+          <Text role="heading" variant="header">
+            {employer.title}
+          </Text>
+          <Text variant="secondary" tone="muted">
+            {joinFacts([placeCode !== null && placeByCode(placeCode)?.name, size && words.sizes[size]])}
+          </Text>
+        </Column>
+      </Row>
+      <Text selectable>{employer.description}</Text>
+      {website && (
+        <SettingsRow
+          icon="globe-outline"
+          title={words.website}
+          subtitle={website}
+          onPress={() => links.openInBrowser(website)}
+        />
+      )}
+    </Column>
+  );
+}

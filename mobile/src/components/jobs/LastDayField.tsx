@@ -1,0 +1,38 @@
+import { because, day } from '@pargar/contract';
+import { addDays, tehranDay } from '@pargar/persian';
+import type { ReactElement } from 'react';
+import { jobFormStrings as words } from '../../strings/hiring';
+import { Chip, ChipWrap, Column, DateField, type FieldProps, formField } from '../common';
+
+const SPANS = [14, 30, 60];
+
+const inDays = (days: number): string => addDays(tehranDay(Date.now()), days);
+export const usualLastDay = (): string => inDays(30);
+export const lastDay = day.refine((value) => value >= inDays(0), because('in_the_past'));
+
+interface Props extends FieldProps {
+  value: string | null | undefined;
+  onChange: (value: string | null) => void;
+}
+
+function LastDay(props: Props): ReactElement {
+  const { label, value, error, onChange } = props;
+  return (
+    <Column>
+      <DateField label={label} value={value} error={error} onChange={onChange} min={inDays(0)} />
+      <ChipWrap role="radiogroup" aria-label={label}>
+        {SPANS.map((days) => (
+          <Chip
+            key={days}
+            role="radio"
+            label={words.days(days)}
+            selected={value === inDays(days)}
+            onPress={() => onChange(inDays(days))}
+          />
+        ))}
+      </ChipWrap>
+    </Column>
+  );
+}
+
+export const LastDayField = formField<string, FieldProps>(LastDay);
