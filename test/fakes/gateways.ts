@@ -1,4 +1,5 @@
 import type { Mail } from '../../server/src/gateways/mail';
+import type { PaymentGateway } from '../../server/src/gateways/payment';
 import type { Sms } from '../../server/src/gateways/sms';
 
 function createFakeSender<Message extends { to: string; text: string }>() {
@@ -23,3 +24,10 @@ function createFakeSender<Message extends { to: string; text: string }>() {
 
 export const createFakeMail = createFakeSender<Mail>;
 export const createFakeSms = createFakeSender<Sms>;
+
+/** Every payment succeeds, and no refund can be made. Tests of payments use the bank stand-in instead. */
+export const fakePayment: PaymentGateway = {
+  create: async ({ id }) => ({ outcome: 'ok', token: id }),
+  bankPage: () => ({ method: 'GET', url: 'https://bank.invalid/', fields: [] }),
+  verify: async ({ number }) => ({ outcome: 'ok', reference: String(number) }),
+};

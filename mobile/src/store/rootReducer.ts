@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 import { api } from '../services/api';
+import { cartSlice, cartState } from './slices/cart';
 import { connectionSlice } from './slices/connection';
 import { downloadProgressSlice } from './slices/downloadProgress';
 import { downloadsSlice, downloadsState } from './slices/downloads';
@@ -19,6 +20,7 @@ import { unsavedSlice } from './slices/unsaved';
 
 export const rootReducer = combineSlices(
   api,
+  cartSlice,
   connectionSlice,
   downloadProgressSlice,
   downloadsSlice,
@@ -40,6 +42,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 
 /** The slices that survive a restart, each with the schema that its stored form must satisfy. */
 export const keptSlices: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
+  cart: cartState,
   downloads: downloadsState,
   drafts: draftsState,
   jobSearch: jobSearchState,

@@ -3,6 +3,7 @@ import type { IconName } from '../components/common';
 import type { Hue } from '../theme';
 import { jobEventNotes } from './jobEvents';
 import { moderationEventNotes } from './moderationEvents';
+import { orderEventNotes } from './orderEvents';
 
 /** How an event shows, in the inbox and as a notification. */
 export interface EventNote {
@@ -30,6 +31,7 @@ const publishedAt: Partial<Record<SubmissionKind, string>> = {
 const notes: EventNotes = {
   ...jobEventNotes,
   ...moderationEventNotes,
+  ...orderEventNotes,
   submission_published: ({ kind, submissionId, title }) => ({
     title: 'ارسال شما منتشر شد',
     body: `«${title}» تأیید شد و همه می‌توانند آن را ببینند.`,

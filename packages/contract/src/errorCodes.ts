@@ -53,6 +53,19 @@ export const errorStatus = {
   too_many_alerts: 409,
   email_missing: 409,
 
+  // Store
+  checkout_closed: 503,
+  product_unavailable: 409,
+  price_changed: 409,
+  out_of_stock: 409,
+  payment_not_started: 503,
+  payment_unconfirmed: 409,
+
+  // Services
+  quote_changed: 409,
+  team_empty: 409,
+  team_busy: 409,
+
   // Submissions
   version_changed: 409,
 } as const;
@@ -78,6 +91,11 @@ export const fieldReasonCodes = [
   'invalid_email',
   'invalid_phone',
   'invalid_code',
+  'invalid_contact',
+  'invalid_postal_code',
+  'same_language',
+  'no_account',
+  'is_moderator',
   'upload_missing',
   'wrong_file_type',
   'taken',

@@ -19,6 +19,15 @@ export const limits = {
 
   postPhotos: 10,
   groupMembers: 500,
+
+  productImages: 6,
+  stock: 1_000_000,
+  orderLines: 30,
+  orderQty: 999,
+  /** An unpaid order is cancelled after this. */
+  paymentMinutes: 30,
+  streetLength: 300,
+  serviceFiles: 10,
   /** Small enough that sums of many amounts stay exact in a JSON number. */
   rials: 10_000_000_000_000,
 

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import type { RouteShorthandOptions } from 'fastify';
 
 /** Markup that is safe to put in a page. */
 export interface Html {
@@ -75,4 +76,18 @@ export function htmlPage({ title, head = [], body }: { title: string; head?: Par
         <main>${body}</main>
       </body>
     </html>`.markup;
+}
+
+/**
+ * For a page that leads to another site, which must see where its visitor came from. Helmet's defaults would hide
+ * the Referer and block the form. `sources` are what else the page may load.
+ */
+export function outwardPageOptions(sources: Record<string, string[]>): RouteShorthandOptions {
+  const directives = { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"], ...sources };
+  return {
+    helmet: {
+      referrerPolicy: { policy: 'origin' },
+      contentSecurityPolicy: { useDefaults: false, directives },
+    },
+  };
 }

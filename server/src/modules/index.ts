@@ -9,13 +9,16 @@ import { magazinesModule } from './magazines/routes';
 import { materialsModule } from './materials/routes';
 import { mediaModule } from './media/routes';
 import { moderationModule } from './moderation/routes';
+import { ordersModule } from './orders/routes';
+import { productsModule } from './products/routes';
 import { reportsModule } from './reports/routes';
 import { searchModule } from './search/routes';
+import { servicesModule } from './services/routes';
 import { sharingModule } from './sharing/routes';
 import { submissionsModule } from './submissions/routes';
 import { suggestionsModule } from './suggestions/routes';
-import { videosModule } from './videos/routes';
 import { systemModule } from './system/routes';
+import { videosModule } from './videos/routes';
 
 /** Each comes after those that it builds on, since an erasure goes through them backwards. */
 // prettier-ignore
@@ -37,4 +40,7 @@ export const modules: Module[] = [
   videosModule,
   magazinesModule,
   jobsModule,
+  productsModule,
+  ordersModule,
+  servicesModule,
 ];

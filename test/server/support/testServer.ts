@@ -11,7 +11,7 @@ import { setRole, signIn, updateProfile } from '../../../server/src/modules/acco
 import { type RunningServer, startServer } from '../../../server/src/server';
 import { type Environment, readSettings } from '../../../server/src/settings';
 import { createMovableClock } from '../../fakes/clock';
-import { createFakeMail, createFakeSms } from '../../fakes/gateways';
+import { createFakeMail, createFakeSms, fakePayment } from '../../fakes/gateways';
 import { createClient } from '../../../dev/apiClient';
 import { createDueTaskRunner } from './dueTasks';
 
@@ -53,7 +53,7 @@ export async function startTestServer({
     const settings = readSettings(environment);
     const started = await startServer({
       settings,
-      gateways: { mail, sms, ...gateways },
+      gateways: { mail, sms, payment: fakePayment, ...gateways },
       clock,
       modules,
       worker,

@@ -4,7 +4,7 @@ import { libraryStrings } from '../../strings/library';
 import { joinFacts, SectionTitle, Text } from '../common';
 
 interface Props {
-  item: { description: string; submitterName: string; publishedAt: string | null };
+  item: { description: string; submitterName?: string; publishedAt: string | null };
 }
 
 export function Description({ item: { description, submitterName, publishedAt } }: Props): ReactElement {

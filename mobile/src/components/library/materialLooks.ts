@@ -17,5 +17,5 @@ export const materialTypeOptions: Option<MaterialType>[] = materialTypes.map((va
 }));
 
 /** The server gives every file its true extension. */
-export const formatOf = ({ fileName }: MaterialSummary): string =>
+export const formatOf = ({ fileName }: Pick<MaterialSummary, 'fileName'>): string =>
   fileName.slice(fileName.lastIndexOf('.') + 1).toUpperCase();

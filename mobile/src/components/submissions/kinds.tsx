@@ -3,6 +3,7 @@ import {
   type idParams,
   jobRoutes,
   materialRoutes,
+  productRoutes,
   type Route,
   type SubmissionKind,
   type Submitted,
@@ -14,6 +15,7 @@ import type { AppNavigation } from '../../navigation/routes';
 import { employerStrings } from '../../strings/hiring';
 import { jobStrings } from '../../strings/jobs';
 import { materialStrings, videoStrings } from '../../strings/library';
+import { productStrings } from '../../strings/store';
 import type { Hue } from '../../theme';
 import type { IconName } from '../common';
 import { EmployerDetails } from '../jobs/EmployerDetails';
@@ -21,6 +23,7 @@ import { JobDetails } from '../jobs/JobDetails';
 import { MaterialDetails } from '../library/MaterialDetails';
 import { ReadOrDownload } from '../library/ReadOrDownload';
 import { VideoDetails } from '../library/VideoDetails';
+import { ProductDetails } from '../store/ProductDetails';
 
 /** A route that reads one item by its id. */
 export type ItemRoute<Item> = Pick<Route, 'method' | 'path' | 'access'> & {
@@ -59,6 +62,16 @@ export const kindRows: KindRow[] = [
         <ReadOrDownload item={material} itemType="material" quiet />
       </MaterialDetails>
     ),
+  }),
+  row({
+    kind: 'product',
+    words: productStrings,
+    icon: 'storefront-outline',
+    hue: 'violet',
+    open: (navigation, id) => navigation.navigate('Product', { id }),
+    openForm: (navigation, id) => navigation.navigate('ProductForm', { id }),
+    route: productRoutes.get,
+    preview: (product) => <ProductDetails product={product} />,
   }),
   row({
     kind: 'video',

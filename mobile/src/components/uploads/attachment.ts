@@ -37,6 +37,18 @@ export const attachedUrl = z
 /** For a field's frame: an upload that is under way is no fault. */
 export const WHILE_SENDING = { error: undefined, hint: uploadStrings.unfinished };
 
+/** The same for a field of several files, whose fault shows on the field as a whole. */
+export const attachedUrls = z
+  .array(z.object({ url: z.string().nullable() }))
+  .refine((files) => files.every(({ url }) => url !== null), uploadStrings.unfinished)
+  .transform((files) => files.flatMap(({ url }) => url ?? []));
+
+/** For a schema that cannot be extended, such as a union: turns the field's files into addresses first. */
+export function withAttachedUrls<Output>(field: string, schema: z.ZodType<Output>): z.ZodType<Output> {
+  const withUrls: z.ZodType = z.looseObject({ [field]: attachedUrls });
+  return withUrls.pipe(schema);
+}
+
 export const ACCEPTED_KINDS = {
   any: ['pdf', 'document', 'image'],
   document: ['pdf', 'document'],

@@ -8,8 +8,10 @@ import type { JobRoutes } from './jobs';
 import type { LibraryRoutes } from './library';
 import type { ModerationRoutes } from './moderation';
 import type { SearchRoutes } from './search';
+import type { ServiceRoutes } from './services';
 import type { ShellRoutes, TabRoutes } from './shell';
 import type { SteelRoutes } from './steel';
+import type { StoreRoutes } from './store';
 import type { SubmissionRoutes } from './submissions';
 import type { ToolRoutes } from './tools';
 
@@ -22,9 +24,11 @@ export type Routes =
   & LibraryRoutes
   & ModerationRoutes
   & SearchRoutes
+  & ServiceRoutes
   & ShellRoutes
   & SubmissionRoutes
   & SteelRoutes
+  & StoreRoutes
   & ToolRoutes;
 
 export type AppNavigation = NativeStackNavigationProp<Routes>;

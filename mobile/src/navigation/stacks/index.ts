@@ -6,7 +6,9 @@ import { jobScreens } from './jobs';
 import { libraryScreens } from './library';
 import { moderationScreens } from './moderation';
 import { searchScreens } from './search';
+import { serviceScreens } from './services';
 import { steelScreens } from './steel';
+import { storeScreens } from './store';
 import { submissionScreens } from './submissions';
 import { toolScreens } from './tools';
 import type { Screens } from './types';
@@ -25,6 +27,8 @@ export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...libraryScreens,
   ...moderationScreens,
   ...searchScreens,
+  ...serviceScreens,
+  ...storeScreens,
   ...submissionScreens,
   ...toolsTabScreens,
 };

@@ -4,6 +4,8 @@ import type { AppNavigation } from '../../navigation/routes';
 import { accountStrings } from '../../strings/account';
 import { careerStrings } from '../../strings/career';
 import { moderationStrings } from '../../strings/moderation';
+import { orderStrings, saleStrings } from '../../strings/orders';
+import { serviceStrings, teamConsoleStrings } from '../../strings/services';
 import { submissionStrings } from '../../strings/submissions';
 import type { Hue } from '../../theme';
 
@@ -49,6 +51,42 @@ const accountRows: AccountRow[] = [
     group: 'activity',
     shownTo: 'member',
     open: (navigation) => navigation.navigate('MySubmissions'),
+  },
+  {
+    title: teamConsoleStrings.title,
+    subtitle: teamConsoleStrings.subtitle,
+    icon: 'people-outline',
+    hue: 'blue',
+    group: 'work',
+    shownTo: 'team',
+    open: (navigation) => navigation.navigate('TeamConsole'),
+  },
+  {
+    title: orderStrings.title,
+    subtitle: orderStrings.subtitle,
+    icon: 'receipt-outline',
+    hue: 'blue',
+    group: 'activity',
+    shownTo: 'member',
+    open: (navigation) => navigation.navigate('Orders'),
+  },
+  {
+    title: saleStrings.title,
+    subtitle: saleStrings.subtitle,
+    icon: 'storefront-outline',
+    hue: 'emerald',
+    group: 'activity',
+    shownTo: 'member',
+    open: (navigation) => navigation.navigate('Sales'),
+  },
+  {
+    title: serviceStrings.title,
+    subtitle: serviceStrings.subtitle,
+    icon: 'language-outline',
+    hue: 'orange',
+    group: 'activity',
+    shownTo: 'everyone',
+    open: (navigation) => navigation.navigate('Services'),
   },
   {
     ...accountStrings.rows.chats,

@@ -2,10 +2,12 @@ import type { CategorySection } from '@pargar/contract';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { CategoryChips } from '../../components/categories/CategoryChips';
 import {
+  Column,
   type EmptyStateProps,
   type ListState,
   PagedList,
   type PagedListProps,
+  Row,
   SectionTitle,
 } from '../../components/common';
 import { SearchBar } from '../../components/search/SearchBar';
@@ -30,13 +32,16 @@ export function useShelfFilters(search: SegmentProps): ShelfFilters {
   return { ...search, setCategoryId, query: { q: q || undefined, categoryId: categoryId ?? undefined } };
 }
 
-interface Props<Item> extends Pick<PagedListProps<Item>, 'renderItem' | 'columns'> {
+interface Props<Item> extends Pick<PagedListProps<Item>, 'renderItem' | 'columns' | 'bottomSpace'> {
   section: CategorySection;
   list: ListState<Item> & { firstPage?: { correctedQuery?: string } };
   filters: ShelfFilters;
   /** A filter that only this section has. */
   extra?: { chip: ReactNode; active: boolean; clear: () => void };
   searchLabel: string;
+  /** Over the search bar. */
+  above?: ReactNode;
+  besideSearch?: ReactNode;
   /** For a section that holds nothing at all. Its action is also offered above the list. */
   empty: EmptyStateProps;
 }
@@ -48,6 +53,8 @@ export function Shelf<Item>({
   filters,
   extra,
   searchLabel,
+  above,
+  besideSearch,
   empty,
   ...rows
 }: Props<Item>): ReactElement {
@@ -76,12 +83,18 @@ export function Shelf<Item>({
       empty={q || narrowed ? noMatch : empty}
       header={
         <>
-          <SearchBar
-            value={filters.text}
-            onChange={filters.onTextChange}
-            placeholder={searchLabel}
-            correctedQuery={list.firstPage?.correctedQuery}
-          />
+          {above}
+          <Row gap={8} align="start">
+            <Column flex>
+              <SearchBar
+                value={filters.text}
+                onChange={filters.onTextChange}
+                placeholder={searchLabel}
+                correctedQuery={list.firstPage?.correctedQuery}
+              />
+            </Column>
+            {besideSearch}
+          </Row>
           <CategoryChips section={section} value={categoryId ?? null} onChange={filters.setCategoryId}>
             {extra?.chip}
           </CategoryChips>

@@ -4,6 +4,8 @@ import type { AppNavigation } from '../../navigation/routes';
 import { magazineStrings } from '../../strings/library';
 import { suspensionStrings } from '../../strings/moderation';
 import { caseStrings } from '../../strings/reports';
+import { refundStrings } from '../../strings/orders';
+import { assignmentStrings, teamStrings } from '../../strings/services';
 import { reviewStrings } from '../../strings/submissions';
 import { suggestionStrings } from '../../strings/suggestions';
 import type { Hue } from '../../theme';
@@ -47,6 +49,22 @@ export const queues: Queue[] = [
     open: (navigation) => navigation.navigate('SuggestionQueue'),
     name: 'suggestions',
   },
+  {
+    title: assignmentStrings.title,
+    subtitle: assignmentStrings.subtitle,
+    icon: 'language-outline',
+    hue: 'blue',
+    open: (navigation) => navigation.navigate('ServiceQueue'),
+    name: 'serviceOrders',
+  },
+  {
+    title: refundStrings.title,
+    subtitle: refundStrings.subtitle,
+    icon: 'cash-outline',
+    hue: 'orange',
+    open: (navigation) => navigation.navigate('Refunds'),
+    name: 'refunds',
+  },
 ];
 
 /** What else a moderator does there. */
@@ -57,6 +75,13 @@ export const tasks: ConsoleRow[] = [
     icon: 'ban-outline',
     hue: 'orange',
     open: (navigation) => navigation.navigate('Suspensions'),
+  },
+  {
+    title: teamStrings.title,
+    subtitle: teamStrings.subtitle,
+    icon: 'people-outline',
+    hue: 'blue',
+    open: (navigation) => navigation.navigate('Teams'),
   },
   {
     title: magazineStrings.publish,

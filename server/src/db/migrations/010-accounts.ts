@@ -12,6 +12,7 @@ export const accounts = `
     deletion_requested_at timestamptz
   );
   create index on users (deletion_requested_at) where deletion_requested_at is not null;
+  create index on users (id) where role = 'moderator';
 
   create table sessions (
     token_hash text collate "C" primary key,

@@ -9,6 +9,8 @@ import { categories } from './030-categories';
 import { submissions } from './040-submissions';
 import { library } from './050-library';
 import { jobs } from './060-jobs';
+import { store } from './080-store';
+import { services } from './085-services';
 
 /** Plain SQL, run once each, in the order of the names. */
 export const migrations: Record<string, string> = {
@@ -23,4 +25,6 @@ export const migrations: Record<string, string> = {
   '040-submissions': submissions,
   '050-library': library,
   '060-jobs': jobs,
+  '080-store': store,
+  '085-services': services,
 };

@@ -6,6 +6,8 @@ import type { JobTables } from './jobs';
 import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
 import type { ModerationTables } from './moderation';
+import type { ServiceTables } from './services';
+import type { StoreTables } from './store';
 import type { SubmissionTables } from './submissions';
 import type { RequestTables } from './requests';
 
@@ -20,5 +22,7 @@ export type Tables =
   & LibraryTables
   & MediaTables
   & ModerationTables
+  & ServiceTables
+  & StoreTables
   & SubmissionTables
   & RequestTables;

@@ -42,6 +42,15 @@ export async function notify(
   return userIds;
 }
 
+export async function notifyModerators(ctx: Context, event: InboxEvent): Promise<void> {
+  const moderators = await ctx.db.selectFrom('users').select('id').where('role', '=', 'moderator').execute();
+  await notify(
+    ctx,
+    moderators.map(({ id }) => id),
+    event,
+  );
+}
+
 export function listInbox({ db }: Context, userId: string, page: PageQuery): Promise<Page<InboxItem>> {
   const items = db
     .selectFrom('inboxItems')

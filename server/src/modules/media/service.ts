@@ -10,4 +10,4 @@ export {
 } from './addresses';
 export { defineMediaHolder, type HolderRules, type MediaHolder } from './holders';
 export { eraseFilesOf } from './tasks';
-export { loadMedia, ownImageId, ownUpload } from './uploads';
+export { loadMedia, ownImageId, ownUpload, ownUploadIds } from './uploads';

@@ -100,6 +100,21 @@ export async function ownUpload(
   return file;
 }
 
+/** For a field of several files: their ids, each once. */
+export async function ownUploadIds(
+  ctx: Context,
+  userId: string,
+  urls: readonly string[],
+  { currentIds, ...attachment }: Omit<Attachment, 'currentId'> & { currentIds?: readonly string[] },
+): Promise<string[]> {
+  const ids = new Set<string>();
+  for (const url of urls) {
+    const currentId = currentIds?.find((id) => id === mediaIdOf(url));
+    ids.add((await ownUpload(ctx, userId, url, { ...attachment, currentId })).id);
+  }
+  return [...ids];
+}
+
 /** For an optional picture: its id, `null` where the request removes it, and `undefined` where it is silent. */
 export async function ownImageId(
   ctx: Context,

@@ -8,7 +8,7 @@ export const systemModule: Module = {
     serve(accountRoutes.health, () => undefined),
     serve(accountRoutes.config, ({ gateways, settings }) => ({
       sms: gateways.sms !== undefined,
-      payment: settings.paymentGatewayFile !== undefined,
+      payment: gateways.payment !== undefined,
       trustSeal: settings.trustSeal !== undefined,
     })),
     serveRaw({ method: 'GET', path: '/openapi.json', access: 'guest' }, async (_ctx, _input, request) =>

@@ -1,0 +1,1 @@
+export { unpaidOrderOf } from './replies';

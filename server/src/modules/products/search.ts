@@ -1,0 +1,21 @@
+import { formatToman } from '@pargar/persian';
+import { categoryTrees } from '../categories/service';
+import { mediaUrl } from '../media/service';
+import { defineSearch } from '../search/service';
+
+export const productSearch = defineSearch({
+  section: 'product',
+  table: 'products',
+  visible: (ctx) =>
+    ctx.db
+      .selectFrom('products')
+      .select(['id', 'title', 'description', 'categoryId', 'price', 'imageIds', 'publishedAt'])
+      .where('status', '=', 'published'),
+  describe: async (ctx, { imageIds: [imageId], ...row }) => ({
+    title: row.title,
+    body: row.description,
+    facts: [(await categoryTrees(ctx)).nameOf(row.categoryId), formatToman(row.price)],
+    imageUrl: imageId ? mediaUrl(imageId, 'thumb') : null,
+    publishedAt: row.publishedAt,
+  }),
+});

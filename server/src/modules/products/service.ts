@@ -1,0 +1,2 @@
+export { listProducts } from './catalogue';
+export { lockProducts, moveStock, type StockedProduct, unitsLeft } from './stock';

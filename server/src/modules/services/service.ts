@@ -1,0 +1,1 @@
+export { waitingQuoteOf } from './queries';
