@@ -22,8 +22,12 @@ function splitCell(cell: string): { number: string; suffix: string } {
 const isNumber = (text: string): boolean =>
   parseNumber(text).kind !== 'invalid' || /^-?\d{1,3}([. ]\d{3})+,\d+$/.test(text);
 
+/** Row counters and most amounts, which need no parsing. */
+const BARE_INTEGER = /^-?\d{1,15}$/;
+
 /** The cell's value when it is plainly one number. */
 export function plainValue(cell: string): number | undefined {
+  if (BARE_INTEGER.test(cell)) return Number(cell);
   const parsed = parseNumber(splitCell(cell).number);
   return parsed.kind === 'number' ? parsed.value : undefined;
 }
@@ -74,6 +78,7 @@ function knowsSuffix(spec: NumericField, suffix: string): boolean {
 
 /** Whether a cell holds a number, alone or with a unit of one of these columns. */
 export function isNumberCell(cell: string, specs: readonly NumericField[]): boolean {
+  if (BARE_INTEGER.test(cell)) return true;
   if (cell.length > 60 || !/[\d۰-۹٠-٩]/.test(cell)) return false;
   const { number, suffix } = splitCell(cell);
   return isNumber(number) && (suffix === '' || specs.some((spec) => knowsSuffix(spec, suffix)));

@@ -8,11 +8,23 @@ import { upright } from '../result/Formula';
 import { FOOT, labelWidth, Legend, linePath, Plot, seriesHue, valueFrame, type Label } from './Plot';
 import { axisOf, scaleOf, shortTicks } from './scale';
 
+/** Points all along a line, which may have been given by its ends alone. */
+function along(line: Point[]): Point[] {
+  return line.flatMap((from, index) => {
+    const to = line[index + 1] ?? from;
+    const steps = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y) / 8) || 1;
+    return Array.from({ length: steps }, (_, step) => ({
+      x: from.x + ((to.x - from.x) * step) / steps,
+      y: from.y + ((to.y - from.y) * step) / steps,
+    }));
+  });
+}
+
 /** The first place around a mark that the curves leave free. */
 function besideMark(mark: Point, text: string, drawn: Point[]): Label {
   const half = labelWidth(text) / 2;
   const places = [0, half + 4, -half - 4].flatMap((dx) =>
-    [-16, 16, -30, 30].map((dy) => ({ x: mark.x + dx, y: mark.y + dy })),
+    [-16, 16, -26, 26, -38, 38].map((dy) => ({ x: mark.x + dx, y: mark.y + dy })),
   );
   const free = places.find(
     ({ x, y }) =>
@@ -43,7 +55,7 @@ export function GraphChart({ block, width }: { block: GraphBlock; width: number 
 
   const markLabels = marks.map((mark) => {
     const text = mark.label ?? `(${num(mark.x, { digits: 4 })}, ${num(mark.y, { digits: 4 })})`;
-    return besideMark(place(mark), upright(text), drawn.flat());
+    return besideMark(place(mark), upright(text), drawn.flatMap(along));
   });
   const ticks = across.ticks.map((tick) => ({ x: x(tick), y: FOOT, text: num(tick, { digits: 12 }) }));
   const caption = [block.yLabel && upright(block.yLabel), word].filter(Boolean).join('، ');
