@@ -49,6 +49,11 @@ test('a message written offline is queued, outlives a restart and is sent on rec
   await inspect(seeker, 'chat-queued');
 
   await seeker.reload();
+  await tap(seeker, 'حساب من');
+  await tap(seeker, 'خروج از حساب');
+  await expect(text(seeker, '۱ پیام هنوز فرستاده نشده')).toBeVisible();
+  await tap(seeker, 'انصراف');
+  await tap(seeker, 'بازگشت');
   await openTab(seeker, 'شبکه');
   await tap(seeker, /رضا کاویانی.*در صف ارسال/);
   await expect(button(seeker, /دو پروژهٔ درسی.*در صف ارسال/)).toBeVisible();

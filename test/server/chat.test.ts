@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountRoutes, chatRoutes, limits } from '@pargar/contract';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   addMembers,
   createConversation,
@@ -14,7 +14,7 @@ import { serverForFile } from './support/serverForFile';
 import { connectSocket } from './support/socket';
 import type { Person } from './support/testServer';
 
-const server = await serverForFile();
+const server = await serverForFile({ env: { LOG_LEVEL: 'silent' } });
 const peer = await server.startPeer();
 const { ctx, db } = server;
 
@@ -252,4 +252,28 @@ describe('the socket', () => {
     expect(await reza.closed).toBe('io server disconnect');
     expect((await tablet.say(id, 'هنوز اینجایم')).seq).toBe(1);
   });
+});
+
+test('messages cross between servers again after every database connection is cut', async () => {
+  const { sara, reza, id } = await pair();
+  await server.pool.query(`
+    select pg_terminate_backend(pid, 30000) from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`);
+
+  const acknowledged: string[] = [];
+  await vi.waitUntil(
+    async () => {
+      const ack = await sara.say(id, 'می‌رسد؟');
+      if (ack.id) acknowledged.push(ack.id);
+      return reza.received('message:new').length > 0;
+    },
+    { interval: 500, timeout: 60_000 },
+  );
+  const stored = await db
+    .selectFrom('messages')
+    .select('id')
+    .where('conversationId', '=', id)
+    .orderBy('seq')
+    .execute();
+  expect(stored.map((message) => message.id)).toEqual(acknowledged);
 });

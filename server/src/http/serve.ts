@@ -80,9 +80,9 @@ export function serve<R extends Route>(
       const json = await (isRead || options.transaction === false
         ? answer(ctx, input)
         : transaction(ctx, (inner) => write(inner, input, request)));
-      return json === null
-        ? reply.code(204).header('cache-control', 'no-store').send()
-        : reply.headers(headers).send(json);
+      if (json === null) return reply.code(204).header('cache-control', 'no-store').send();
+      // As bytes, or the ETag, the length and the socket would each encode the text again.
+      return reply.headers(headers).send(Buffer.from(json));
     },
   };
 }
