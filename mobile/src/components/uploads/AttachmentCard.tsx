@@ -1,4 +1,4 @@
-import { formatBytes, formatDuration } from '@pargar/persian';
+import { formatBytes, formatDuration, isolate } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useMediaUrl } from '../../hooks/useServices';
 import { kitStrings } from '../../strings/kit';
@@ -44,7 +44,7 @@ export function AttachmentCard({
         <Picture uri={useMediaUrl(attachment.thumbUrl)} icon={icon} width={56} />
         <Column flex>
           <Text variant="strong" numberOfLines={2}>
-            {name}
+            {isolate(name)}
           </Text>
           {facts ? (
             <Text variant="caption" tone="muted">

@@ -1,5 +1,7 @@
-// The entry point of a short-lived child process; see measure.ts.
-import { open, readFile } from 'node:fs/promises';
+// The entry point of a child process; see measure.ts.
+import { type FileHandle, open } from 'node:fs/promises';
+import { type PDFiumDocument, PDFiumLibrary } from '@hyzyla/pdfium';
+import mediaInfoFactory, { type MediaInfo } from 'mediainfo.js';
 import { blankLocation, isCutOff } from './videoBoxes';
 
 export interface MeasureRequest {
@@ -14,11 +16,14 @@ export type Measurement =
 
 const FIRST_PAGE_PIXELS = 1200;
 
-async function measurePdf(path: string): Promise<Measurement> {
-  const { PDFiumLibrary } = await import('@hyzyla/pdfium');
-  const [library, bytes] = await Promise.all([PDFiumLibrary.init(), readFile(path)]);
+let pdfium: Promise<PDFiumLibrary> | undefined;
+let mediaInfoLibrary: Promise<MediaInfo> | undefined;
+
+async function measurePdf(file: FileHandle): Promise<Measurement> {
+  const [library, bytes] = await Promise.all([(pdfium ??= PDFiumLibrary.init()), file.readFile()]);
+  let document: PDFiumDocument | undefined;
   try {
-    const document = await library.loadDocument(bytes);
+    document = await library.loadDocument(bytes);
     const pages = document.getPageCount();
     if (pages < 1) return { result: 'damaged' };
     const page = document.getPage(0);
@@ -30,12 +35,14 @@ async function measurePdf(path: string): Promise<Measurement> {
   } catch (error) {
     // The library tells the causes apart only in its messages.
     return { result: /password|security/i.test(String(error)) ? 'locked' : 'damaged' };
+  } finally {
+    document?.destroy();
   }
 }
 
-async function measureVideo(path: string): Promise<Measurement> {
-  const { default: mediaInfoFactory } = await import('mediainfo.js');
-  const [mediaInfo, file] = await Promise.all([mediaInfoFactory(), open(path, 'r+')]);
+async function measureVideo(file: FileHandle): Promise<Measurement> {
+  const mediaInfo = await (mediaInfoLibrary ??= mediaInfoFactory());
+  mediaInfo.reset();
   const { size } = await file.stat();
   if (await isCutOff(file, size)) return { result: 'cut_off' };
   await blankLocation(file, 0, size);
@@ -45,7 +52,6 @@ async function measureVideo(path: string): Promise<Measurement> {
       return buffer.subarray(0, bytesRead);
     })
     .catch(() => ({ media: undefined }));
-  await file.close();
   const general = media?.track.find((track) => track['@type'] === 'General');
   const video = media?.track.find((track) => track['@type'] === 'Video');
   const seconds = Math.max(general?.Duration ?? 0, video?.Duration ?? 0);
@@ -56,7 +62,9 @@ async function measureVideo(path: string): Promise<Measurement> {
   return { result: 'video', seconds, width, height };
 }
 
-process.once('message', async ({ kind, path }: MeasureRequest) => {
-  const measurement = await (kind === 'pdf' ? measurePdf(path) : measureVideo(path));
-  process.send?.(measurement, () => process.exit());
+process.on('message', async ({ kind, path }: MeasureRequest) => {
+  const file = await open(path, 'r+');
+  const measurement = await (kind === 'pdf' ? measurePdf(file) : measureVideo(file));
+  await file.close();
+  process.send?.(measurement);
 });
