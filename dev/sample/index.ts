@@ -3,6 +3,7 @@ import { testLogins } from '../logins';
 import { loadChats } from './chat';
 import { loadJobs } from './jobs';
 import { loadLibrary } from './library';
+import { loadModeration } from './moderation';
 import { createStage, type Stage } from './stage';
 
 const samples: Record<string, (stage: Stage) => Promise<unknown>> = {
@@ -10,6 +11,7 @@ const samples: Record<string, (stage: Stage) => Promise<unknown>> = {
   library: loadLibrary,
   jobs: loadJobs,
   chats: loadChats,
+  moderation: loadModeration,
 };
 
 /** Loads each area's sample content into a database once. */

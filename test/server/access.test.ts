@@ -25,16 +25,17 @@ describe.each(routes)('$method $path', (route) => {
       server.signIn('team'),
       server.signIn('moderator'),
     ]);
+    const suspended = { guest: owner, member: owner, team, moderator }[route.access];
     const caller =
       who === 'stranger'
         ? await server.signIn()
-        : { guest: undefined, owner, suspended: owner, team, moderator }[who];
+        : { guest: undefined, owner, suspended, team, moderator }[who];
     const input = await arrange?.({ server, owner, team, moderator, caller });
     if (who === 'suspended') {
       await server.db
         .updateTable('users')
         .set({ suspendedAt: server.clock.iso() })
-        .where('id', '=', owner.id)
+        .where('id', '=', suspended.id)
         .execute();
     }
     const response = await (caller ?? server.guest).send(route, input);
@@ -47,11 +48,11 @@ describe.each(routes)('$method $path', (route) => {
   test('answers each caller as expected', async () => {
     expect(stated).not.toEqual([]);
     for (const { outcomes, arrange } of stated) {
-      const isMemberWrite = route.access === 'member' && route.method !== 'GET';
+      const staysOpen = route.access === 'guest' || (route.access === 'member' && route.method === 'GET');
       const actual: Record<string, string> = {};
       for (const who of callers) actual[who] = await outcomeFor(who, arrange);
       expect(actual).toEqual({
-        suspended: isMemberWrite ? 'account_suspended' : outcomes.owner,
+        suspended: staysOpen ? outcomes.owner : 'account_suspended',
         ...outcomes,
       });
     }

@@ -37,6 +37,7 @@ export interface LoadState<Data> {
   error?: string;
   failure?: Failure;
   offline: boolean;
+  refused: boolean;
   savedAt?: number;
   /** A request is under way, whoever began it. */
   fetching: boolean;
@@ -95,6 +96,7 @@ export function useLoadState<Data>(result: QueryResult<Data>, options: ReadOptio
     error: shown && describeFailure(shown),
     failure,
     offline,
+    refused: failure?.code === 'forbidden' || failure?.code === 'account_suspended',
     savedAt: result.fulfilledTimeStamp,
     fetching: result.isFetching,
     refreshing,

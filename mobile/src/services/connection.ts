@@ -1,27 +1,23 @@
-import { accountRoutes } from '@pargar/contract';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../device';
 import { reachabilityChanged, serverDataChanged } from '../store/slices/connection';
-import { userLoaded } from '../store/slices/session';
 import type { CoreServices } from './coreServices';
+import { refreshUser } from './currentUser';
 
 /** Tracks whether the server answers, and catches up when the app returns to the front. */
-export function watchConnection({ device, store, http, session }: CoreServices): Unsubscribe {
+export function watchConnection(core: CoreServices): Unsubscribe {
+  const { device, store } = core;
   let userIsFresh = false;
 
-  // A role, a suspension or a name may have changed elsewhere.
-  async function refreshUser(): Promise<void> {
-    const token = session.token();
-    if (userIsFresh || token === null) return;
+  async function catchUp(): Promise<void> {
+    if (userIsFresh) return;
     userIsFresh = true;
-    const user = await http.call(accountRoutes.me, {}).catch(() => null);
-    userIsFresh = user !== null;
-    if (user && token === session.token()) store.dispatch(userLoaded(user));
+    userIsFresh = await refreshUser(core);
   }
 
   const stopVerdicts = device.network.subscribe((online) => {
     store.dispatch(reachabilityChanged(online));
-    if (online) void refreshUser();
+    if (online) void catchUp();
   });
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;

@@ -39,5 +39,5 @@ export function isUnanswered({ code }: Failure): boolean {
 
 /** Whether the item no longer exists for this user, so that a copy of it must not be shown. */
 export function isGone({ code }: Failure): boolean {
-  return code === 'not_found' || code === 'forbidden';
+  return code === 'not_found' || code === 'forbidden' || code === 'account_suspended';
 }

@@ -4,6 +4,7 @@ export const accountStrings = {
     subtitle: 'برای دانلود، ارسال محتوا، خرید و گفت‌وگو',
   },
   unnamed: 'نام خود را بنویسید',
+  whySuspended: 'دیدن دلیل',
   roles: { member: 'عضو', team: 'عضو تیم تخصصی', moderator: 'ناظر' },
   groups: { work: 'میز کار', activity: 'فعالیت‌های من', more: 'بیشتر' },
   rows: {

@@ -17,6 +17,7 @@ export const kitStrings = {
   search: 'جست‌وجو',
   noMatch: 'چیزی پیدا نشد',
   noMatchHint: 'املای دیگری را امتحان کنید.',
+  refused: 'دسترسی ندارید',
   loadFailed: 'بارگذاری نشد',
   loadFailedHint: 'کمی بعد دوباره تلاش کنید.',
   offlineTitle: 'این بخش اینترنت می‌خواهد',

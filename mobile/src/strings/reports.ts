@@ -37,14 +37,14 @@ export const reportStrings = {
 
 export const caseStrings = {
   queue: 'گزارش‌ها',
-  queueHint: 'موارد مشکوک به کلاهبرداری اول می‌آیند',
+  queueHint: 'اول کلاهبرداری، بعد قدیمی‌ترین',
   fraudWaiting: (count: number): string => `${formatNumber(count)} مورد مشکوک به کلاهبرداری در صف است.`,
   empty: { title: 'گزارشی در صف نیست', hint: 'گزارش‌های تازهٔ کاربران اینجا می‌آید.' },
   noneDecided: { title: 'هنوز تصمیمی ثبت نشده', hint: 'گزارش‌ها پس از رسیدگی اینجا می‌مانند.' },
   title: 'رسیدگی به گزارش',
   count: (count: number): string => `${formatNumber(count)} گزارش`,
-  asReported: 'نسخه‌ای که گزارش شد',
-  openItem: 'دیدن نسخهٔ فعلی',
+  asReported: 'نسخهٔ گزارش‌شده',
+  openItem: 'نسخهٔ فعلی',
   photo: (place: number): string => `عکس ${formatNumber(place)}`,
   owner: 'فرستنده',
   record: (count: number): string =>

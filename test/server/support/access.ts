@@ -2,12 +2,15 @@ import type { ErrorCode, Route } from '@pargar/contract';
 import type { LooseInput } from '../../../dev/apiClient';
 import type { Person, TestServer } from './testServer';
 
-/** `owner` is the member whom the item belongs to, and `suspended` is that same owner after a suspension. */
+/**
+ * `owner` is the member whom the item belongs to. `suspended` is that same owner after a suspension or, on a
+ * route for teams or moderators, the one who has that role.
+ */
 export const callers = ['guest', 'stranger', 'owner', 'team', 'moderator', 'suspended'] as const;
 export type Caller = (typeof callers)[number];
 
 type Outcome = 'ok' | ErrorCode;
-/** Unless it is given, `suspended` reads as the owner does and is refused every write. */
+/** Unless it is given, `suspended` reads as the owner does and is refused every write and all staff work. */
 export type Outcomes = Record<Exclude<Caller, 'suspended'>, Outcome> & { suspended?: Outcome };
 
 /** New people for each call. `caller` is one of them, or undefined for the guest. */

@@ -7,30 +7,33 @@ import { describeFailure } from '../../strings/errors';
 import { signInStrings } from '../../strings/signIn';
 import { Button, CodeField, LINK_PADDING, Row, Text, vibrate, type InputHandle } from '../common';
 import { SignInStep } from './SignInStep';
-import { useCodeRequest, type SentCode } from './useCodeRequest';
+import { useCodeRequest, type CodePurpose, type SentCode } from './useCodeRequest';
 import { useSecondsUntil } from './useSecondsUntil';
 
-const words = signInStrings.code;
+const routes = { signIn: accountRoutes.verifyCode, contact: accountRoutes.verifyContact };
 
 interface CodeStepProps {
+  purpose: CodePurpose;
   sent: SentCode;
   onResent: (sent: SentCode) => void;
   onChangeContact: () => void;
-  onSignedIn: (user: Me) => void;
+  onVerified: (user: Me) => void;
 }
 
-export function CodeStep({ sent, onResent, onChangeContact, onSignedIn }: CodeStepProps): ReactElement {
+export function CodeStep(props: CodeStepProps): ReactElement {
+  const { purpose, sent, onResent, onChangeContact, onVerified } = props;
+  const words = { ...signInStrings.code, ...signInStrings.purposes[purpose] };
   const { channel, address } = sent;
   const { session } = useServices();
-  const verify = useWrite(accountRoutes.verifyCode, { inlineError: true, refetch: false });
-  const request = useCodeRequest(channel, words.resent);
+  const verify = useWrite(routes[purpose], { inlineError: true, refetch: false });
+  const request = useCodeRequest(purpose, channel, words.resent);
   const wait = useSecondsUntil(sent.resendAt);
   const box = useRef<InputHandle>(null);
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<string>();
   const [keeping, setKeeping] = useState(false);
 
-  async function signIn(typed: string): Promise<void> {
+  async function submit(typed: string): Promise<void> {
     const outcome = await verify.send({ body: { [channel]: address, code: typed } });
     if (!outcome.ok) {
       if (outcome.failure.code === 'cancelled') return;
@@ -41,9 +44,11 @@ export function CodeStep({ sent, onResent, onChangeContact, onSignedIn }: CodeSt
       box.current?.focus();
       return;
     }
+    const { reply } = outcome;
+    if (!('token' in reply)) return onVerified(reply);
     setKeeping(true);
-    await session.begin(outcome.reply).then(
-      () => onSignedIn(outcome.reply.user),
+    await session.begin(reply).then(
+      () => onVerified(reply.user),
       () => {
         setKeeping(false);
         setProblem(words.notKept);
@@ -73,16 +78,16 @@ export function CodeStep({ sent, onResent, onChangeContact, onSignedIn }: CodeSt
         length={limits.codeLength}
         value={code}
         onChange={type}
-        onComplete={signIn}
+        onComplete={submit}
         error={problem ?? (code ? undefined : request.error)}
       />
       <Button
         label={words.submit}
-        gradient="violet"
+        gradient={purpose === 'signIn' ? 'violet' : undefined}
         {...verify.button}
         loading={verify.pending || keeping}
         disabled={code.length < limits.codeLength}
-        onPress={() => signIn(code)}
+        onPress={() => submit(code)}
       />
       <Row justify="between" wrap style={{ marginInline: -LINK_PADDING }}>
         <Button variant="link" label={signInStrings[channel].change} onPress={onChangeContact} />

@@ -6,7 +6,7 @@ import { signInStrings } from '../../strings/signIn';
 import { formResolver } from '../../utils/formResolver';
 import { Button, Column, Divider, Form, Notice, Row, Text } from '../common';
 import { SignInStep } from './SignInStep';
-import { useCodeRequest, type Channel, type SentCode } from './useCodeRequest';
+import { useCodeRequest, type Channel, type CodePurpose, type SentCode } from './useCodeRequest';
 
 const channels = {
   phone: { schema: z.object({ address: phone }), input: 'tel', icon: 'call-outline', other: 'email' },
@@ -14,6 +14,7 @@ const channels = {
 } as const;
 
 interface ContactStepProps {
+  purpose: CodePurpose;
   channel: Channel;
   typed: string;
   /** Hands the text back, so that it is still there after a visit to another step. */
@@ -23,10 +24,12 @@ interface ContactStepProps {
   onSent: (sent: SentCode) => void;
 }
 
-export function ContactStep({ channel, typed, onTyped, onSwitch, onSent }: ContactStepProps): ReactElement {
+export function ContactStep(props: ContactStepProps): ReactElement {
+  const { purpose, channel, typed, onTyped, onSwitch, onSent } = props;
+  const { ask, sendCode } = signInStrings.purposes[purpose];
   const { schema, input, other } = channels[channel];
   const { label, placeholder, hint } = signInStrings[channel];
-  const request = useCodeRequest(channel);
+  const request = useCodeRequest(purpose, channel);
   const form = useForm({ defaultValues: { address: typed }, resolver: formResolver(schema) });
   const keepTyped = (): void => onTyped(form.getValues('address') ?? '');
 
@@ -37,7 +40,7 @@ export function ContactStep({ channel, typed, onTyped, onSwitch, onSent }: Conta
   });
 
   return (
-    <SignInStep title={signInStrings.title}>
+    <SignInStep title={ask}>
       <Form.Text
         control={form.control}
         name="address"
@@ -51,7 +54,12 @@ export function ContactStep({ channel, typed, onTyped, onSwitch, onSent }: Conta
         onSubmitEditing={() => submit()}
       />
       {request.error ? <Notice hue="red" message={request.error} /> : null}
-      <Button label={signInStrings.sendCode} gradient="violet" {...request.button} onPress={submit} />
+      <Button
+        label={sendCode}
+        gradient={purpose === 'signIn' ? 'violet' : undefined}
+        {...request.button}
+        onPress={submit}
+      />
       {onSwitch && (
         <>
           <Row gap={12}>

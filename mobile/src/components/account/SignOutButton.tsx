@@ -17,5 +17,5 @@ export function SignOutButton(): ReactElement {
     if (await confirm({ ...question, message, icon: 'log-out-outline', destructive: true })) await signOut();
   }
 
-  return <Button label={label} icon="log-out-outline" variant="outline" hue="red" onPress={ask} />;
+  return <Button label={label} icon="log-out-outline" variant="secondary" onPress={ask} />;
 }

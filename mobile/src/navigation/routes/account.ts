@@ -1,1 +1,9 @@
-export type AccountRoutes = { SignIn: undefined; Account: undefined; Suggestions: undefined };
+export type AccountRoutes = {
+  SignIn: undefined;
+  Account: undefined;
+  Suggestions: undefined;
+  EditProfile: undefined;
+  Contact: { channel: 'phone' | 'email' };
+  About: undefined;
+  Licences: undefined;
+};

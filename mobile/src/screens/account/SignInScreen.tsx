@@ -51,10 +51,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     if (sent) {
       return (
         <CodeStep
+          purpose="signIn"
           sent={sent}
           onResent={setSent}
           onChangeContact={() => setSent(undefined)}
-          onSignedIn={({ displayName }) => (displayName === '' ? askName() : close())}
+          onVerified={({ displayName }) => (displayName === '' ? askName() : close())}
         />
       );
     }
@@ -65,6 +66,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     return (
       <ContactStep
         key={channel}
+        purpose="signIn"
         channel={channel}
         typed={typed[channel]}
         onTyped={(text) => setTyped({ ...typed, [channel]: text })}

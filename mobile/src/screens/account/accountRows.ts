@@ -1,12 +1,14 @@
 import type { Me, Role } from '@pargar/contract';
 import type { IconName } from '../../components/common';
 import type { AppNavigation } from '../../navigation/routes';
+import { aboutStrings } from '../../strings/about';
 import { accountStrings } from '../../strings/account';
 import { careerStrings } from '../../strings/career';
 import { moderationStrings } from '../../strings/moderation';
 import { orderStrings, saleStrings } from '../../strings/orders';
 import { serviceStrings, teamConsoleStrings } from '../../strings/services';
 import { submissionStrings } from '../../strings/submissions';
+import { suggestionStrings } from '../../strings/suggestions';
 import type { Hue } from '../../theme';
 
 export const accountGroups = ['work', 'activity', 'more'] as const;
@@ -103,6 +105,24 @@ const accountRows: AccountRow[] = [
     group: 'activity',
     shownTo: 'everyone',
     open: (navigation) => navigation.navigate('Downloads'),
+  },
+  {
+    title: suggestionStrings.title,
+    subtitle: suggestionStrings.hint,
+    icon: 'bulb-outline',
+    hue: 'amber',
+    group: 'more',
+    shownTo: 'everyone',
+    open: (navigation) => navigation.navigate('Suggestions'),
+  },
+  {
+    title: aboutStrings.title,
+    subtitle: aboutStrings.hint,
+    icon: 'information-circle-outline',
+    hue: 'blue',
+    group: 'more',
+    shownTo: 'everyone',
+    open: (navigation) => navigation.navigate('About'),
   },
 ];
 

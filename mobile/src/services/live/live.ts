@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../device';
 import type { CoreServices } from '../coreServices';
+import { refreshUser } from '../currentUser';
 import { type Chat, createChat } from './chat';
 import { createInbox, type Inbox } from './inbox';
 import { createLink, type Link } from './link';
@@ -20,7 +21,11 @@ export function createLive(core: CoreServices): Live {
     chat,
     inbox,
     start() {
-      const running = [link.start(), chat.start(), inbox.start()];
+      const standing = link.on('inbox:new', ({ event: { type } }) => {
+        if (type === 'account_suspended' || type === 'account_reinstated' || type === 'item_taken_down')
+          void refreshUser(core);
+      });
+      const running = [standing, link.start(), chat.start(), inbox.start()];
       return () => running.forEach((stop) => stop());
     },
   };

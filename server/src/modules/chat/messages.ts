@@ -153,13 +153,6 @@ export async function listMessages(
   return mapPage(await keysetPage(messages, page, ['messages.seq']), (row) => toMessage(ctx, row));
 }
 
-/** One message, for a member of its conversation. */
-export async function getMessage(ctx: Context, readerId: string, id: string): Promise<ChatMessage> {
-  const row = found(await selectMessages(ctx).where('messages.id', '=', id).executeTakeFirst(), 'message');
-  await requireMember(ctx, row.conversationId, readerId);
-  return toMessage(ctx, row);
-}
-
 /** Removes one message, all of a conversation's or all of a sender's, and closes their photos. */
 export async function deleteMessages(
   ctx: Context,

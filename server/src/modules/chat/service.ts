@@ -8,4 +8,4 @@ export {
   removeMember,
   renameConversation,
 } from './members';
-export { deleteMessages, getMessage, sendMessage } from './messages';
+export { deleteMessages, sendMessage } from './messages';

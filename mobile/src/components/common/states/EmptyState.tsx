@@ -48,6 +48,7 @@ interface ErrorStateProps {
   title?: string;
   message?: string;
   offline?: boolean;
+  refused?: boolean;
   onRetry?: () => void;
 }
 
@@ -55,8 +56,11 @@ export function ErrorState({
   title = kitStrings.loadFailed,
   message = kitStrings.loadFailedHint,
   offline,
+  refused,
   onRetry,
 }: ErrorStateProps): ReactElement {
+  if (refused)
+    return <EmptyState icon="lock-closed-outline" hue="grey" title={kitStrings.refused} hint={message} />;
   const retry: Action | undefined = onRetry && { label: kitStrings.retry, icon: 'refresh', onPress: onRetry };
   return offline ? (
     <EmptyState

@@ -21,5 +21,12 @@ export function Loaded<T>({ query, skeleton = 'detail', children }: LoadedProps<
     );
   }
   if (query.status === 'loading') return <Skeleton shape={skeleton} />;
-  return <ErrorState message={query.error} offline={query.offline} onRetry={query.refresh} />;
+  return (
+    <ErrorState
+      message={query.error}
+      offline={query.offline}
+      refused={query.refused}
+      onRetry={query.refresh}
+    />
+  );
 }

@@ -67,7 +67,9 @@ export function PagedList<T>(props: PagedListProps<T>): ReactElement {
   function placeholder(): ReactElement {
     if (list.status === 'loading') return <Skeleton shape={columns === 2 ? 'grid' : 'rows'} />;
     if (list.status === 'error')
-      return <ErrorState message={list.error} offline={list.offline} onRetry={refresh} />;
+      return (
+        <ErrorState message={list.error} offline={list.offline} refused={list.refused} onRetry={refresh} />
+      );
     return isElement(empty) ? empty : <EmptyState {...empty} />;
   }
 

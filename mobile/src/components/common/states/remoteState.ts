@@ -3,6 +3,8 @@ export interface RemoteState {
   /** Why the last request failed, worded for the user. */
   error?: string;
   offline: boolean;
+  /** The server said that this user may not have it, so trying again is no use. */
+  refused?: boolean;
   /** When the data was fetched, in milliseconds since the epoch. */
   savedAt?: number;
   refreshing: boolean;
