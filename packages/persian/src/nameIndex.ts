@@ -21,14 +21,18 @@ export function buildNameIndex<T>(items: readonly T[], namesOf: (item: T) => str
       const typed = foldKey(text);
       return itemsOf(entries.filter(({ key }) => key === typed));
     },
-    search(query, limit) {
+    search(query, limit = Infinity) {
       const typed = foldKey(query);
       const found = entries.filter(({ key }) => key.includes(typed));
-      return itemsOf([
+      const leading = [
         ...found.filter(({ key }) => key === typed),
         ...found.filter(({ key }) => key.startsWith(typed)),
-        ...found.filter(({ key, name }) => !key.startsWith(typed) && hasWordStarting(name, typed)),
-      ]).slice(0, limit);
+      ];
+      const isEnough = itemsOf(leading).length >= limit;
+      const later = isEnough
+        ? []
+        : found.filter(({ name }) => name.includes(' ') && hasWordStarting(name, typed));
+      return itemsOf([...leading, ...later]).slice(0, limit);
     },
   };
 }
