@@ -1,4 +1,4 @@
-import type { CountName } from '@pargar/contract';
+import type { CountName, Me } from '@pargar/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
 import type { ServedRoute } from './http/serve';
@@ -15,6 +15,8 @@ export interface Module {
   items?: ItemKind[];
   /** Counts its queues in the moderator's console. */
   waiting?: Partial<Record<CountName, (ctx: Context) => Promise<number>>>;
+  /** Runs in the transaction that changes a member's name, bio or picture. */
+  profileChanged?(ctx: Context, user: Me): Promise<void>;
   /**
    * Erases its part of a person: whatever deleting their row of `users` would leave behind or leave broken.
    * All run in one transaction, from the last module to the first, while that row is still there.

@@ -10,7 +10,8 @@ import { serverForFile } from './support/serverForFile';
 const server = await serverForFile();
 const { guest } = server;
 const { moderator, submit, publish, search, titles, clear } = await searchStage(server);
-const lexicon = async () => (await sql`select word, items, titles from search_words`.execute(server.db)).rows;
+const lexicon = async () =>
+  (await sql`select word, items, titles from search_words where section <> 'person'`.execute(server.db)).rows;
 beforeEach(async () => void (await clear()));
 
 test('groups results by section, and each list takes q beside its filters', async () => {

@@ -4,6 +4,7 @@ import type { Hue } from '../theme';
 import { jobEventNotes } from './jobEvents';
 import { moderationEventNotes } from './moderationEvents';
 import { orderEventNotes } from './orderEvents';
+import { socialEventNotes } from './socialEvents';
 
 /** How an event shows, in the inbox and as a notification. */
 export interface EventNote {
@@ -32,6 +33,7 @@ const notes: EventNotes = {
   ...jobEventNotes,
   ...moderationEventNotes,
   ...orderEventNotes,
+  ...socialEventNotes,
   submission_published: ({ kind, submissionId, title }) => ({
     title: 'ارسال شما منتشر شد',
     body: `«${title}» تأیید شد و همه می‌توانند آن را ببینند.`,

@@ -32,6 +32,13 @@ export const errorStatus = {
   chat_with_self: 400,
   group_full: 409,
 
+  // Social
+  follow_self: 400,
+  block_self: 400,
+  too_many_follows: 409,
+  person_unreachable: 403,
+  removed_from_group: 403,
+
   // Files
   file_empty: 400,
   file_cut_off: 400,
@@ -98,6 +105,7 @@ export const fieldReasonCodes = [
   'is_moderator',
   'upload_missing',
   'wrong_file_type',
+  'video_not_alone',
   'taken',
 ] as const;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { applicationStages, rejectionReasons } from './applications';
+import { groupInvitation } from './groups';
 import { jobEndings } from './jobs';
 import { itemTypes } from './items';
 import { reportOutcomes } from './reports';
@@ -47,6 +48,11 @@ export const inboxEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('service_assigned'), ...ofOrder, teamName: z.string() }),
   z.object({ type: z.literal('service_reassigned'), number }),
   z.object({ type: z.literal('team_joined'), teamName: z.string() }),
+  z.object({ type: z.literal('followed'), userId: id, name: z.string() }),
+  groupInvitation.extend({ type: z.literal('group_invited') }),
+  z.object({ type: z.literal('group_inherited'), groupId: id, name: z.string() }),
+  z.object({ type: z.literal('group_removed'), name: z.string() }),
+  z.object({ type: z.literal('group_closed'), name: z.string() }),
   z.object({ type: z.literal('submission_published'), ...ofSubmission }),
   z.object({ type: z.literal('submission_rejected'), ...ofSubmission, reason: z.string() }),
   z.object({ type: z.literal('submission_taken_down'), ...ofSubmission, reason: z.string() }),

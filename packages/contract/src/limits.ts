@@ -19,6 +19,8 @@ export const limits = {
 
   postPhotos: 10,
   groupMembers: 500,
+  /** People whom one member follows. It bounds the cost of their feed. */
+  follows: 5000,
 
   productImages: 6,
   stock: 1_000_000,

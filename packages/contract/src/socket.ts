@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { chatMessage, newMessage } from './chat';
+import { groupInvitation } from './groups';
 import { inboxItem } from './inbox';
 
 /** What a member may send on the socket. The ack is the `reply`, or an error reply. */
@@ -15,6 +16,9 @@ export type ClientEvent<Name extends ClientEventName, Part extends 'body' | 'rep
 export const serverEvents = {
   'message:new': chatMessage.extend({ conversationTitle: z.string().nullable() }),
   'inbox:new': inboxItem,
+  'group:invite': groupInvitation,
+  /** Events may have been lost although the socket stayed up: fetch as after a reconnection. */
+  'events:missed': z.object({}),
 };
 export type ServerEventName = keyof typeof serverEvents;
 export type ServerEvent<Name extends ServerEventName> = z.output<(typeof serverEvents)[Name]>;

@@ -8,14 +8,20 @@ const SEPARATOR = '\u001f';
 export const badCursor = (): ApiError =>
   new ApiError('invalid_cursor', 'The cursor is not one that this list gave');
 
+/** The keys of the last row shown, as PostgreSQL spelled them. */
+export function keysOfCursor(cursor: string, count: number): string[] {
+  const keys = Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
+  if (keys.length !== count) throw badCursor();
+  return keys;
+}
+
 /** The rows that follow a cursor of `keysetPage`. */
 export function beyondCursor(
   cursor: string,
   columns: Expression<unknown>[],
   direction: 'asc' | 'desc' = 'desc',
 ): Expression<boolean> {
-  const last = Buffer.from(cursor, 'base64url').toString().split(SEPARATOR);
-  if (last.length !== columns.length) throw badCursor();
+  const last = keysOfCursor(cursor, columns.length);
   return sql`(${sql.join(columns)}) ${sql.raw(direction === 'desc' ? '<' : '>')} (${sql.join(last)})`;
 }
 

@@ -3,6 +3,7 @@ import { accountsModule } from './accounts/routes';
 import { categoriesModule } from './categories/routes';
 import { chatModule } from './chat/routes';
 import { erasureModule } from './erasure/routes';
+import { groupsModule } from './groups/routes';
 import { inboxModule } from './inbox/routes';
 import { jobsModule } from './jobs/routes';
 import { magazinesModule } from './magazines/routes';
@@ -10,6 +11,8 @@ import { materialsModule } from './materials/routes';
 import { mediaModule } from './media/routes';
 import { moderationModule } from './moderation/routes';
 import { ordersModule } from './orders/routes';
+import { peopleModule } from './people/routes';
+import { postsModule } from './posts/routes';
 import { productsModule } from './products/routes';
 import { reportsModule } from './reports/routes';
 import { searchModule } from './search/routes';
@@ -43,4 +46,7 @@ export const modules: Module[] = [
   productsModule,
   ordersModule,
   servicesModule,
+  peopleModule,
+  postsModule,
+  groupsModule,
 ];

@@ -1,5 +1,4 @@
 import { limits } from '@pargar/contract';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import type pg from 'pg';
@@ -7,6 +6,7 @@ import type { Server, Socket } from 'socket.io';
 import type { Context } from '../context';
 import { checkAccess, type SignedInUser, userOfToken } from '../http/access';
 import { ApiError, toErrorReply } from '../http/errors';
+import { relayThroughDatabase } from './relay';
 import type { ServedEvent } from './serveEvent';
 
 const MAX_WAITING_EVENTS = 200;
@@ -66,12 +66,7 @@ export function attachSockets(
   pool: pg.Pool,
   events: ServedEvent[],
 ): void {
-  io.adapter(
-    createAdapter(pool, {
-      payloadThreshold: 7000,
-      errorHandler: (err) => ctx.log.warn({ err }, 'socket relay failed'),
-    }),
-  );
+  relayThroughDatabase(io, pool, ctx.log);
   // WebSocket only: long polling would need each client pinned to one process.
   io.attach(app.server, { transports: ['websocket'], maxHttpBufferSize: limits.jsonBytes });
   io.use((socket, next) => void admit(ctx, socket, next));

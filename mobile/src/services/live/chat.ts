@@ -136,6 +136,7 @@ export function createChat(core: CoreServices, link: Link): Chat {
     start() {
       const running = [
         link.on('message:new', receive),
+        link.on('group:invite', chats.refetch),
         link.onConnect(catchUp),
         flushOutbox(core, link, add),
       ];

@@ -68,7 +68,11 @@ export function createLink({ device, store, session, http }: CoreServices): Link
       if (connected && wasCut) store.dispatch(serverDataChanged());
       if (connected) connects.emit();
     }
-    const onEvent = (name: string, payload: unknown): void => events.emit({ name, payload });
+    function onEvent(name: string, payload: unknown): void {
+      if (name !== ('events:missed' satisfies ServerEventName)) return events.emit({ name, payload });
+      store.dispatch(serverDataChanged());
+      connects.emit();
+    }
     open = { token, connection: device.socket.open(token, { onStatus, onEvent }) };
   }
 

@@ -11,6 +11,7 @@ import { library } from './050-library';
 import { jobs } from './060-jobs';
 import { store } from './080-store';
 import { services } from './085-services';
+import { social } from './090-social';
 
 /** Plain SQL, run once each, in the order of the names. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '060-jobs': jobs,
   '080-store': store,
   '085-services': services,
+  '090-social': social,
 };

@@ -7,6 +7,7 @@ import type { LibraryTables } from './library';
 import type { MediaTables } from './media';
 import type { ModerationTables } from './moderation';
 import type { ServiceTables } from './services';
+import type { SocialTables } from './social';
 import type { StoreTables } from './store';
 import type { SubmissionTables } from './submissions';
 import type { RequestTables } from './requests';
@@ -23,6 +24,7 @@ export type Tables =
   & MediaTables
   & ModerationTables
   & ServiceTables
+  & SocialTables
   & StoreTables
   & SubmissionTables
   & RequestTables;

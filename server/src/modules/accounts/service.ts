@@ -127,6 +127,7 @@ export async function updateProfile(
   const avatarId = await ownImageId(ctx, userId, avatarUrl, { field: 'avatarUrl' });
   const user = await updateUser(ctx, userId, { displayName, bio, avatarId });
   if (avatarId !== undefined) await avatars.hold(ctx, userId, [avatarId], 'public');
+  for (const module of ctx.modules) await module.profileChanged?.(ctx, user);
   return user;
 }
 

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import type { Group, GroupChanges, GroupInput } from '@pargar/contract';
+import type { Context } from '../../context';
+import { ApiError, found } from '../../http/errors';
+import { createConversation, deleteConversation, renameConversation } from '../chat/service';
+import { notify } from '../inbox/service';
+import { getGroup, groupSearch } from './reading';
+
+/** Every change of a group takes turns on this lock. Gives the group as `userId` sees it, or else as its owner does. */
+export async function lockGroup(ctx: Context, id: string, userId?: string): Promise<Group> {
+  const lock = ctx.db.selectFrom('groups').select('ownerId').where('id', '=', id).forNoKeyUpdate();
+  const { ownerId } = found(await lock.executeTakeFirst(), 'group');
+  return getGroup(ctx, userId ?? ownerId, id);
+}
+
+export async function lockOwnGroup(ctx: Context, id: string, userId: string): Promise<Group> {
+  const group = await lockGroup(ctx, id, userId);
+  if (group.ownerId !== userId) throw new ApiError('forbidden', "Only the group's owner can do this");
+  return group;
+}
+
+export async function createGroup(ctx: Context, ownerId: string, input: GroupInput): Promise<Group> {
+  const id = randomUUID();
+  const conversationId = await createConversation(ctx, { kind: 'group', subjectId: id, title: input.name }, [
+    ownerId,
+  ]);
+  await ctx.db
+    .insertInto('groups')
+    .values({ ...input, id, conversationId, ownerId, describedBy: ownerId, createdAt: ctx.clock.iso() })
+    .execute();
+  if (input.isPublic) await groupSearch.add(ctx, { id });
+  return getGroup(ctx, ownerId, id);
+}
+
+export async function editGroup(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  changes: GroupChanges,
+): Promise<Group> {
+  const group = await lockOwnGroup(ctx, id, ownerId);
+  const { name = group.name, description = group.description } = changes;
+  const describedBy = description === group.description ? undefined : ownerId;
+  await ctx.db.updateTable('groups').set({ name, description, describedBy }).where('id', '=', id).execute();
+  await renameConversation(ctx, group.conversationId, name);
+  if (group.isPublic) await groupSearch.add(ctx, group);
+  return { ...group, name, description };
+}
+
+/** Deletes a locked group with its messages, and tells everyone but its owner. */
+export async function closeGroup(
+  ctx: Context,
+  { conversationId, memberIds, ownerId, name }: Group,
+): Promise<void> {
+  await deleteConversation(ctx, conversationId);
+  const others = memberIds.filter((id) => id !== ownerId);
+  await notify(ctx, others, { type: 'group_closed', name }, { actorId: ownerId });
+}

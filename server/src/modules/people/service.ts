@@ -1,0 +1,3 @@
+export { requireReachable } from './blocks';
+export { nameOrUnnamed } from './item';
+export { nameOfUser, reachableBy } from './profiles';
