@@ -3,6 +3,7 @@ import { watchConnection } from './connection';
 import { type CoreServices, openCoreServices } from './coreServices';
 import { createDownloads, type Downloads } from './downloads/downloads';
 import { createLive, type Live } from './live/live';
+import { syncOwnField } from './ownFieldSync';
 import { keepSavedJobs } from './savedJobs';
 
 /** Everything that outlives a screen. */
@@ -22,7 +23,13 @@ export async function openServices(device: Device, apiUrl: string): Promise<Serv
     downloads,
     live,
     start() {
-      const running = [watchConnection(core), downloads.start(), live.start(), keepSavedJobs(core)];
+      const running = [
+        watchConnection(core),
+        syncOwnField(core),
+        downloads.start(),
+        live.start(),
+        keepSavedJobs(core),
+      ];
       return () => running.forEach((stop) => stop());
     },
   };

@@ -7,6 +7,7 @@ export * from './employers';
 export * from './errorCodes';
 export * from './errors';
 export * from './groups';
+export * from './home';
 export * from './inbox';
 export * from './inboxEvents';
 export * from './items';

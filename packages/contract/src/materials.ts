@@ -1,3 +1,4 @@
+import { FIELD_IDS } from '@pargar/persian';
 import { z } from 'zod';
 import { categoryId } from './categories';
 import { limits } from './limits';
@@ -38,6 +39,8 @@ export type Material = z.infer<typeof material>;
 
 export const materialFilters = searchableQuery.extend({
   categoryId: categoryId.optional(),
+  /** Every category of one field of study. */
+  field: z.enum(FIELD_IDS).optional(),
   type: z.enum(materialTypes).optional(),
 });
 export type MaterialFilters = z.infer<typeof materialFilters>;

@@ -4,6 +4,7 @@ import { categoriesModule } from './categories/routes';
 import { chatModule } from './chat/routes';
 import { erasureModule } from './erasure/routes';
 import { groupsModule } from './groups/routes';
+import { homeModule } from './home/routes';
 import { inboxModule } from './inbox/routes';
 import { jobsModule } from './jobs/routes';
 import { magazinesModule } from './magazines/routes';
@@ -49,4 +50,5 @@ export const modules: Module[] = [
   peopleModule,
   postsModule,
   groupsModule,
+  homeModule,
 ];

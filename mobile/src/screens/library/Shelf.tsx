@@ -1,6 +1,7 @@
 import type { CategorySection } from '@pargar/contract';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { CategoryChips } from '../../components/categories/CategoryChips';
+import { useCategories } from '../../components/categories/useCategories';
 import {
   Column,
   type EmptyStateProps,
@@ -10,6 +11,7 @@ import {
   Row,
   SectionTitle,
 } from '../../components/common';
+import { FieldLinks } from '../../components/home/FieldLinks';
 import { SearchBar } from '../../components/search/SearchBar';
 import { useSettledQuery } from '../../components/search/useSettledQuery';
 import { libraryStrings as words } from '../../strings/library';
@@ -59,6 +61,7 @@ export function Shelf<Item>({
   ...rows
 }: Props<Item>): ReactElement {
   const { q, categoryId } = filters.query;
+  const field = useCategories(section).data?.find(categoryId)?.field;
   const narrowed = Boolean(categoryId) || extra?.active;
 
   // The filters go first, since the word may well be found without them.
@@ -98,6 +101,7 @@ export function Shelf<Item>({
           <CategoryChips section={section} value={categoryId ?? null} onChange={filters.setCategoryId}>
             {extra?.chip}
           </CategoryChips>
+          {field && !q && <FieldLinks field={field} />}
           {list.items.length > 0 && (
             <SectionTitle title={q ? words.results : words.newest} action={empty.action} />
           )}

@@ -53,10 +53,15 @@ export async function listMaterials(
   ctx: Context,
   filters: MaterialFilters,
 ): Promise<SearchedPage<MaterialSummary>> {
-  const { categoryId, type } = filters;
+  const { categoryId, field, type } = filters;
   const categories = await categoryTrees(ctx);
   let query = ctx.db.selectFrom('materials').select(LISTED).where('status', '=', 'published');
   if (categoryId) query = query.where('categoryId', 'in', categories.within('material', categoryId));
+  if (field) {
+    const ofField = categories.all.filter((each) => each.field === field).map(({ id }) => id);
+    if (ofField.length === 0) return { items: [], nextCursor: null };
+    query = query.where('categoryId', 'in', ofField);
+  }
   if (type) query = query.where('type', '=', type);
   return mapPage(await materialSearch.page(ctx, query, filters, ['seq']), (row) =>
     toSummary(ctx, categories, row),
