@@ -8,7 +8,7 @@ const adCount = (count: number): string =>
 
 export const jobListStrings = {
   segment: 'استخدام',
-  search: 'شغل، مهارت یا شرکت',
+  search: 'شغل یا مهارت',
   count: adCount,
   sortBy: 'ترتیب',
   sorts: { relevance: 'مرتبط‌ترین', newest: 'تازه‌ترین', pay: 'بیشترین حقوق' },
@@ -58,6 +58,7 @@ export const jobStrings = {
     'این متن آگهی استخدام نیست.',
   ],
   monthlyPay: 'حقوق ماهانه',
+  fullTimePay: 'حقوق ماهانهٔ کار تمام‌وقت',
   bases: { net: 'خالص', gross: 'ناخالص' },
   takeHome: (min: number, max: number | null): string =>
     `خالص دریافتی: حدود ${formatTomanRange(min, max ?? min)}${max === null ? ' یا بیشتر' : ''}`,
@@ -85,8 +86,8 @@ export const jobStrings = {
   },
   goneTitle: 'این آگهی دیگر باز نیست',
   goneHint: 'مهلتش تمام شده یا کارفرما آن را بسته است.',
-  apply: 'ارسال درخواست',
-  follow: 'پیگیری درخواست',
+  apply: 'ارسال رزومه',
+  follow: 'درخواست من',
   contact: 'گفت‌وگو',
   contactEmployer: 'گفت‌وگو با کارفرما',
   manage: 'درخواست‌ها و مدیریت آگهی',

@@ -9,6 +9,7 @@ import { Column, joinFacts, Picture, Row, SettingsRow, Text } from '../common';
 export function EmployerDetails({ employer }: { employer: Employer }): ReactElement {
   const { links } = useDevice();
   const { placeCode, size, website } = employer;
+  const facts = joinFacts([placeCode !== null && placeByCode(placeCode)?.name, size && words.sizes[size]]);
   return (
     <Column gap={12}>
       <Row gap={14}>
@@ -17,9 +18,11 @@ export function EmployerDetails({ employer }: { employer: Employer }): ReactElem
           <Text role="heading" variant="header">
             {employer.title}
           </Text>
-          <Text variant="secondary" tone="muted">
-            {joinFacts([placeCode !== null && placeByCode(placeCode)?.name, size && words.sizes[size]])}
-          </Text>
+          {facts ? (
+            <Text variant="secondary" tone="muted">
+              {facts}
+            </Text>
+          ) : null}
         </Column>
       </Row>
       <Text selectable>{employer.description}</Text>

@@ -46,7 +46,7 @@ export function PayCard({ job }: { job: Pick<Job, 'pay' | 'salaryText'> }): Reac
   const { min, max, basis } = amounts;
   return (
     <FigureCard
-      label={job.pay?.kind === 'statutory' ? words.monthlyPay : `${words.monthlyPay}، ${words.bases[basis]}`}
+      label={job.pay?.kind === 'statutory' ? words.fullTimePay : `${words.monthlyPay}، ${words.bases[basis]}`}
       value={describePay(job)}
       hint={basis === 'gross' ? words.takeHome(roughNet(min), max && roughNet(max)) : undefined}
       action={{

@@ -107,7 +107,7 @@ export function JobsSegment({ text, onTextChange }: SegmentProps): ReactElement 
               label={count ? `${words.count(count)}، ${order}` : order}
               onPress={() => setSorting(true)}
             />
-            <AlertButton search={search} />
+            <AlertButton search={{ ...criteria, q: q && (list.firstPage?.correctedQuery ?? q) }} />
           </Row>
           <OptionSheet
             open={sorting}

@@ -26,7 +26,7 @@ import {
   isPublished,
   publishedWithin,
 } from './filters';
-import { amongFirst, conditionOf, keysOf, type Selection } from './picking';
+import { amongFirst, conditionOf, keysOf, leadingAds, type Selection } from './picking';
 import { LISTED, toSummary } from './replies';
 import { jobSearch } from './search';
 
@@ -49,13 +49,14 @@ async function pageOfAds<Row>(
     byPay: sort === 'pay',
   };
   const keys = keysOf(selection);
+  const isFiltered = narrowing.length > 0 || Object.values(bounds).some((bound) => bound !== null);
   if (q) {
     const filtered = ads.where(isPublished).where(conditionOf(selection));
     return jobSearch.page(ctx, filtered, query, selection.byPay ? keys : ['seq'], {
       ranked: sort === 'relevance',
+      leading: isFiltered ? leadingAds(ctx, selection) : undefined,
     });
   }
-  const isFiltered = narrowing.length > 0 || Object.values(bounds).some((bound) => bound !== null);
   return keysetPage(
     ads.where(isFiltered ? amongFirst(limit + 1, selection, cursor) : isOpen(ctx)),
     query,

@@ -1,6 +1,8 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { Context } from '../../context';
 import type { Bounds } from '../../db/tables/jobs';
 import { beyondCursor } from '../../http/paging';
+import type { Leading } from '../search/service';
 import { allOf, type Condition, isPublished, withinBounds } from './filters';
 
 // The planner takes filters to be independent, and they are not: few well-paid ads suit students. Left to
@@ -24,8 +26,8 @@ export const keysOf = ({ byPay }: Selection): Expression<unknown>[] =>
 export const conditionOf = ({ bounds, conditions }: Selection): Condition =>
   allOf([...withinBounds(bounds), ...conditions]);
 
-/** Holds for just the first `count` published ads of the selection after the cursor. */
-export function amongFirst(count: number, selection: Selection, cursor?: string): Condition {
+/** An array of the `seq` of the selection's first `count` published ads after the cursor. */
+function firstSeqs(count: number, selection: Selection, cursor?: string): RawBuilder<unknown> {
   const { traits, ...otherBounds } = selection.bounds;
   const keys = keysOf(selection);
   const remaining = cursor ? allOf([isPublished, beyondCursor(cursor, keys)]) : isPublished;
@@ -46,7 +48,29 @@ export function amongFirst(count: number, selection: Selection, cursor?: string)
           ${first(count)})`
       : sql`(select seq, pay_key from jobs where ${remaining} and ${matching} offset 0)`;
 
-  return sql`${isPublished} and jobs.seq = any(coalesce(
+  return sql`coalesce(
     (select array_agg(seq) from (${walked}) as walked having count(*) = ${sql.lit(count)}),
-    array(select seq from ${gathered} as jobs ${first(count)})))`;
+    array(select seq from ${gathered} as jobs ${first(count)}))`;
+}
+
+const among = (seqs: Expression<unknown>): Condition =>
+  sql`${isPublished} and jobs.seq = any(${seqs}::bigint[])`;
+
+export const amongFirst = (count: number, selection: Selection, cursor?: string): Condition =>
+  among(firstSeqs(count, selection, cursor));
+
+/** A search asks again for each rank of its matches, and mostly the earlier answer will do. */
+export function leadingAds({ db }: Context, selection: Selection): Leading {
+  let last: { cursor?: string; asked: number; seqs: string; found: number } | undefined;
+  return async (asked, cursor) => {
+    if (!last || last.cursor !== cursor || (last.found === last.asked && last.asked < asked)) {
+      const picked = await db
+        .selectFrom(sql`(select ${firstSeqs(asked, selection, cursor)} as seqs offset 0)`.as('picked'))
+        .select([sql<string>`seqs::text`.as('seqs'), sql<number>`cardinality(seqs)`.as('found')])
+        .executeTakeFirstOrThrow();
+      last = { ...picked, cursor, asked };
+    }
+    // In a subquery, so that the planner does not weigh each of thousands of values.
+    return { rows: among(sql`(select ${last.seqs}::bigint[])`), areAll: last.found < last.asked };
+  };
 }

@@ -5,6 +5,12 @@ import { beyondCursor, keysetPage } from '../../http/paging';
 import type { Tier } from './conditions';
 import { type Position, writeCursor } from './cursor';
 
+/** A condition that holds for the list's first `count` rows after the cursor, or more, and whether those are all. */
+export type Leading = (
+  count: number,
+  cursor?: string,
+) => Promise<{ rows: Expression<boolean>; areAll: boolean }>;
+
 /** A list with its filters, to be narrowed by a search. */
 export interface Listing<DB, Table extends keyof DB, Row> {
   query: SelectQueryBuilder<DB, Table, Row>;
@@ -14,6 +20,8 @@ export interface Listing<DB, Table extends keyof DB, Row> {
   keys: Expression<unknown>[];
   /** Set when the one key counts publications, so that a range of it bounds the rows in between. */
   seq?: Expression<unknown>;
+  /** For a list whose filters the planner misjudges, and that finds its own first rows. */
+  leading?: Leading;
 }
 
 // Left alone, the planner cannot tell a word that the newest rows are full of from one that only old rows hold.
@@ -32,7 +40,7 @@ function firstMatches(rows: Expression<unknown>, keys: unknown[], count: number)
 
 async function tierPage<DB, Table extends keyof DB, Row>(
   ctx: Context,
-  { query, table, keys, seq }: Listing<DB, Table, Row>,
+  { query, table, keys, seq, leading }: Listing<DB, Table, Row>,
   tier: Tier,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Simplify<Row>>> {
@@ -53,7 +61,11 @@ async function tierPage<DB, Table extends keyof DB, Row>(
   const expected = Math.ceil((SCAN.margin * (limit + 1)) / tier.share);
   const scanned = Math.min(SCAN.maxRows, Math.max(SCAN.minRows, expected));
   const affordable = SCAN.rowsPerFetch * tier.atMost;
-  if (scanned < affordable) {
+  if (scanned < affordable && leading) {
+    const { rows, areAll } = await leading(scanned, cursor);
+    const page = await load(ctx.db, candidates.clearWhere().where(rows));
+    if (page.nextCursor || areAll) return page;
+  } else if (scanned < affordable) {
     let run = inOrder(candidates).limit(scanned);
     if (seq && !tier.common) {
       // A rare filter must not stretch the run until it costs more than the index would.

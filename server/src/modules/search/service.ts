@@ -17,9 +17,10 @@ import { type Attempt, attemptsOf } from './attempts';
 import { tiersOf } from './conditions';
 import { type Described, toHit } from './hits';
 import { beyondTitle, searchVector } from './lexemes';
-import { type Listing, pageOfMatches } from './queries';
+import { type Leading, type Listing, pageOfMatches } from './queries';
 
 export { searchVector } from './lexemes';
+export type { Leading } from './queries';
 
 type Keys<DB, Table extends keyof DB> = (StringReference<DB, Table> | Expression<unknown>)[];
 
@@ -47,7 +48,7 @@ export interface SectionSearch {
     list: SelectQueryBuilder<DB, Table, Row>,
     query: SearchableQuery,
     keys: Keys<DB, Table>,
-    options?: { ranked: boolean },
+    options?: { ranked: boolean; leading?: Leading },
   ): Promise<SearchedPage<Simplify<Row>>>;
 }
 
@@ -118,12 +119,12 @@ export function defineSearch<DB, Table extends keyof DB, Row extends { id: strin
       const item = await described(ctx, id);
       return `${item.title}\n${beyondTitle(item)}`;
     },
-    async page(ctx, list, { q, cursor, limit }, keys, { ranked } = { ranked: true }) {
+    async page(ctx, list, { q, cursor, limit }, keys, { ranked, leading } = { ranked: true }) {
       if (!q) return keysetPage(list, { cursor, limit }, keys);
       for await (const { query, lexicon, start } of attemptsOf(ctx, [section], q, cursor)) {
         const page = await pageOfMatches(
           ctx,
-          listing(list, keys),
+          { ...listing(list, keys), leading },
           tiersOf(query, lexicon, section, ranked),
           start,
           limit,
