@@ -1,4 +1,4 @@
-import type { SearchHit, SearchSection } from '@pargar/contract';
+import { itemLink, type SearchHit, type SearchSection } from '@pargar/contract';
 import { formatRelative, type Query } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -7,15 +7,14 @@ import type { Hue } from '../../theme';
 import { Avatar, type IconName, Picture } from '../common';
 import { ResultRow, THUMBNAIL_SIZE } from './ResultRow';
 
-/** `path` starts the link of the section's detail screen. */
-const SECTIONS: Record<SearchSection, { icon: IconName; hue: Hue; path: string }> = {
-  job: { icon: 'briefcase-outline', hue: 'blue', path: 'jobs' },
-  material: { icon: 'document-text-outline', hue: 'emerald', path: 'materials' },
-  video: { icon: 'play-circle-outline', hue: 'orange', path: 'videos' },
-  magazine: { icon: 'newspaper-outline', hue: 'amber', path: 'magazines' },
-  product: { icon: 'cube-outline', hue: 'blue', path: 'products' },
-  person: { icon: 'person-outline', hue: 'emerald', path: 'users' },
-  group: { icon: 'people-outline', hue: 'orange', path: 'groups' },
+const SECTIONS: Record<SearchSection, { icon: IconName; hue: Hue }> = {
+  job: { icon: 'briefcase-outline', hue: 'blue' },
+  material: { icon: 'document-text-outline', hue: 'emerald' },
+  video: { icon: 'play-circle-outline', hue: 'orange' },
+  magazine: { icon: 'newspaper-outline', hue: 'amber' },
+  product: { icon: 'cube-outline', hue: 'blue' },
+  person: { icon: 'person-outline', hue: 'emerald' },
+  group: { icon: 'people-outline', hue: 'orange' },
 };
 
 interface HitRowProps {
@@ -28,7 +27,7 @@ interface HitRowProps {
 export function HitRow({ section, hit, query, onOpen }: HitRowProps): ReactElement {
   const openLink = useOpenLink();
   const uri = useMediaUrl(hit.imageUrl);
-  const { icon, hue, path } = SECTIONS[section];
+  const { icon, hue } = SECTIONS[section];
   return (
     <ResultRow
       query={query}
@@ -44,7 +43,7 @@ export function HitRow({ section, hit, query, onOpen }: HitRowProps): ReactEleme
       }
       onPress={() => {
         onOpen(query.source);
-        openLink(`pargar://${path}/${hit.id}`);
+        openLink(itemLink(section, hit.id));
       }}
     />
   );
