@@ -4,12 +4,16 @@ import { loadChats } from './chat';
 import { loadJobs } from './jobs';
 import { loadLibrary } from './library';
 import { loadModeration } from './moderation';
+import { loadServices } from './services';
 import { createStage, type Stage } from './stage';
+import { loadStore } from './store';
 
 const samples: Record<string, (stage: Stage) => Promise<unknown>> = {
   logins: (stage) => Promise.all(Object.values(testLogins).map(stage.as)),
   library: loadLibrary,
   jobs: loadJobs,
+  store: loadStore,
+  services: loadServices,
   chats: loadChats,
   moderation: loadModeration,
 };

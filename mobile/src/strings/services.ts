@@ -139,6 +139,7 @@ export const teamStrings = {
   load: (members: number, orders: number): string =>
     `${members ? `${formatNumber(members)} عضو` : 'بدون عضو'}، ${orders ? `${formatNumber(orders)} سفارش باز` : 'بدون سفارش باز'}`,
   addMember: 'افزودن عضو',
+  addMemberTo: (team: string): string => `افزودن عضو به ${team}`,
   contact: 'ایمیل یا شمارهٔ همراه',
   contactHint: 'همان که این شخص با آن وارد پرگار می‌شود.',
   unnamed: 'کاربر بی‌نام',

@@ -10,7 +10,10 @@ export const QUOTE = 25_000_000;
 export async function createTeam(moderator: Person, ...members: Person[]) {
   const team = await moderator.call(teamRoutes.create, { body: { name: randomUUID() } });
   for (const { user } of members)
-    await moderator.call(teamRoutes.addMember, { params: team, body: { contact: user.email! } });
+    await moderator.call(teamRoutes.addMember, {
+      params: team,
+      body: { contact: user.email ?? user.phone! },
+    });
   return team;
 }
 

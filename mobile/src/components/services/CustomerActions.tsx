@@ -6,14 +6,15 @@ import { Button, Row, useConfirm } from '../common';
 
 function EndButton({ id, step }: { id: string; step: 'withdraw' | 'decline' | 'close' }): ReactElement {
   const confirm = useConfirm();
-  const { send, pending } = useWrite(routes[step]);
+  const { send, button } = useWrite(routes[step]);
   const destructive = step !== 'close';
   async function ask(): Promise<void> {
     if (await confirm({ ...words[step], destructive })) await send({ params: { id } });
   }
   return (
     <Button
-      loading={pending}
+      loading={button.loading}
+      disabled={Boolean(button.disabledReason)}
       variant={destructive ? 'outline' : 'primary'}
       hue={destructive ? 'red' : 'emerald'}
       label={words[step].confirmLabel}

@@ -65,6 +65,7 @@ function TeamCard({ team, onOpen }: { team: Team; onOpen: (sheet: OpenSheet) => 
         variant="tinted"
         icon="person-add-outline"
         label={words.addMember}
+        spokenLabel={words.addMemberTo(team.name)}
         onPress={() => onOpen({ name: 'member', team })}
       />
     </Card>

@@ -70,7 +70,7 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       </OrderHeading>
       {outcome !== 'paid' && (
         <Notice
-          {...statusLooks[status]}
+          hue={statusLooks[status].hue}
           title={outcome === 'waiting' || outcome === 'declined' ? words.payBy(order.expiresAt) : undefined}
           message={paymentStrings.outcomes[outcome].hint}
         />

@@ -40,6 +40,7 @@ async function takeDownOffers(
     .where('ownerId', '=', userId)
     .where('submissionKind', 'in', ['job', 'product'])
     .where('status', 'in', ['pending', 'published'])
+    .orderBy('id')
     .forNoKeyUpdate()
     .execute();
   for (const { id } of offers) await takeDown(ctx, moderatorId, id, reason);

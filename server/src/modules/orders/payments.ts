@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { MINUTE } from '../../clock';
 import { type Context, transaction } from '../../context';
-import type { OrderRow, PaymentRow } from '../../db/tables/store';
+import type { OrderRow } from '../../db/tables/store';
 import type { BankPage, Charge, PaymentGateway } from '../../gateways/payment';
 import { ApiError } from '../../http/errors';
 import { failIfShort, lockOrder } from './lifecycle';
@@ -83,7 +83,7 @@ export async function openPayment(ctx: Context, id: string): Promise<BankPage | 
     .select('orders.id')
     .where('orders.status', '=', 'pending_payment')
     .where('orders.expiresAt', '>', ctx.clock.iso());
-  const payment: PaymentRow | undefined = await ctx.db
+  const payment = await ctx.db
     .updateTable('payments')
     .set({ status: 'opened', checkAt: sql`least(check_at, ${ctx.clock.iso(CHECK_INTERVAL)})` })
     .where('id', '=', id)

@@ -103,7 +103,12 @@ export async function withdrawSubmission(ctx: Context, ownerId: string, id: stri
 /** Deletes all that a person submitted, through each kind's hooks. Erase their files afterwards. */
 export function eraseSubmissionsOf(outer: Context, ownerId: string): Promise<void> {
   return transaction(outer, async (ctx) => {
-    const theirs = ctx.db.selectFrom('submissions').selectAll().where('ownerId', '=', ownerId).forUpdate();
+    const theirs = ctx.db
+      .selectFrom('submissions')
+      .selectAll()
+      .where('ownerId', '=', ownerId)
+      .orderBy('id')
+      .forUpdate();
     for (const item of await theirs.execute()) await destroy(ctx, item);
   });
 }

@@ -1,0 +1,303 @@
+import {
+  moderationRoutes,
+  orderRoutes,
+  productRoutes,
+  refundRoutes,
+  saleRoutes,
+  submissionRoutes,
+} from '@pargar/contract';
+import { afterEach, expect, test } from 'vitest';
+import { DAY, HOUR, MINUTE } from '../../server/src/clock';
+import { shopForFile } from './support/shop';
+import { newsOf, paymentPath, placeOrder } from './support/store';
+
+const { server, bank, moderator, goToBank, startPurchase, holdAnswer, expectBooksToBalance } =
+  await shopForFile();
+const peer = await server.startPeer();
+type Purchase = Awaited<ReturnType<typeof startPurchase>>;
+
+async function pass(ms: number) {
+  server.clock.advance(ms);
+  await server.runDueTasks();
+}
+
+const fail = () => Promise.reject(new Error('The bank is down'));
+
+afterEach(async () => {
+  bank.beforeAnswer = {};
+  await pass(3 * HOUR);
+  await expectBooksToBalance();
+});
+
+test('only the bank can make an order paid, and only once, however often the callback comes', async () => {
+  const { buyer, seller, order, path, atBank, choose, comeBack, read, stock } = await startPurchase({
+    stock: 3,
+  });
+  expect(atBank).toMatchObject({ amount: order.total, callback: `https://pargar.example${path}/callback` });
+  expect((await server.guest.fetch(path)).headers.get('referrer-policy')).toBe('origin');
+
+  const madeUp = {
+    method: 'POST',
+    body: new URLSearchParams({ state: 'paid', reference: '1', amount: String(order.total) }),
+  };
+  expect(await comeBack(server.url, madeUp)).toContain('پرداخت انجام نشد');
+  expect((await server.guest.fetch(`/payments/${order.id}/callback`)).status).toBe(404);
+  expect(await read()).toMatchObject({
+    status: 'pending_payment',
+    paymentStatus: 'declined',
+    paymentRef: null,
+  });
+
+  await choose('pay');
+  const pages = await Promise.all(
+    Array.from({ length: 20 }, (_, index) => comeBack(index % 2 ? peer.url : server.url)),
+  );
+  for (const page of pages)
+    expect(page).toMatch(new RegExp(`پرداخت انجام شد.*pargar://orders/${order.id}/result`, 's'));
+  expect(await read()).toMatchObject({ status: 'paid', paymentRef: atBank.reference, refunds: [] });
+  expect(await stock()).toBe(2);
+  expect((await seller.call(saleRoutes.list)).items).toHaveLength(1);
+  expect([await newsOf(buyer), await newsOf(seller)]).toEqual([['order_moved paid'], ['sale_moved paid']]);
+
+  expect((await buyer.refusal(orderRoutes.pay, { params: order })).code).toBe('wrong_status');
+  expect(await (await server.guest.fetch(path)).text()).not.toContain(atBank.token);
+});
+
+test('after a refusal at the bank the buyer can try again, and a double tap leads to one payment', async () => {
+  const { buyer, order, choose, comeBack, read } = await startPurchase();
+  await choose('decline');
+  await comeBack();
+
+  bank.beforeAnswer.create = fail;
+  expect((await buyer.refusal(orderRoutes.pay, { params: order })).code).toBe('payment_not_started');
+  bank.beforeAnswer = {};
+  const paths = await Promise.all([1, 2, 3].map(() => paymentPath(buyer, order)));
+  const second = await goToBank(buyer, order);
+  expect(new Set(paths)).toEqual(new Set([second.path]));
+
+  await second.choose('pay');
+  await second.comeBack();
+  expect(await read()).toMatchObject({ status: 'paid', paymentRef: second.atBank.reference });
+});
+
+test('a buyer who paid and never came back is not asked to pay again', async () => {
+  const [impatient, gone, late] = [await startPurchase(), await startPurchase(), await startPurchase()];
+  await impatient.choose('stay');
+  expect(await impatient.buyer.call(orderRoutes.pay, { params: impatient.order })).toEqual({ url: null });
+
+  await gone.choose('stay');
+  await pass(10 * MINUTE);
+  expect((await gone.read()).status).toBe('paid');
+
+  await pass(18 * MINUTE);
+  await late.choose('stay');
+  await pass(2 * MINUTE);
+  expect((await late.read()).status).toBe('paid');
+});
+
+test('paying in two browser tabs buys once and returns the rest', async () => {
+  const first = await startPurchase({ stock: 2 });
+  const second = await goToBank(first.buyer, first.order);
+  for (const tab of [first, second]) await tab.choose('pay');
+  await Promise.all([first.comeBack(), second.comeBack(peer.url)]);
+  await server.runDueTasks();
+  expect([first.atBank.state, second.atBank.state].sort()).toEqual(['refunded', 'verified']);
+  expect(await first.read()).toMatchObject({
+    status: 'paid',
+    refunds: [{ reason: 'paid_twice', status: 'returned' }],
+  });
+  expect(await first.stock()).toBe(1);
+});
+
+test('stock set to zero under a reservation fails the order, refunds it, and brings no unit back', async () => {
+  const { buyer, seller, product, order, atBank, choose, comeBack, read } = await startPurchase();
+  const restocked = await seller.call(productRoutes.update, { params: product, body: { stock: 0 } });
+  expect(restocked).toMatchObject({ status: 'published', stock: 0, inventory: { onHand: 0, reserved: 1 } });
+
+  await choose('pay');
+  expect(await comeBack()).toContain('مبلغ به شما برمی‌گردد');
+  await pass(HOUR);
+  expect(await read()).toMatchObject({
+    status: 'failed',
+    paymentRef: null,
+    refunds: [{ amount: order.total, reason: 'order_failed', status: 'returned' }],
+  });
+  expect(atBank.state).toBe('refunded');
+  expect(await seller.call(productRoutes.get, { params: product })).toMatchObject({
+    stock: 0,
+    inventory: { onHand: 0, reserved: 0 },
+  });
+  expect(await newsOf(buyer)).toEqual(['order_moved failed', 'refund_moved due', 'refund_moved returned']);
+});
+
+test('an order whose goods are already gone fails before the buyer reaches the bank', async () => {
+  const { buyer, seller, product, order, read, stock } = await startPurchase();
+  await seller.call(productRoutes.update, { params: product, body: { stock: 0 } });
+  expect((await buyer.refusal(orderRoutes.pay, { params: order })).code).toBe('out_of_stock');
+  expect([(await read()).status, await stock()]).toEqual(['failed', 0]);
+});
+
+test('of two reservations on one remaining unit, paid at once, one is sold and one refunded', async () => {
+  const first = await startPurchase({ stock: 2 });
+  const rival = await server.signIn();
+  const second = await goToBank(rival, await placeOrder(rival, first.product));
+  await first.seller.call(productRoutes.update, { params: first.product, body: { stock: 1 } });
+  for (const visit of [first, second]) await visit.choose('pay');
+  await Promise.all([first.comeBack(), second.comeBack(peer.url)]);
+  await server.runDueTasks();
+  expect([first.atBank.state, second.atBank.state].sort()).toEqual(['refunded', 'verified']);
+  expect(await first.stock()).toBe(0);
+});
+
+const reason = { reason: 'کالای تقلبی' };
+const edit = ({ seller, product }: Purchase) =>
+  seller.call(productRoutes.update, { params: product, body: { price: 10 } });
+const takeDown = ({ product }: Purchase) =>
+  moderator.call(submissionRoutes.takeDown, { params: product, body: reason });
+
+test.each<[string, string, (purchase: Purchase) => Promise<unknown>]>([
+  ['edited', 'paid', edit],
+  [
+    'withdrawn',
+    'failed',
+    ({ seller, product }) => seller.call(submissionRoutes.withdraw, { params: product }),
+  ],
+  ['deleted', 'failed', ({ seller, product }) => seller.call(productRoutes.remove, { params: product })],
+  ['taken down and sent in again', 'failed', (purchase) => takeDown(purchase).then(() => edit(purchase))],
+  [
+    'left by a suspended seller',
+    'failed',
+    ({ seller }) => moderator.call(moderationRoutes.suspend, { params: seller, body: reason }),
+  ],
+])('a product %s while the buyer is at the bank leaves the order %s', async (_, status, change) => {
+  const purchase = await startPurchase();
+  await change(purchase);
+  await purchase.choose('pay');
+  await purchase.comeBack();
+  expect(await purchase.read()).toMatchObject({ status, total: purchase.product.price });
+});
+
+test('a payment whose answer hangs while the order expires is paid once, and holds nothing up', async () => {
+  const { choose, comeBack, read, stock } = await startPurchase();
+  await choose('pay');
+  const verification = holdAnswer('verify');
+  const returning = comeBack();
+  await verification.asked;
+  await pass(30 * MINUTE);
+  verification.answer();
+  await returning;
+  expect(await read()).toMatchObject({ status: 'paid', refunds: [] });
+  expect(await stock()).toBe(0);
+});
+
+test('a payment made just after the order was cancelled goes back, with or without a callback', async () => {
+  const [returning, gone] = [await startPurchase(), await startPurchase()];
+  await pass(30 * MINUTE);
+  await returning.choose('pay');
+  await returning.comeBack();
+  await gone.choose('stay');
+  await pass(10 * MINUTE);
+  for (const { read, stock, atBank } of [returning, gone]) {
+    expect(await read()).toMatchObject({
+      status: 'cancelled',
+      refunds: [{ reason: 'order_cancelled', status: 'returned' }],
+    });
+    expect([atBank.state, await stock()]).toEqual(['refunded', 1]);
+  }
+});
+
+test('payments that race their cancellation across two servers end paid or returned, never lost', async () => {
+  const purchases = await Promise.all(Array.from({ length: 24 }, () => startPurchase()));
+  await Promise.all([
+    pass(30 * MINUTE),
+    ...purchases.map(async ({ buyer, order, choose, comeBack }, index) => {
+      await choose('pay');
+      await Promise.all([comeBack(peer.url), index % 2 && buyer.send(orderRoutes.cancel, { params: order })]);
+    }),
+  ]);
+  await server.runDueTasks();
+  for (const { read, stock, atBank } of purchases) {
+    expect(['paid verified 0', 'cancelled refunded 1']).toContain(
+      `${(await read()).status} ${atBank.state} ${await stock()}`,
+    );
+  }
+});
+
+test('while the bank gives no answer the buyer cannot pay twice, and it is asked again', async () => {
+  const { buyer, order, choose, comeBack, read } = await startPurchase();
+  await choose('pay');
+  bank.beforeAnswer.verify = fail;
+  expect(await comeBack()).toContain('در انتظار پاسخ بانک');
+  expect((await read()).paymentStatus).toBe('checking');
+  expect((await buyer.refusal(orderRoutes.pay, { params: order })).code).toBe('payment_unconfirmed');
+  bank.beforeAnswer = {};
+  await pass(2 * MINUTE);
+  expect((await read()).status).toBe('paid');
+});
+
+test('a payment that the bank says nothing of for a day, or that repeats a reference, goes to a moderator', async () => {
+  const [original, copy, silent] = [await startPurchase(), await startPurchase(), await startPurchase()];
+  copy.atBank.reference = original.atBank.reference;
+  for (const { choose, comeBack } of [original, copy]) await choose('pay').then(() => comeBack());
+  expect((await copy.read()).status).toBe('pending_payment');
+  expect(await copy.queued()).toMatchObject({ reason: 'unconfirmed' });
+
+  bank.beforeAnswer.verify = fail;
+  await silent.choose('pay');
+  await pass(DAY + MINUTE);
+  const params = (await silent.queued())!;
+  expect(params).toMatchObject({ reason: 'unconfirmed', bankReference: silent.atBank.token });
+  await moderator.call(refundRoutes.settle, {
+    params,
+    body: { status: 'dismissed', note: 'بانک مبلغ را برگردانده است.' },
+  });
+  expect(await newsOf(silent.buyer)).toContain('refund_moved dismissed');
+});
+
+async function payForCancelled(choice: 'pay' | 'final') {
+  const purchase = await startPurchase();
+  await purchase.buyer.call(orderRoutes.cancel, { params: purchase.order });
+  await purchase.choose(choice);
+  await purchase.comeBack();
+  await server.runDueTasks();
+  return purchase;
+}
+
+test('a refund that the gateway refuses waits for a moderator, and only one can settle it', async () => {
+  const colleague = await server.signIn('moderator');
+  const { buyer, order, atBank, queued, read } = await payForCancelled('final');
+  const params = (await queued())!;
+  expect(params).toMatchObject({
+    amount: order.total,
+    buyerId: buyer.id,
+    bankReference: atBank.reference,
+    maybeReturned: false,
+  });
+  expect(await newsOf(colleague)).toEqual(['refund_waiting']);
+
+  const body = { status: 'returned', note: 'حوالهٔ ۸۸۱۲' };
+  expect(
+    (await moderator.refusal(refundRoutes.settle, { params, body: { ...body, status: 'dismissed' } })).code,
+  ).toBe('invalid_input');
+  const replies = await Promise.all(
+    [moderator, colleague].map((each) => each.send(refundRoutes.settle, { params, body })),
+  );
+  expect(replies.map(({ status }) => status).sort()).toEqual([204, 409]);
+  expect(await queued()).toBeUndefined();
+  expect((await read()).refunds).toMatchObject([body]);
+});
+
+test('a refund without an answer is tried again, and after five tries a moderator is warned that it may have gone', async () => {
+  bank.beforeAnswer.refund = fail;
+  const unlucky = await payForCancelled('pay');
+  for (let tries = 1; tries < 5; tries++) {
+    expect(await unlucky.queued()).toBeUndefined();
+    await pass(5 * MINUTE);
+  }
+  expect(await unlucky.queued()).toMatchObject({ maybeReturned: true });
+
+  const lucky = await payForCancelled('pay');
+  bank.beforeAnswer = {};
+  await pass(5 * MINUTE);
+  expect((await lucky.read()).refunds).toMatchObject([{ status: 'returned' }]);
+});
