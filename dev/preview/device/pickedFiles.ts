@@ -20,7 +20,7 @@ const choose = (accept: string, limit = 1): Promise<PickedFile[]> =>
     const input = document.createElement('input');
     Object.assign(input, { type: 'file', accept, multiple: limit > 1, hidden: true });
     const finish = (): void => {
-      resolve([...(input.files ?? [])].slice(0, limit).map(remember));
+      resolve([...(input.files ?? [])].map(remember));
       input.remove();
     };
     input.addEventListener('change', finish);

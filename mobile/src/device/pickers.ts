@@ -15,6 +15,7 @@ export interface PickedVideo extends PickedFile {
 /** Cancelling gives null or an empty list. A file that cannot be read rejects. */
 export interface Pickers {
   document(kind: 'pdf' | 'any'): Promise<PickedFile | null>;
+  /** May give more than `limit`: the picker on older Android phones does not enforce it. */
   photos(limit: number): Promise<PickedFile[]>;
   video(): Promise<PickedVideo | null>;
 }

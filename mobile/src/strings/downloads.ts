@@ -2,7 +2,8 @@ import { formatBytes, formatNumber, formatPercent } from '@pargar/persian';
 
 export const downloadStrings = {
   title: 'دانلودها',
-  download: (bytes: number) => `دانلود (${formatBytes(bytes)})`,
+  download: 'دانلود',
+  downloadSized: (bytes: number) => `دانلود (${formatBytes(bytes)})`,
   downloadOf: (title: string, bytes: number) => `دانلود ${title}، ${formatBytes(bytes)}`,
   startsOnline: 'دانلود با برگشتن اتصال آغاز می‌شود.',
   queued: 'در صف دانلود',

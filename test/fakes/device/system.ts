@@ -55,7 +55,7 @@ export function fakePickers() {
   const fake: Pickers & { next: (PickedFile | PickedVideo)[] } = {
     next: [],
     document: async () => take(1)[0] ?? null,
-    photos: async (limit) => take(limit),
+    photos: async () => take(Infinity),
     video: async () => take(1).map((file) => ({ durationSec: null, ...file }))[0] ?? null,
   };
   return fake;

@@ -13,10 +13,12 @@ interface Props extends Pick<ButtonProps, 'variant' | 'flex'> {
   item: Downloadable;
   /** A round button for a card, which should itself show the size. */
   compact?: boolean;
+  /** Leaves the size out of the label, on a screen that shows it. */
+  brief?: boolean;
 }
 
 /** Starts a download, then shows it running, and then opens it. */
-export function DownloadButton({ item, compact, variant = 'tinted', flex }: Props): ReactElement {
+export function DownloadButton({ item, compact, brief, variant = 'tinted', flex }: Props): ReactElement {
   const download = useAppSelector((state) => selectDownload(state, mediaIdOf(item.fileUrl)));
   const actions = useDownloadActions();
   const { title, fileBytes } = item;
@@ -73,7 +75,7 @@ export function DownloadButton({ item, compact, variant = 'tinted', flex }: Prop
       <Button
         variant={variant}
         icon="download-outline"
-        label={text.download(fileBytes)}
+        label={brief ? text.download : text.downloadSized(fileBytes)}
         spokenLabel={label}
         onPress={start}
       />

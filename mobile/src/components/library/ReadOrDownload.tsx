@@ -29,6 +29,7 @@ export function ReadOrDownload({ item, itemType, quiet }: Props): ReactElement {
         <Button variant={mainVariant} icon="book-outline" label={libraryStrings.read} onPress={read} />
       )}
       <DownloadButton
+        brief={Boolean(read)}
         flex
         variant={read ? 'tinted' : mainVariant}
         item={{ ...item, itemId: item.id, itemType }}

@@ -13,8 +13,7 @@ const photoOptions = Platform.select<Partial<ImageLibraryOptions>>({
 async function pickMedia(options: ImageLibraryOptions): Promise<Asset[]> {
   const { assets = [], errorCode, errorMessage } = await launchImageLibrary(options);
   if (errorCode) throw new Error(errorMessage ?? errorCode);
-  // Android's fallback picker, on phones without the system one, ignores the limit.
-  return assets.slice(0, options.selectionLimit);
+  return assets;
 }
 
 function toPickedFile({ uri, fileName, type, fileSize }: Asset): PickedFile {
