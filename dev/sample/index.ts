@@ -5,6 +5,7 @@ import { loadJobs } from './jobs';
 import { loadLibrary } from './library';
 import { loadModeration } from './moderation';
 import { loadServices } from './services';
+import { loadSocial } from './social';
 import { createStage, type Stage } from './stage';
 import { loadStore } from './store';
 
@@ -15,6 +16,7 @@ const samples: Record<string, (stage: Stage) => Promise<unknown>> = {
   store: loadStore,
   services: loadServices,
   chats: loadChats,
+  social: loadSocial,
   moderation: loadModeration,
 };
 

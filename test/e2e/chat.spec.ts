@@ -55,6 +55,7 @@ test('a message written offline is queued, outlives a restart and is sent on rec
   await tap(seeker, 'انصراف');
   await tap(seeker, 'بازگشت');
   await openTab(seeker, 'شبکه');
+  await openTab(seeker, 'گفت‌وگوها');
   await tap(seeker, /رضا کاویانی.*در صف ارسال/);
   await expect(button(seeker, /دو پروژهٔ درسی.*در صف ارسال/)).toBeVisible();
   await expect(field(seeker, 'پیام')).toHaveValue('نمونهٔ کارم');

@@ -254,6 +254,13 @@ describe('the socket', () => {
   });
 });
 
+test("a server that fails to pass an event on has the other servers' sockets catch up", async () => {
+  const { sara, reza, id } = await pair();
+  vi.spyOn(server.pool, 'query').mockRejectedValueOnce(new Error('Connection terminated'));
+  expect(await sara.say(id, 'گم می‌شود')).toMatchObject({ seq: 1 });
+  expect(await reza.waitFor('events:missed')).toEqual({});
+});
+
 test('messages cross between servers again after every database connection is cut', async () => {
   const { sara, reza, id } = await pair();
   await server.pool.query(`

@@ -127,3 +127,18 @@ test('a thread fetches the messages whose events were lost', async () => {
   expect(thread.pages()).toBeUndefined();
   expect(app.link.isConnected()).toBe(false);
 });
+
+test("a thread's newest message shows although its event was lost with the server's listener", async () => {
+  const { reza, id, phone, app } = await scene();
+  const thread = liveList(app.store, chatRoutes.messages, { params: { id } });
+  await eventually(() => expect(app.link.isConnected()).toBe(true));
+  await thread.refetch();
+  app.chat.watch(id);
+
+  phone.loses.event = ({ text }) => text === 'آخرین';
+  await (await connectSocket(server, reza)).say(id, 'آخرین');
+  expect(thread.pages()![0]!.items).toEqual([]);
+  await server.pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query like 'LISTEN%'`);
+  await eventually(() => expect(thread.pages()![0]!.items).toMatchObject([{ text: 'آخرین' }]));
+});

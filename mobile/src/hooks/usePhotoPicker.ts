@@ -30,9 +30,12 @@ export function usePhotoPicker(): PhotoPicker {
   }
 
   async function shrunkPhotos(limit: number, longestSide: number): Promise<PickedFile[]> {
+    const chosen = await pickers.photos(limit);
+    if (chosen.length > limit)
+      toast(uploadStrings.tooManyPhotos(limit, chosen.length - limit), { kind: 'error' });
     const shrunk: PickedFile[] = [];
     // One at a time: a decoded photo takes tens of megabytes.
-    for (const photo of await pickers.photos(limit)) shrunk.push(await images.shrink(photo, longestSide));
+    for (const photo of chosen.slice(0, limit)) shrunk.push(await images.shrink(photo, longestSide));
     return shrunk;
   }
 

@@ -20,6 +20,10 @@ export const uploadStrings = {
   },
   addFile: 'افزودن فایل دیگر',
   addPhoto: 'افزودن عکس',
+  tooManyPhotos: (room: number, extra: number): string =>
+    `فقط برای ${formatNumber(room)} عکس جا بود؛ ${formatNumber(extra)} عکس آخر افزوده نشد.`,
+  photosFull: (max: number): string =>
+    `بیش از ${formatNumber(max)} عکس نمی‌شود. برای افزودن عکس تازه، یکی را بردارید.`,
   photoNumber: (position: number): string => `عکس ${formatNumber(position)}`,
   pages: (count: number): string => `${formatNumber(count)} صفحه`,
   waiting: 'در نوبت بارگذاری',

@@ -2,10 +2,12 @@ import { formatDateTime } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../device';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useAppNavigation } from '../../navigation/routes';
 import { messageLeftOutbox, messageQueued } from '../../store/slices/outbox';
-import { chatStrings } from '../../strings/chat';
+import { chatStrings, nameOrUnnamed } from '../../strings/chat';
 import { describeFailure, describeReason } from '../../strings/errors';
 import { reportStrings } from '../../strings/reports';
+import { profileStrings } from '../../strings/social';
 import { ActionSheet, useToast } from '../common';
 import { isSent, type ThreadMessage } from './threadRows';
 
@@ -29,6 +31,7 @@ export function MessageMenu({
   const { clipboard } = useDevice();
   const dispatch = useAppDispatch();
   const toast = useToast();
+  const navigation = useAppNavigation();
   const { text } = message;
   const unsent = !isSent(message) && message;
 
@@ -50,6 +53,12 @@ export function MessageMenu({
           icon: 'copy-outline',
           onPress: () => clipboard.write(text).then(() => toast(chatStrings.copied)),
         },
+        onReport &&
+          isSent(message) && {
+            label: profileStrings.of(nameOrUnnamed(message.senderName)),
+            icon: 'person-outline',
+            onPress: () => navigation.navigate('Profile', { id: message.senderId }),
+          },
         onReport &&
           isSent(message) && {
             label: reportStrings.report('message'),

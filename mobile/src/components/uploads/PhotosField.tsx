@@ -68,6 +68,7 @@ function Photos({ max, value, onChange, ...field }: Props): ReactElement {
   return (
     <FieldFrame
       {...field}
+      {...(!hasRoom && { hint: words.photosFull(max) })}
       {...(sending && WHILE_SENDING)}
       counter={
         <Text variant="caption" tone="muted">

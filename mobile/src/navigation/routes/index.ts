@@ -10,6 +10,7 @@ import type { ModerationRoutes } from './moderation';
 import type { SearchRoutes } from './search';
 import type { ServiceRoutes } from './services';
 import type { ShellRoutes, TabRoutes } from './shell';
+import type { SocialRoutes } from './social';
 import type { SteelRoutes } from './steel';
 import type { StoreRoutes } from './store';
 import type { SubmissionRoutes } from './submissions';
@@ -26,6 +27,7 @@ export type Routes =
   & SearchRoutes
   & ServiceRoutes
   & ShellRoutes
+  & SocialRoutes
   & SubmissionRoutes
   & SteelRoutes
   & StoreRoutes

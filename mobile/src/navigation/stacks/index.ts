@@ -7,6 +7,7 @@ import { libraryScreens } from './library';
 import { moderationScreens } from './moderation';
 import { searchScreens } from './search';
 import { serviceScreens } from './services';
+import { socialScreens } from './social';
 import { steelScreens } from './steel';
 import { storeScreens } from './store';
 import { submissionScreens } from './submissions';
@@ -28,6 +29,7 @@ export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...moderationScreens,
   ...searchScreens,
   ...serviceScreens,
+  ...socialScreens,
   ...storeScreens,
   ...submissionScreens,
   ...toolsTabScreens,

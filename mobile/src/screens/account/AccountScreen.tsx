@@ -47,7 +47,7 @@ export function AccountScreen(): ReactElement {
             <SectionTitle title={accountStrings.groups[group]} />
             <Column gap={8}>
               {rows.map((row) => (
-                <SettingsRow key={row.title} {...row} onPress={() => row.open(navigation)} />
+                <SettingsRow key={row.title} {...row} onPress={() => row.open(navigation, user)} />
               ))}
             </Column>
           </Fragment>

@@ -7,6 +7,7 @@ import { careerStrings } from '../../strings/career';
 import { moderationStrings } from '../../strings/moderation';
 import { orderStrings, saleStrings } from '../../strings/orders';
 import { serviceStrings, teamConsoleStrings } from '../../strings/services';
+import { blockStrings, profileStrings } from '../../strings/social';
 import { submissionStrings } from '../../strings/submissions';
 import { suggestionStrings } from '../../strings/suggestions';
 import type { Hue } from '../../theme';
@@ -22,7 +23,7 @@ interface AccountRow {
   group: AccountGroup;
   /** `member` is anyone who is signed in. */
   shownTo: 'everyone' | Role;
-  open: (navigation: AppNavigation) => void;
+  open: (navigation: AppNavigation, user: Me | null) => void;
 }
 
 /** Every way out of the Account screen, in order within its group. */
@@ -91,6 +92,14 @@ const accountRows: AccountRow[] = [
     open: (navigation) => navigation.navigate('Services'),
   },
   {
+    ...profileStrings.own,
+    icon: 'images-outline',
+    hue: 'emerald',
+    group: 'activity',
+    shownTo: 'member',
+    open: (navigation, user) => user && navigation.navigate('Profile', { id: user.id }),
+  },
+  {
     ...accountStrings.rows.chats,
     icon: 'chatbubbles-outline',
     hue: 'violet',
@@ -105,6 +114,15 @@ const accountRows: AccountRow[] = [
     group: 'activity',
     shownTo: 'everyone',
     open: (navigation) => navigation.navigate('Downloads'),
+  },
+  {
+    title: blockStrings.title,
+    subtitle: blockStrings.subtitle,
+    icon: 'ban-outline',
+    hue: 'red',
+    group: 'more',
+    shownTo: 'member',
+    open: (navigation) => navigation.navigate('Blocked'),
   },
   {
     title: suggestionStrings.title,

@@ -1,4 +1,4 @@
-import { chatRoutes, type Conversation, type Me } from '@pargar/contract';
+import { chatRoutes, type Conversation, type Me, peopleRoutes } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { AdStrip } from '../../components/chat/AdStrip';
 import { Composer } from '../../components/chat/Composer';
@@ -7,19 +7,30 @@ import { MessageList } from '../../components/chat/MessageList';
 import { useThread } from '../../components/chat/useThread';
 import { Column, IconButton, Loaded, Notice, Screen } from '../../components/common';
 import { SignInInvitation } from '../../components/shell/SignInInvitation';
+import { PersonMenu } from '../../components/social/PersonMenu';
+import { UnblockButton } from '../../components/social/UnblockButton';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useRead } from '../../hooks/useRead';
 import { useServices } from '../../hooks/useServices';
 import { useUser } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
+import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { isGone } from '../../services/failure';
 import { chatStrings } from '../../strings/chat';
 import { describeFailure } from '../../strings/errors';
+import { profileStrings } from '../../strings/social';
 
 function OpenChat({ conversation, user }: { conversation: Conversation; user: Me }): ReactElement {
-  const { id, kind, subjectId, title, canSend } = conversation;
+  const { id, kind, subjectId, title, peer, canSend } = conversation;
   const thread = useThread(conversation, user.id);
   const openLink = useOpenLink();
+  const navigation = useAppNavigation();
+  // Only the profile tells which of the two closed the chat.
+  const closedWith = useRead(
+    peopleRoutes.get,
+    { params: { id: peer?.id ?? '' } },
+    { skip: canSend || !peer },
+  );
+  const blocked = closedWith.data?.blocked ?? false;
   const openSubject = (): void => {
     if (kind !== 'direct') openLink(`pargar://${subjects[kind].path}/${subjectId}`);
   };
@@ -29,12 +40,23 @@ function OpenChat({ conversation, user }: { conversation: Conversation; user: Me
       title={nameOf(conversation)}
       subtitle={isBetweenTwo(kind) ? undefined : chatStrings.about[kind]}
       actions={
-        !isBetweenTwo(kind) && (
-          <IconButton
-            icon={subjects[kind].icon}
-            label={chatStrings.openSubject[kind]}
-            onPress={openSubject}
-          />
+        peer ? (
+          <>
+            <IconButton
+              icon="person-outline"
+              label={profileStrings.of(nameOf(conversation))}
+              onPress={() => navigation.navigate('Profile', { id: peer.id })}
+            />
+            <PersonMenu person={peer} blocked={blocked} />
+          </>
+        ) : (
+          !isBetweenTwo(kind) && (
+            <IconButton
+              icon={subjects[kind].icon}
+              label={chatStrings.openSubject[kind]}
+              onPress={openSubject}
+            />
+          )
         )
       }
     >
@@ -43,12 +65,13 @@ function OpenChat({ conversation, user }: { conversation: Conversation; user: Me
       {canSend && !user.suspended ? (
         <Composer conversationId={id} />
       ) : (
-        <Column pad={12}>
+        <Column pad={12} gap={8}>
           <Notice
             hue="grey"
             icon="lock-closed-outline"
             message={describeFailure({ code: canSend ? 'account_suspended' : 'chat_closed' })}
           />
+          {peer && blocked && <UnblockButton person={peer} />}
         </Column>
       )}
     </Screen>
