@@ -11,7 +11,9 @@ import { allOf, type Condition, isPublished, withinBounds } from './filters';
 // which is quick because they are not.
 
 /** Among a million ads, a walk that falls short then costs about as much as the gathering after it can. */
-const stretchFor = (count: number): number => Math.round(1300 * Math.sqrt(count));
+const stretchFor = (count: number): number => 1300 * Math.sqrt(count);
+/** A long walk is taken only if its first part goes well. */
+const TRIAL = { fromCount: 200, share: 0.05 };
 
 export interface Selection {
   bounds: Partial<Bounds>;
@@ -35,9 +37,15 @@ function firstSeqs(count: number, selection: Selection, cursor?: string): RawBui
   const first = (limit: number): RawBuilder<unknown> =>
     sql`order by ${sql.join(keys.map((key) => sql`${key} desc`))} limit ${sql.lit(limit)}`;
 
-  const walked = sql`
-    select seq from (select * from jobs where ${remaining} ${first(stretchFor(count))}) as jobs
-    where ${matching} ${first(count)}`;
+  /** Null if it falls short. */
+  const walk = (share: number): RawBuilder<unknown> => {
+    const [wanted, stretch] = [Math.ceil(count * share), Math.ceil(stretchFor(count) * share)];
+    return sql`(select array_agg(seq) from (
+      select seq from (select * from jobs where ${remaining} ${first(stretch)}) as jobs where ${matching} ${first(wanted)}
+    ) as walked having count(*) = ${sql.lit(wanted)})`;
+  };
+  const walked =
+    count < TRIAL.fromCount ? walk(1) : sql`case when ${walk(TRIAL.share)} is not null then ${walk(1)} end`;
 
   // Beginners' ads are many, yet far down in the order of pay, so there each value of traits gives only its best.
   const gathered =
@@ -48,9 +56,7 @@ function firstSeqs(count: number, selection: Selection, cursor?: string): RawBui
           ${first(count)})`
       : sql`(select seq, pay_key from jobs where ${remaining} and ${matching} offset 0)`;
 
-  return sql`coalesce(
-    (select array_agg(seq) from (${walked}) as walked having count(*) = ${sql.lit(count)}),
-    array(select seq from ${gathered} as jobs ${first(count)}))`;
+  return sql`coalesce(${walked}, array(select seq from ${gathered} as jobs ${first(count)}))`;
 }
 
 const among = (seqs: Expression<unknown>): Condition =>

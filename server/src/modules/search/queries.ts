@@ -62,9 +62,12 @@ async function tierPage<DB, Table extends keyof DB, Row>(
   const scanned = Math.min(SCAN.maxRows, Math.max(SCAN.minRows, expected));
   const affordable = SCAN.rowsPerFetch * tier.atMost;
   if (scanned < affordable && leading) {
-    const { rows, areAll } = await leading(scanned, cursor);
-    const page = await load(ctx.db, candidates.clearWhere().where(rows));
-    if (page.nextCursor || areAll) return page;
+    // These rows are found before any is tested, so half the margin is tried first.
+    for (const count of [Math.ceil(scanned / 2), scanned]) {
+      const { rows, areAll } = await leading(count, cursor);
+      const page = await load(ctx.db, candidates.clearWhere().where(rows));
+      if (page.nextCursor || areAll) return page;
+    }
   } else if (scanned < affordable) {
     let run = inOrder(candidates).limit(scanned);
     if (seq && !tier.common) {
