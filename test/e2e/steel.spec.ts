@@ -62,6 +62,18 @@ test('a guest with no network finds, reads and compares steel sections', async (
   await tap(page, 'محاسبه');
   await expect(text(page, '۲٬۶۸۸')).toBeVisible();
   await tap(page, 'بازگشت');
+  await page.getByRole('radio', { name: 'IPE 180' }).click();
+  await tap(page, 'محاسبهٔ وزن');
+  await field(page, /تعداد شاخه/).fill('۲۰');
+  await tap(page, 'محاسبه');
+  await expect(text(page, '۷٬۲۰۰')).toBeVisible();
+  await tap(page, 'چسباندن جدول');
+  await field(page, 'متن جدول').fill('تیرآهن ۱۸ ۲۰ شاخه\n۳۵ شاخه ناودانی ۱۰ ۶ متری');
+  await inspect(page, 'steel-paste');
+  await tap(page, 'جایگزین کردن ردیف‌ها');
+  await tap(page, 'محاسبه');
+  await expect(text(page, '۶٬۷۳۸')).toBeVisible();
+  await tap(page, 'بازگشت');
   await tap(page, 'بازگشت');
 
   await search('');

@@ -18,12 +18,12 @@ import {
   Screen,
   SectionTitle,
   Text,
-  useDigits,
 } from '../../components/common';
 import { SectionDrawing } from '../../components/steel/SectionDrawing';
 import { SizeChips } from '../../components/steel/SizeChips';
 import { FavouriteButton } from '../../components/tools/FavouriteButton';
-import { useDevice } from '../../device';
+import { useHandOver } from '../../components/tools/useHandOver';
+import { useShareText } from '../../components/tools/useShareText';
 import { useToolVisit } from '../../components/tools/useToolVisit';
 import type { ScreenProps } from '../../navigation/routes';
 import { steelStrings } from '../../strings/steel';
@@ -40,8 +40,8 @@ function asText(section: SteelSection): string {
 
 export function SteelSectionScreen({ navigation, route }: ScreenProps<'SteelSection'>): ReactElement {
   useToolVisit('steel-tables');
-  const { sharing } = useDevice();
-  const digits = useDigits();
+  const share = useShareText();
+  const handOver = useHandOver();
   const section = steelSectionById(route.params.id);
   if (!section) {
     const action = { label: steelStrings.showAll, onPress: () => navigation.replace('SteelTables') };
@@ -56,8 +56,7 @@ export function SteelSectionScreen({ navigation, route }: ScreenProps<'SteelSect
     navigation.navigate('SteelCompare', {
       ids: [section, ...steelNeighbours(section).slice(-1)].map(({ id }) => id),
     });
-  const weigh = (): void =>
-    navigation.navigate('Tool', { id: 'steel-weight', preset: { bars: [{ section: section.name }] } });
+  const weigh = (): void => handOver('steel-weight', { bars: [{ section: section.name }] });
 
   return (
     <Screen
@@ -105,7 +104,7 @@ export function SteelSectionScreen({ navigation, route }: ScreenProps<'SteelSect
           variant="secondary"
           icon="share-social-outline"
           label={steelStrings.share}
-          onPress={() => void sharing.share(digits(asText(section)))}
+          onPress={() => share(asText(section))}
         />
       </Row>
     </Screen>

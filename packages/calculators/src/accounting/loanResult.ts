@@ -1,6 +1,6 @@
 import { effectiveRate } from '../economics/factors';
 import { abs, total } from '../maths/exact';
-import { bracketed, superscript } from '../maths/notation';
+import { bracketed } from '../maths/notation';
 import { f, num } from '../model';
 import type { Block, Context, FigureBlock, ResultRow, SeriesBlock, Step, WarningBlock } from '../model';
 import { annuityLoan, oldFormulaLoan, qarzLoan, trueMonthlyRate } from './loan';
@@ -113,7 +113,7 @@ export function annuityResult(terms: LoanTerms, writers: Writers): Block[] {
           { text: 'نرخ ماهانه', formula: f`r = ${num(percent, { digits: 12 })} / 1200 = ${r}` },
           {
             text: 'رشد یک ریال تا پایان وام',
-            formula: f`q = (1 + r)ⁿ = (1 + ${r})${superscript(terms.months)} = ${q}`,
+            formula: f`q = (1 + r)ⁿ = (1 + ${r})^${terms.months} = ${q}`,
           },
           {
             text: 'قسط ماهانه',

@@ -36,7 +36,7 @@ export const barWeightTool = defineTool({
       rowName: 'ردیف',
       maxRows: 100,
       columns: {
-        section: field.text({ label: 'مقطع' }),
+        section: field.text({ label: 'مقطع', isName: (text: string) => readSteelName(text).length > 0 }),
         length: field.number({
           label: 'طول شاخه',
           units: unitChoices('m', ['m', 'cm', 'mm']),

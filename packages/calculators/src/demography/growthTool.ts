@@ -1,5 +1,5 @@
 import { toPersianDigits } from '@pargar/persian';
-import { bracketed, superscript } from '../maths/notation';
+import { bracketed } from '../maths/notation';
 import { defineTool, f, field, num, sample, shown } from '../model';
 import type { Block, GraphBlock, HandOverBlock, Preset, ResultRow, Step } from '../model';
 import { CENSUS_CREDIT, CENSUS_TOTALS } from './census';
@@ -46,7 +46,7 @@ function project(
     steps: [
       {
         text: 'پیش‌بینی هندسی',
-        formula: f`P(1 + r)^k = ${population} × (1 + ${r})${superscript(ahead)} = ${projected}`,
+        formula: f`P(1 + r)^k = ${population} × (1 + ${r})^${ahead} = ${projected}`,
       },
       ...(span ? [{ text: spanName, formula: f`ln 2 / |ln(1 + ${r})| = ${span}` }] : []),
     ],

@@ -90,8 +90,8 @@ export const pyramidTool = defineTool({
         females: field.number({ label: 'زنان', ...COUNT }),
       },
       headings: {
-        males: ['مرد', 'مذکر', 'male', 'males', 'men'],
-        females: ['زن', 'مؤنث', 'female', 'females', 'women'],
+        males: ['مرد', 'مذکر', 'male', 'males', 'men', 'm'],
+        females: ['زن', 'مؤنث', 'female', 'females', 'women', 'f'],
       },
     }),
   },

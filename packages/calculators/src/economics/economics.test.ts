@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { multiply } from '../maths/testing/multiply';
 import { holds } from '../maths/testing/properties';
+import { errorsOf } from '../model/testing/typeInto';
 import { geometricSeriesFactor, interestFactors } from './factors';
+import { investmentTool } from './investmentTool';
 import { internalRatesOfReturn } from './irr';
 import { cases } from './testing/economics.cases';
 
@@ -45,6 +47,13 @@ test('flows built from repeated and close rates give exactly those rates', () =>
       );
     }),
   );
+});
+
+test('a rate repeated twenty times is refused instead of searched for without end', () => {
+  const rest = Array.from({ length: 570 }, (_, index) => BigInt(1 + ((index * index) % 97)));
+  const flows = Array(20).fill([10n, -11n]).reduce(multiply, rest);
+  const errors = errorsOf(investmentTool, { rate: 10, flows: flows.map((flow) => [`${flow}e-20`]) });
+  expect(errors).toEqual({ flows: expect.stringContaining('تکراری') });
 });
 
 test('factors equal the discounted sums that they stand for', () => {

@@ -1,5 +1,5 @@
 import { defineTool, f, field, num } from '../model';
-import { bracketed, superscript } from '../maths/notation';
+import { bracketed } from '../maths/notation';
 import { effectiveRate, nominalRate } from './factors';
 import { RATE } from './limits';
 
@@ -20,7 +20,7 @@ function working(toEffective: boolean, given: string, m: number | 'continuous'):
   if (m === 'continuous')
     return toEffective ? f`i = e^r − 1 = e^${given} − 1` : f`r = ln(1 + i) = ln(1 + ${given})`;
   return toEffective
-    ? f`i = (1 + r / m)^m − 1\n= (1 + ${given} / ${m})${superscript(m)} − 1`
+    ? f`i = (1 + r / m)^m − 1\n= (1 + ${given} / ${m})^${m} − 1`
     : f`r = m((1 + i)^(1 / m) − 1)\n= ${m} × ((1 + ${given})^(1 / ${m}) − 1)`;
 }
 

@@ -1,5 +1,5 @@
 import { ltr } from '@pargar/persian';
-import { bracketed, superscript } from '../maths/notation';
+import { bracketed } from '../maths/notation';
 import { defineTool, f, field, num, shown } from '../model';
 import type { Block, Step } from '../model';
 import { FACTOR_NAMES, geometricSeriesFactor, interestFactors } from './factors';
@@ -136,7 +136,7 @@ export const factorsTool = defineTool({
         : [
             {
               text: 'رشد یک واحد پول تا پایان دورهٔ آخر',
-              formula: f`q = (1 + i)ⁿ = (1 + ${terms.i})${superscript(periods)} = ${q}`,
+              formula: f`q = (1 + i)ⁿ = (1 + ${terms.i})^${periods} = ${q}`,
             },
             { text: `فاکتور ${name}`, formula: [...sides].join(' = ') },
           ];

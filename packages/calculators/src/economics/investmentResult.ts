@@ -1,5 +1,5 @@
 import { ltr } from '@pargar/persian';
-import { bracketed, superscript } from '../maths/notation';
+import { bracketed } from '../maths/notation';
 import { f, num, sample } from '../model';
 import type { Block, GraphBlock, ResultRow, Step, WarningBlock } from '../model';
 import type { Appraisal } from './investment';
@@ -103,7 +103,7 @@ function discountedSum({ flows, rate }: Plan): string {
   return (long ? [...dated.slice(0, 4), ...dated.slice(-1)] : dated)
     .map(({ flow, period }, index) => {
       const signed = index === 0 ? text(flow) : `${flow < 0 ? '−' : '+'} ${text(Math.abs(flow))}`;
-      const discount = period === 0 ? '' : period === 1 ? ` / ${base}` : ` / ${base}${superscript(period)}`;
+      const discount = period === 0 ? '' : period === 1 ? ` / ${base}` : ` / ${base}^${num(period)}`;
       return (long && index === 4 ? '+ … ' : '') + signed + discount;
     })
     .join(' ');

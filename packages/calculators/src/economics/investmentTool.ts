@@ -1,3 +1,4 @@
+import { TooFlatError } from '../maths/unitIntervalRoots';
 import { blame, defineTool, f, field, num } from '../model';
 import { appraiseInvestment } from './investment';
 import { investmentResult } from './investmentResult';
@@ -80,9 +81,17 @@ export const investmentTool = defineTool({
         `جدول تا دورهٔ ${num(rows.length - 1)} پر شده است. عدد بزرگ‌تری بنویسید یا خالی بگذارید.`,
       );
     while (flows.length <= repeatUntil) flows.push(...flows.slice(-1));
-    return investmentResult(appraiseInvestment(flows, rate, reinvestRate), {
-      flows: flows.map(Number),
-      rate: Number(rate) / 100,
-    });
+    try {
+      return investmentResult(appraiseInvestment(flows, rate, reinvestRate), {
+        flows: flows.map(Number),
+        rate: Number(rate) / 100,
+      });
+    } catch (error) {
+      if (!(error instanceof TooFlatError)) throw error;
+      return blame(
+        'flows',
+        'نرخ‌های بازده این جریان آن‌قدر تکراری‌اند که از هم جدا نمی‌شوند. دوره‌های کمتری بنویسید یا مبلغ‌ها را گرد کنید.',
+      );
+    }
   },
 });

@@ -76,7 +76,7 @@ function working(run: CableRun, sizing: CableSizing, option: CableOption, power?
     },
     {
       text: f`ضریب‌های جدول برای خاک ${temperature[0]} درجه، مقاومت حرارتی ${soil[0]} و ${grouping[0]} مدار`,
-      formula: f`kT = ${temperature[1]}    kS = ${soil[1]}    kG = ${grouping[1]}`,
+      formula: f`kT = ${temperature[1]},  kS = ${soil[1]},  kG = ${grouping[1]}`,
     },
     {
       text: f`جریان مجاز مقطع ${option.size}، که در جدول ${option.tabulated} آمپر است`,

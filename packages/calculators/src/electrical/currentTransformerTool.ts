@@ -13,6 +13,7 @@ import {
   type WarningBlock,
 } from '../model';
 import {
+  CT_BURDENS,
   CT_TRADE_PRIMARIES,
   effectiveLimitFactor,
   LEAD_RESISTIVITY,
@@ -161,7 +162,9 @@ function burdenWarning(metering: boolean, burden: number, rated?: number): Warni
   return (
     metering &&
     !atLeast(burden, rated / 4) &&
-    warning('بردن واقعی کمتر از ۲۵٪ بردن نامی است و کلاس دقت تضمین نمی‌شود. ترانسی با بردن نامی کمتر بگیرید.')
+    warning(
+      `بردن واقعی کمتر از ۲۵٪ بردن نامی است و کلاس دقت تضمین نمی‌شود. ${CT_BURDENS.some((each) => each < rated) ? 'ترانسی با بردن نامی کمتر بگیرید.' : 'مقاومت بردن بیفزایید یا دقت در بار کم را از سازنده بپرسید.'}`,
+    )
   );
 }
 

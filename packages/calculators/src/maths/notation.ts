@@ -9,7 +9,7 @@ const LONGEST_FRACTION = 10n ** 24n;
 
 export const SUBSCRIPTS = '₁₂₃';
 
-export const superscript = (whole: number): string =>
+const superscript = (whole: number): string =>
   String(whole).replace(/./g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)] ?? '⁻');
 
 export interface Spelling {

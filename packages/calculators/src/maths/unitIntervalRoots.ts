@@ -1,4 +1,5 @@
 import { abs, bitLength, height, ratioToNumber, shifted, signOf } from './exact';
+import { squareFree } from './squareFree';
 
 /** An integer polynomial with a non-zero constant term, highest power first. */
 interface Curve {
@@ -10,6 +11,20 @@ interface Curve {
   /** Binary places of the fixed-point numbers that stand for x. */
   places: number;
   derivative?: Curve;
+  /** Shared with its derivatives. */
+  budget: { steps: number };
+}
+
+/** A root repeated very many times leaves a curve so flat that the search would run for hours. */
+export class TooFlatError extends RangeError {}
+
+/** A step is one coefficient in one survey. */
+const MOST_STEPS = 1_000_000;
+const STEPS_PER_BIGINT = 4;
+
+function spend({ budget, integers }: Curve, stepsEach: number): void {
+  budget.steps -= stepsEach * integers.length;
+  if (budget.steps < 0) throw new TooFlatError('The roots are too many times repeated to be told apart.');
 }
 
 export function countSignChanges(values: readonly bigint[]): number {
@@ -17,7 +32,7 @@ export function countSignChanges(values: readonly bigint[]): number {
   return signs.filter((sign, index) => index > 0 && sign !== signs[index - 1]).length;
 }
 
-function toCurve(coefficients: readonly bigint[], places: number): Curve {
+function toCurve(coefficients: readonly bigint[], places: number, budget: Curve['budget']): Curve {
   const integers = [...coefficients];
   while (integers[integers.length - 1] === 0n) integers.pop();
   const bits = height(integers);
@@ -25,7 +40,14 @@ function toCurve(coefficients: readonly bigint[], places: number): Curve {
   const doubles = integers.map((value) =>
     bits < 63 ? Number(value) / 2 ** bits : ratioToNumber(value, unit),
   );
-  return { integers, doubles, sizes: doubles.map(Math.abs), signChanges: countSignChanges(integers), places };
+  return {
+    integers,
+    doubles,
+    sizes: doubles.map(Math.abs),
+    signChanges: countSignChanges(integers),
+    places,
+    budget,
+  };
 }
 
 function derivativeOf(curve: Curve): Curve {
@@ -33,6 +55,7 @@ function derivativeOf(curve: Curve): Curve {
   curve.derivative ??= toCurve(
     curve.integers.map((value, index) => value * BigInt(degree - index)),
     curve.places,
+    curve.budget,
   );
   return curve.derivative;
 }
@@ -53,6 +76,7 @@ function quickSign(curve: Curve, x: number): number {
 
 /** Value and slope in fixed point. A value within the rounding of the last place is 0. */
 function evaluate(curve: Curve, x: bigint): { value: bigint; slope: bigint } {
+  spend(curve, STEPS_PER_BIGINT);
   const places = BigInt(curve.places);
   let value = 0n;
   let slope = 0n;
@@ -72,6 +96,7 @@ function signNear(curve: Curve, x: bigint): number {
 function signAt(curve: Curve, x: bigint): number {
   const quick = quickSign(curve, toDouble(x, curve));
   if (quick !== 0) return quick;
+  spend(curve, STEPS_PER_BIGINT);
   const zeros = x === 0n ? curve.places : bitLength(x & -x) - 1;
   const odd = shifted(x, -zeros);
   const places = curve.places - zeros;
@@ -83,6 +108,7 @@ const TAYLOR_TERMS = 10;
 
 /** Tries to prove by Taylor's theorem that an interval has no root; failing that, says if it is worth halving. */
 function survey(curve: Curve, from: number, to: number): 'clear' | 'wide' | 'narrow' {
+  spend(curve, 1);
   const middle = (from + to) / 2;
   const radius = (to - from) / 2 + to * Number.EPSILON;
   const terms = curve.doubles.slice();
@@ -163,12 +189,26 @@ function rootsBetween(curve: Curve, from: bigint, to: bigint): bigint[] {
   return roots;
 }
 
+function search(coefficients: readonly bigint[], steps: number): { roots: bigint[]; one: bigint } {
+  const places = 3 * height(coefficients) + 128;
+  const one = shifted(1n, places);
+  return { roots: rootsBetween(toCurve(coefficients, places, { steps }), 0n, one), one };
+}
+
+/** Dividing out repeated roots is quick only for a short polynomial, and needless unless the search drags. */
+const MOST_TERMS_TO_REDUCE = 64;
+const STEPS_BEFORE_REDUCING = 40_000;
+
 /**
  * Every distinct root in 0 < x ≤ 1 of an integer polynomial of any degree (highest power first), repeated
  * ones included. They come in ascending order, as numerators over `one`.
  */
 export function unitIntervalRoots(coefficients: readonly bigint[]): { roots: bigint[]; one: bigint } {
-  const places = 3 * height(coefficients) + 128;
-  const one = shifted(1n, places);
-  return { roots: rootsBetween(toCurve(coefficients, places), 0n, one), one };
+  if (coefficients.length > MOST_TERMS_TO_REDUCE) return search(coefficients, MOST_STEPS);
+  try {
+    return search(coefficients, STEPS_BEFORE_REDUCING);
+  } catch (error) {
+    if (!(error instanceof TooFlatError)) throw error;
+    return search(squareFree(coefficients), MOST_STEPS);
+  }
 }

@@ -257,7 +257,7 @@ export const heatLossTool = defineTool({
         kind: 'handOver',
         label: 'محاسبهٔ پمپ برای این بار',
         toolId: 'circulation-pump',
-        preset: { load: Math.max(1, Math.round(kcal)), loadUnit: 'kcal_h' },
+        preset: { service: 'heating', load: Math.max(1, Math.round(kcal)), loadUnit: 'kcal_h' },
       },
       ESTIMATE_NOTICE,
     );

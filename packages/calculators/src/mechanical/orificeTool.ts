@@ -151,7 +151,7 @@ function fluidOf(input: Input<typeof fields>): FluidNotes & { density: number; v
     const { density, viscosity } = shown(waterAt(input.waterTemperature));
     const step = {
       text: f`آب در ${input.waterTemperature} درجه`,
-      formula: f`ρ = ${density} kg/m³    μ = ${viscosity} Pa·s`,
+      formula: f`ρ = ${density} kg/m³\nμ = ${viscosity} Pa·s`,
     };
     return { density, viscosity, step };
   }

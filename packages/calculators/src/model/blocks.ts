@@ -98,7 +98,7 @@ export interface GraphBlock {
 }
 
 export interface SeriesBlock {
-  kind: 'bars' | 'stackedBars' | 'lines';
+  kind: 'bars' | 'stackedBars';
   title?: string;
   categories: readonly (string | number)[];
   series: readonly Series[];

@@ -143,3 +143,34 @@ export function makeEntries(fields: Fields, today: Today, preset: Preset = {}): 
     Object.assign(entries, fillsOf(fields, name, entries, today), given);
   return entries;
 }
+
+/** A list's next row. It keeps the last row's units, except where a default number is given in another. */
+export function nextRow(columns: Fields, last: Entries, today: Today, preset: Preset = {}): Entries {
+  const units = Object.entries(columns)
+    .filter(([, spec]) => defaultOf(spec, today) === undefined)
+    .map(([name]) => [unitKey(name), last[unitKey(name)]]);
+  return makeEntries(columns, today, { ...Object.fromEntries(units), ...preset });
+}
+
+/** What another tool hands over, on top of what was typed here: its rows join a list, and the rest stays. */
+export function withHandOver(
+  fields: Fields,
+  typed: Preset | undefined,
+  preset: Preset,
+  today: Today,
+): Entries {
+  const before = makeEntries(fields, today, typed);
+  const given = changesOf(fields, before, preset, today);
+  const entries = { ...before, ...given };
+  for (const [name, spec] of Object.entries(fields)) {
+    if (entries[name] === before[name]) continue;
+    if (spec.kind === 'list') {
+      const blank = makeEntries(spec.columns, today);
+      const spare = [blank, ...rowsOf(given, name)].map((row) => JSON.stringify(row));
+      const kept = rowsOf(before, name).filter((row) => !spare.includes(JSON.stringify(row)));
+      given[name] = [...kept, ...rowsOf(given, name)];
+    }
+    Object.assign(entries, fillsOf(fields, name, entries, today), given);
+  }
+  return entries;
+}

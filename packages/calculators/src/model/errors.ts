@@ -2,8 +2,6 @@ export interface FieldError {
   /** 'length', or 'surfaces.2.area' for a cell. */
   path: string;
   message: string;
-  /** Texts to choose between when a number is ambiguous, likeliest first. */
-  readings?: string[];
 }
 
 export class InputError extends Error {

@@ -92,6 +92,8 @@ export interface TextField extends FieldBase {
   kind: 'text';
   default?: string;
   optional?: boolean;
+  /** For a list's first column whose names hold numbers: tells «تیرآهن ۱۸» from the figures in a pasted message. */
+  isName?: (text: string) => boolean;
 }
 
 export interface CoefficientsField extends FieldBase {

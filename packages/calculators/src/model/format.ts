@@ -1,4 +1,4 @@
-import { formatNumber, ltr, MINUS, toPersianDigits } from '@pargar/persian';
+import { formatNumber, ltr, MINUS, toLatinDigits, toPersianDigits } from '@pargar/persian';
 import type { Precision, Value } from './blocks';
 import { finite } from './errors';
 import type { Currency } from './fields';
@@ -77,14 +77,26 @@ export function formatValue(measured: Measured, currency: Currency = 'rial'): st
 }
 
 const WHOLE_PART = /^([-−]?)([\d۰-۹٬,]{1,40})([./٫][\d۰-۹]*)?$/;
-const WELL_GROUPED = /^[-−]?[\d۰-۹]{1,3}([٬,][\d۰-۹]{3})+([./٫]|$)/;
+/** Our own marks, or several commas. A lone comma may be a keypad's decimal mark, as in 3,14159. */
+const SURELY_GROUPED = /^[-−]?[\d۰-۹]{1,3}(٬[\d۰-۹]{3}|([٬,][\d۰-۹]{3}){2,})([./٫]|$)/;
 const markCount = (text: string): number => text.split(/[٬,]/).length - 1;
+const digitsOf = (text: string): string => toLatinDigits(text).replace(/\D/g, '');
+
+/** A deleted mark would come straight back and trap the caret, so the digit before it goes too. */
+function pastDeletedMark(before: string, after: string): string {
+  const at = [...before].findIndex((letter, index) => markCount(letter) > markCount(after.charAt(index)));
+  return after.slice(0, at - 1) + after.slice(at);
+}
 
 /** Keeps thousands marks in place as a number is edited. A mark that the user typed is left for the reader. */
 export function regroup(before: string, after: string): string {
-  const parts = WHOLE_PART.exec(after);
   const oneEdit = Math.abs(after.length - before.length) === 1 && markCount(after) <= markCount(before);
-  if (!parts || (markCount(after) > 0 && !(oneEdit && WELL_GROUPED.test(before)))) return after;
+  const ours = oneEdit && SURELY_GROUPED.test(before);
+  const markDeleted = ours && markCount(after) < markCount(before) && digitsOf(after) === digitsOf(before);
+  // With its only mark gone, the text may as well have been pasted over itself, so it keeps every digit.
+  if (markCount(after) > 0 ? !ours : markDeleted) return after;
+  const parts = WHOLE_PART.exec(markDeleted ? pastDeletedMark(before, after) : after);
+  if (!parts) return after;
   const [, sign = '', whole = '', decimals = ''] = parts;
   const digits = whole.replace(/[٬,]/g, '');
   return sign + (digits.length > 4 ? digits.replace(/(?!^)(?=(.{3})+$)/g, '٬') : digits) + decimals;

@@ -28,14 +28,17 @@ export function readNumber(text: string): Read<NumberReading> {
   const parsed = parseNumber(text);
   if (parsed.kind === 'number') return { value: parsed };
   if (parsed.kind === 'invalid') return { message: 'این عدد خوانده نشد. فقط عدد بنویسید، مثل ۱۲٫۵.' };
-  return {
-    message: 'یکی را انتخاب کنید.',
-    readings: parsed.readings.map(({ value }) => typedText(value)),
-  };
+  return { message: 'یکی را انتخاب کنید.' };
 }
 
 /** Money never has three decimals, so «۲۵۰/۰۰۰» and «۱.۵۰۰» hold a thousands mark. */
-export const groupMoney = (text: string): string => text.replace(/[./](?=[\d۰-۹٠-٩]{3}(?![\d۰-۹٠-٩]))/g, ',');
+export function groupMoney(text: string): string {
+  const grouped = text.replace(/[./](?=[\d۰-۹٠-٩]{3}(?![\d۰-۹٠-٩]))/g, ',');
+  return grouped === text || parseNumber(grouped).kind === 'number' ? grouped : text;
+}
+
+/** As a count, «۴۲.۰۰۰» is more likely 42,000 than 42. */
+const THREE_ZERO_DECIMALS = /^[^.]*\.[0۰٠]{3}\s*$/;
 
 function rangeProblem(spec: NumericField, value: number, unit?: FieldUnit): string | undefined {
   const { min, max, below } = spec;
@@ -77,6 +80,7 @@ export function readNumeric(
 
   if (spec.kind === 'decimal') return { value: decimal };
   if (spec.kind === 'number') {
+    if (spec.integer && THREE_ZERO_DECIMALS.test(text)) return { message: 'عدد را بدون نقطه بنویسید.' };
     return spec.integer && !Number.isInteger(value) ? { message: 'عدد را بدون اعشار بنویسید.' } : { value };
   }
   const rials = decimalToRials(decimal, unit?.id === 'toman' ? 'toman' : 'rial');

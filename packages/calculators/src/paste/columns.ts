@@ -1,9 +1,10 @@
 import { foldKey, foldText } from '@pargar/persian';
 import { isNumeric } from '../model';
 import type { ColumnField, ListField } from '../model';
-import { plainValue, refuseLine } from './cells';
+import { plainValue, refuseLine, suffixOf } from './cells';
 import { columnOf, widthOf } from './grid';
 import type { IsNumber, Line } from './grid';
+import { scaleNamedIn, suitsColumn } from './measures';
 
 export interface Column {
   name: string;
@@ -25,6 +26,10 @@ export const columnsOf = (list: ListField): Column[] =>
 
 const spaced = (text: string): string => ` ${foldText(text.replace(/[()[\]:،,_/-]/g, ' '))} `;
 
+/** A running total or a discounted figure is named after the column that it is worked out from. */
+export const isDerived = (heading: string): boolean =>
+  /تجمعی|انباشته|تنزیل|cumul|discounted/.test(foldText(heading));
+
 /** 0 when the cell does not name the column; higher for a closer name. */
 function closeness(cell: string, { headings, spec }: Column): number {
   const bare = cell.replace(/[([].*/, '');
@@ -32,7 +37,7 @@ function closeness(cell: string, { headings, spec }: Column): number {
   return Math.max(
     ...headings.map((heading) => {
       if (foldKey(heading) === foldKey(bare)) return 1000;
-      if (spaced(cell).includes(spaced(heading))) return 100 + heading.length;
+      if (spaced(cell).includes(spaced(heading))) return isDerived(cell) ? 0.5 : 100 + heading.length;
       // Half a name is too little for a column that may be absent: «سرانه» is not «سرانهٔ معیار».
       return !spec.optional && spaced(heading).startsWith(spaced(bare)) ? 1 : 0;
     }),
@@ -105,10 +110,22 @@ export function placeByOrder(rows: Line[], columns: Column[], isNumber: IsNumber
     );
   }
 
+  // «۶ متری» is a length wherever it stands.
+  const byUnit: Placed[] = [];
+  const isFree = ({ name }: Column): boolean => byUnit.every((column) => column.name !== name);
+  for (const index of numbers) {
+    const suffix = suffixOf(columnOf(rows, index).find(Boolean) ?? '');
+    if (suffix === '' || scaleNamedIn(suffix) > 0) continue;
+    const [only, other] = numberColumns.filter(({ spec }) => isNumeric(spec) && suitsColumn(suffix, spec));
+    if (only && !other && isFree(only)) byUnit.push({ ...only, index });
+  }
+  const free = numberColumns.filter(isFree);
+  const bare = numbers.filter((index) => byUnit.every((column) => column.index !== index));
+
   // Too few numbers go to the columns that cannot do without one.
-  const needed = numberColumns.filter(({ spec }) => !spec.optional && spec.default === undefined);
-  const takers = numbers.length <= needed.length ? needed : numberColumns;
+  const needed = free.filter(({ spec }) => !spec.optional && spec.default === undefined);
+  const takers = bare.length <= needed.length ? needed : free;
   const pair = (wanted: Column[], found: number[]): Placed[] =>
     found.flatMap((index, order) => (wanted[order] ? [{ ...wanted[order], index }] : []));
-  return [...pair(wordColumns, words), ...pair(takers, numbers)];
+  return [...pair(wordColumns, words), ...byUnit, ...pair(takers, bare)];
 }

@@ -28,22 +28,42 @@ export function separatorsOf(text: string, columnCount: number, isNumber: IsNumb
   return [...new Set([...plain, ...parting, SPACES, ...(columnCount > 1 ? commas : [])])];
 }
 
-/** Numbers are cells of their own, and the words between them make one cell. */
-function splitAtSpaces(line: string, isNumber: IsNumber): string[] {
-  return line
-    .trim()
-    .replace(/([\d۰-۹٠-٩]) ?(تا|و) /g, '$1\u00a0$2\u00a0')
-    .split(/ {2,}/)
-    .flatMap((part) => {
-      const cells: string[] = [];
-      let inWords = false;
-      for (const word of part.split(' ').map((each) => each.replace(/^"|"$/g, ''))) {
-        const isWord = !isNumber(word);
-        cells.push(isWord && inWords ? `${cells.pop()} ${word}` : word);
-        inWords = isWord;
-      }
-      return cells;
-    });
+const MOST_WORDS_IN_A_UNIT = 3;
+
+/** How many words the number at `at` takes with its unit, as in «۱۲ هزار متر مربع». */
+function numberLength(words: string[], at: number, isNumber: IsNumber): number {
+  let length = 1;
+  for (
+    let more = 1;
+    more <= MOST_WORDS_IN_A_UNIT && /^[^\d۰-۹٠-٩(+−–-]/.test(words[at + more] ?? '');
+    more++
+  ) {
+    if (isNumber(words[at + more] ?? '')) break;
+    if (isNumber(words.slice(at, at + more + 1).join(' '))) length = more + 1;
+  }
+  return length;
+}
+
+/** Each number is a cell with its unit, and the words between numbers make one cell. */
+export function splitAtSpaces(line: string, isNumber: IsNumber): string[] {
+  const words =
+    line
+      .replace(/([\d۰-۹٠-٩]) ?(تا|و) /g, '$1\u00a0$2\u00a0')
+      .replace(/منف[یي] (?=[\d۰-۹٠-٩])/g, '-')
+      .match(/ ? ?[^ ]+/g) ?? [];
+  const bare = words.map((word) => word.replace(/^ *"?|"$/g, ''));
+  const cells: string[] = [];
+  let inWords = false;
+  for (let at = 0; at < bare.length;) {
+    const isWord = !isNumber(bare[at] ?? '');
+    const end = at + (isWord ? 1 : numberLength(bare, at, isNumber));
+    const cell = bare.slice(at, end).join(' ');
+    // Two spaces part even words.
+    cells.push(isWord && inWords && !words[at]?.startsWith('  ') ? `${cells.pop()} ${cell}` : cell);
+    inWords = isWord;
+    at = end;
+  }
+  return cells;
 }
 
 /** The lines that hold anything, without their trailing empty cells. */

@@ -5,8 +5,9 @@ import { FORM_TOOLS } from '../catalogue';
 import { readPastedTable } from './readPastedTable';
 import { ages, flows, uses } from './testing/lists';
 import { cases, pasted } from './testing/paste.cases';
+import { cases as toolCases } from './testing/tools.cases';
 
-test.each(cases)('$name', ({ run }) => run());
+test.each([...cases, ...toolCases])('$name', ({ run }) => run());
 
 test('a table reads the same however it is dressed', () => {
   const count = fc.integer({ min: 1, max: 9_000_000 });

@@ -1,20 +1,14 @@
-import { isNumeric, num, unitKey } from '../model';
+import { isNumeric, num } from '../model';
 import type { ListField, Preset } from '../model';
-import {
-  isNumberCell,
-  PasteError,
-  readChoiceCell,
-  readNumberCell,
-  refuseLine,
-  scaleNamedIn,
-  unitNamedIn,
-  usesDecimalComma,
-} from './cells';
+import { isNumberCell, isYear, PasteError, quote, refuseLine } from './cells';
 import { columnsOf, inNamedOrder, placeByHeadings, placeByOrder, stepOf } from './columns';
-import type { Column, Placed } from './columns';
+import type { Column } from './columns';
 import { separatorsOf, splitLines, transpose, widthOf } from './grid';
 import type { IsNumber, Line } from './grid';
-import { endsInTotal, inListOrder, isLabelledTotal, isUnitsLine } from './rows';
+import { readRows } from './readRows';
+import type { Layout } from './readRows';
+import { endsInTotal, inListOrder, isLabelledTotal, isUnitsLine, refuseBareLabels } from './rows';
+import { layOutSentences } from './sentences';
 
 export const MAX_PASTE_LENGTH = 50_000;
 /** Room for titles, headings, totals and footnotes. */
@@ -24,14 +18,6 @@ const MAX_COLUMNS = 50;
 export type PastedTable =
   /** `notes` tell what was left out or assumed. */
   { kind: 'rows'; rows: Preset[]; notes: string[] } | { kind: 'error'; message: string };
-
-interface Layout {
-  rows: Line[];
-  placed: Placed[];
-  header?: Line;
-  /** Whatever stands above the rows, headings aside. */
-  title: string;
-}
 
 const hasLetters = ({ cells }: Line): boolean => /[a-z\u0621-\u064aپچژکگی]{2}/i.test(cells.join(' '));
 const textOf = (lines: Line[]): string => lines.flatMap(({ cells }) => cells).join(' ');
@@ -113,41 +99,43 @@ function findLayout(lines: Line[], columns: Column[], isNumber: IsNumber): Layou
   return { rows, placed, title: textOf(above) };
 }
 
-function readRows({ rows, placed, header, title }: Layout, isNumber: IsNumber): Preset[] {
-  const decimalComma = usesDecimalComma(rows.flatMap(({ cells }) => cells.filter(isNumber)));
-  const presets = rows.map((): Record<string, string | undefined> => ({}));
-  for (const { name, spec, index } of placed) {
-    const heading = header?.cells[index] ?? '';
-    const style = isNumeric(spec) && {
-      decimalComma,
-      unit: unitNamedIn(heading, spec) ?? unitNamedIn(title, spec),
-      // «ارقام به میلیون ریال» is a scale, but «وام ۵۰۰ میلیون تومانی» is not.
-      scale:
-        scaleNamedIn(heading) ||
-        (spec.kind === 'money' ? scaleNamedIn(title.replace(/[\d۰-۹]\s*\S+/g, '')) : 0),
-    };
-    rows.forEach(({ number, cells }, row) => {
-      const cell = cells[index];
-      const preset = presets[row];
-      if (!cell || !preset) return;
-      if (style && isNumeric(spec)) {
-        const { text, unit } = readNumberCell(cell, number, spec, style);
-        preset[name] = text;
-        if (unit) preset[unitKey(name)] = unit.id;
-      } else preset[name] = spec.kind === 'choice' ? readChoiceCell(cell, number, spec) : cell;
-    });
-  }
-  return presets;
+function noNumbers(): never {
+  throw new PasteError('در این متن عددی پیدا نشد. خانه‌های جدول را کپی کنید و دوباره بچسبانید.');
+}
+
+const skippedNote = (lines: Line[]): string[] =>
+  lines.length > 0
+    ? [`سطر ${lines.map(({ number }) => num(number)).join('، ')} عنوان، جمع یا توضیح بود و کنار گذاشته شد.`]
+    : [];
+
+/** Without headings, words that follow the figures may have been meant to qualify them. */
+function unreadNote({ rows, placed, header }: Layout): string[] {
+  const last = Math.max(...placed.map(({ index }) => index));
+  const row = header ? undefined : rows.find(({ cells }) => cells.length > last + 1);
+  return row
+    ? [
+        `${quote(row.cells.slice(last + 1).join(' '))} در سطر ${num(row.number)} خوانده نشد. عددها را بررسی کنید.`,
+      ]
+    : [];
+}
+
+/** Splitting at spaces parts a title such as «طرح ۱۴۰۵» from its year, which would make it a row. */
+function withWholeTitle(lines: Line[], isNumber: IsNumber): Line[] {
+  const [top, next] = lines;
+  const numbers = top?.cells.filter(isNumber) ?? [];
+  if (!top || !next || !hasLetters(top) || numbers.length !== 1 || !numbers.every(isYear)) return lines;
+  const shape = ({ cells }: Line): string => cells.map(isNumber).join();
+  return shape(top) === shape(next) ? lines : [{ ...top, cells: [textOf([top])] }, ...lines.slice(1)];
 }
 
 function readLines(all: Line[], list: ListField, isNumber: IsNumber): PastedTable {
   if (Math.max(all.length, widthOf(all) - MAX_COLUMNS) > list.maxRows + SPARE_LINES) tooMany(list);
   const columns = columnsOf(list);
-  const lines = list.rowLabel ? runningDown(all, columns, isNumber) : all;
+  const titled = list.rowLabel ? withWholeTitle(all, isNumber) : all;
+  const lines = list.rowLabel ? runningDown(titled, columns, isNumber) : all;
   const layout = findLayout(lines, columns, isNumber);
-  if (!layout.rows.some(({ cells }) => cells.some(isNumber))) {
-    throw new PasteError('در این متن عددی پیدا نشد. خانه‌های جدول را کپی کنید و دوباره بچسبانید.');
-  }
+  if (!layout.rows.some(({ cells }) => cells.some(isNumber))) noNumbers();
+  if (!layout.header) refuseBareLabels(layout.rows, layout.placed, list);
 
   const notes: string[] = [];
   const total = endsInTotal(layout.rows, layout.placed);
@@ -179,12 +167,34 @@ function readLines(all: Line[], list: ListField, isNumber: IsNumber): PastedTabl
 
   const kept = new Set(rows);
   const skipped = lines.filter((line) => line.number !== layout.header?.number && !kept.has(line));
-  if (skipped.length > 0 && lines === all) {
-    notes.push(
-      `سطر ${skipped.map(({ number }) => num(number)).join('، ')} عنوان، جمع یا توضیح بود و کنار گذاشته شد.`,
-    );
-  }
+  if (lines === titled) notes.push(...skippedNote(skipped), ...unreadNote(layout));
   return { kind: 'rows', rows: readRows({ ...layout, rows }, isNumber), notes };
+}
+
+/** Undefined for a spreadsheet's cells, a table with headings, or a list whose names hold no numbers. */
+function readSentences(text: string, list: ListField, isNumber: IsNumber): PastedTable | undefined {
+  const columns = columnsOf(list);
+  const [first] = columns;
+  const isName = first?.spec.kind === 'text' && first.spec.isName;
+  if (!isName || text.includes('\t')) return undefined;
+  const lines = splitLines(text, '\t', isNumber);
+  if (lines.length > list.maxRows + SPARE_LINES) tooMany(list);
+  const isHeader = (line: Line): boolean =>
+    !/[\d۰-۹٠-٩]/.test(textOf([line])) &&
+    placeByHeadings({ ...line, cells: textOf([line]).split(/[,،;؛|]/, MAX_COLUMNS) }, columns).placed.length >
+      1;
+  if (lines.some(isHeader)) return undefined;
+
+  const sentences = layOutSentences(lines, columns, isName, isNumber);
+  if (sentences.length === 0) noNumbers();
+  if (sentences.length > list.maxRows) tooMany(list);
+  const skipped = lines.filter(({ number }) => sentences.every(({ row }) => row.number !== number));
+  const title = textOf(skipped);
+  return {
+    kind: 'rows',
+    rows: sentences.flatMap(({ row, placed }) => readRows({ rows: [row], placed, title }, isNumber)),
+    notes: skippedNote(skipped),
+  };
 }
 
 /** Reads cells copied from a spreadsheet, a CSV file or a message as the rows of a list. */
@@ -207,7 +217,10 @@ export function readPastedTable(list: ListField, text: string): PastedTable {
   let message = '';
   for (const separator of separatorsOf(text, specs.length, isNumber)) {
     try {
-      return readLines(splitLines(text, separator, isNumber), list, isNumber);
+      return (
+        readSentences(text, list, isNumber) ??
+        readLines(splitLines(text, separator, isNumber), list, isNumber)
+      );
     } catch (error) {
       if (!(error instanceof PasteError)) throw error;
       message ||= error.message;

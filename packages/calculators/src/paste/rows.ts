@@ -1,15 +1,17 @@
 import { foldText, toLatinDigits } from '@pargar/persian';
 import { isNumeric } from '../model';
 import type { ListField } from '../model';
-import { plainValue, quote, refuseLine, unitNamedIn } from './cells';
+import { plainValue, quote, refuseLine } from './cells';
+import { stepOf } from './columns';
 import type { Placed } from './columns';
 import { columnOf, widthOf } from './grid';
 import type { Line } from './grid';
+import { unitNamedIn } from './measures';
 
 const TOTAL = /^((جمع|مجموع|سرجمع|(grand |sub ?)?totals?|sum)([ :].*)?|کل|همه سنین|تمام سنین|all ages)$/;
 
 export const isLabelledTotal = ({ cells }: Line): boolean =>
-  cells.some((cell) => /^[^\d۰-۹]/.test(cell) && TOTAL.test(foldText(cell)));
+  cells.some((cell) => /^[^\d۰-۹(−-]/.test(cell) && TOTAL.test(foldText(cell)));
 
 /** No figures and no row label: only units, or dashes in their place. */
 export function isUnitsLine({ cells }: Line, placed: Placed[]): boolean {
@@ -39,12 +41,31 @@ export function endsInTotal(rows: Line[], placed: Placed[]): 'sure' | 'maybe' | 
 }
 
 function leadingNumber(label: string): number | undefined {
+  if (/^\d+$/.test(label)) return Number(label);
   if (/کمتر|زیر|under|</.test(foldText(label))) return 0;
   // Persian tables often hold «۴-۰» for 0 to 4, so that it reads right to left.
   const numbers = toLatinDigits(label)
+    // Excel turns the age groups 5-9 and 10-14 into dates.
+    .replace(/^(0?9-May|May-0?9)$/, '5')
+    .replace(/^(14-Oct|Oct-14)$/, '10')
     .replace(/[,٬]/g, '')
     .match(/\d+(\.0+\b)?/g);
   return numbers ? Math.min(...numbers.map(Number)) : undefined;
+}
+
+/** Years or ages with no figures beside them would otherwise pass for the figures. */
+export function refuseBareLabels(rows: Line[], placed: Placed[], { rowLabel, rowName }: ListField): void {
+  const [top] = rows;
+  const first = placed.find(({ index }) => index === top?.cells.findIndex((cell) => /[\d۰-۹٠-٩]/.test(cell)));
+  if (!rowLabel || !top || !first) return;
+  const [start = 0, next = 1] = [0, 1].map((row) => leadingNumber(rowLabel(row, rows.length + 1)));
+  const step = stepOf(columnOf(rows, first.index));
+  if (step === next - start && (step === 1 || plainValue(top.cells[first.index] ?? '') === start)) {
+    refuseLine(
+      top.number,
+      `این عددها شمارهٔ ${rowName} به نظر می‌رسند. ستون «${first.spec.label}» را هم با سرستونش بچسبانید.`,
+    );
+  }
 }
 
 /**

@@ -39,7 +39,7 @@ export const LAND_USES: readonly LandUseKind[] = [
   { value: 'transport', label: 'حمل‌ونقل و انبارداری' },
   { value: 'industry', label: 'صنعتی' },
   { value: 'tourism', label: 'تفریحی ـ گردشگری' },
-  { value: 'streets', label: 'معابر' },
+  { value: 'streets', label: 'شبکهٔ معابر' },
   { value: 'other', label: 'سایر' },
 ];
 

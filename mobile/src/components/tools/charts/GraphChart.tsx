@@ -24,7 +24,7 @@ function along(line: Point[]): Point[] {
 function besideMark(mark: Point, text: string, drawn: Point[]): Label {
   const half = labelWidth(text) / 2;
   const places = [0, half + 4, -half - 4].flatMap((dx) =>
-    [-16, 16, -26, 26, -38, 38].map((dy) => ({ x: mark.x + dx, y: mark.y + dy })),
+    [-16, 16, -26, 26, -38, 38, -52, 52].map((dy) => ({ x: mark.x + dx, y: mark.y + dy })),
   );
   const free = places.find(
     ({ x, y }) =>

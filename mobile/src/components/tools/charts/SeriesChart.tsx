@@ -4,7 +4,7 @@ import { Path, Rect } from 'react-native-svg';
 import { toolStrings } from '../../../strings/tools';
 import { useTheme, type Hue } from '../../../theme';
 import { Text } from '../../common';
-import { FOOT, labelWidth, Legend, linePath, Plot, valueFrame, type Label } from './Plot';
+import { FOOT, labelWidth, Legend, Plot, valueFrame, type Label } from './Plot';
 import { axisOf, scaleOf, shortTicks } from './scale';
 
 /** A chart's data, ready to draw. */
@@ -48,7 +48,6 @@ export function SeriesChart({
   const slot = (to - from) / categories.length;
 
   function pathOf(values: number[], order: number): string {
-    if (shape === 'lines') return linePath(values.map((value, index) => ({ x: x(index), y: y(value) })));
     const abreast = shape === 'bars' ? series.length : 1;
     // Gaps between very thin bars would only shimmer.
     const bar = Math.min(WIDEST_BAR, (slot < 5 ? slot : slot * 0.75) / abreast);
@@ -71,7 +70,7 @@ export function SeriesChart({
   const tick = (index: number): Label => ({ x: x(index), y: FOOT, text: categories[index] ?? '' });
   const countsFromOne = Number(categories[0] === '۱');
   const ticks = categories.flatMap((_, index) => ((index + countsFromOne) % stride === 0 ? tick(index) : []));
-  const stroked = shape === 'lines' || shape === 'arrows';
+  const stroked = shape === 'arrows';
   const caption = `${word} ${unit}`.trim();
 
   return (
@@ -99,7 +98,7 @@ export function SeriesChart({
             d={pathOf(values, order)}
             fill={stroked ? 'none' : hues[hue].base}
             stroke={stroked ? hues[hue].base : 'none'}
-            strokeWidth={shape === 'lines' ? 2.5 : Math.min(2.5, slot)}
+            strokeWidth={Math.min(2.5, slot)}
             strokeLinejoin="round"
             strokeLinecap="round"
           />

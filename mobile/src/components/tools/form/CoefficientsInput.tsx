@@ -2,9 +2,10 @@ import { coefficientKey, type CoefficientsField } from '@pargar/calculators';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Column, NumberField, Row, SignKey, Text, useDigits } from '../../common';
+import { useRoom } from './useRoom';
 
-/** With more boxes than this in a row, the ± key moves above its box to leave room for digits. */
-const ROOMY_ROW = 3;
+/** With less of the window than this for each box, the ± key moves above it to leave room for digits. */
+const ROOM_FOR_A_KEY = 115;
 
 function Coefficient({
   symbol,
@@ -41,6 +42,7 @@ function Coefficient({
 }
 
 export function CoefficientsInput({ spec, path }: { spec: CoefficientsField; path: string }): ReactElement {
+  const room = useRoom();
   return (
     <Column role="group" aria-label={spec.label} gap={4}>
       <Text ltr variant="header" align="center">
@@ -53,7 +55,7 @@ export function CoefficientsInput({ spec, path }: { spec: CoefficientsField; pat
               key={column}
               symbol={symbol}
               path={`${path}.${row}.${coefficientKey(column)}`}
-              narrow={symbols.length > ROOMY_ROW}
+              narrow={room / symbols.length < ROOM_FOR_A_KEY}
             />
           ))}
         </Row>

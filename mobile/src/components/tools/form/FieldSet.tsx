@@ -38,7 +38,8 @@ function inLines(shown: NamedField[], room: number): NamedField[][] {
   for (const named of shown) {
     const line = lines[lines.length - 1];
     const pair = [...(line ?? []), named].map(([, spec]) => spec);
-    if (line?.length === 1 && (pair.every(isHalf) || pair.every(isSmallChoice))) line.push(named);
+    if (line?.length === 1 && (pair.every(isHalf) || (room >= ROOM_FOR_PAIRS && pair.every(isSmallChoice))))
+      line.push(named);
     else lines.push([named]);
   }
   return lines;

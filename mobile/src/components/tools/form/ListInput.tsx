@@ -1,4 +1,4 @@
-import { isNumeric, makeEntries, rowTitle, unitKey } from '@pargar/calculators';
+import { isNumeric, nextRow, rowTitle } from '@pargar/calculators';
 import type { Entries, ListField, Preset } from '@pargar/calculators';
 import { useEffect, useState, type ReactElement } from 'react';
 import { get, useFieldArray, useFormContext, useFormState } from 'react-hook-form';
@@ -27,12 +27,8 @@ export function ListInput({ spec, name }: { spec: ListField; name: string }): Re
     if (firstInvalid >= 0) showRow(firstInvalid);
   }, [firstInvalid, submitCount, showRow]);
 
-  /** A new row keeps the units of the last one, unless it names its own. */
-  function newRow(preset: Preset = {}): Entries {
-    const last: Entries = getValues(`${name}.${rows.length - 1}`) ?? {};
-    const units = Object.keys(columns).map((column) => [unitKey(column), last[unitKey(column)]]);
-    return makeEntries(columns, today(), { ...Object.fromEntries(units), ...preset });
-  }
+  const newRow = (preset?: Preset): Entries =>
+    nextRow(columns, getValues(`${name}.${rows.length - 1}`) ?? {}, today(), preset);
 
   function removeRow(index: number, title: string): void {
     const row: Entries = { ...getValues(`${name}.${index}`) };

@@ -3,20 +3,11 @@ import { ltr } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { Column, Row, Text, useDigits } from '../../common';
+import { POWER, termsOf } from './terms';
 
 /** Keeps a Latin unit or symbol, such as °C, in its own order inside Persian text. */
 export const upright = (text: string): string =>
   hasPersianLetters(text) ? text : ltr(text.replace('%', '٪'));
-
-const LONGEST_TERM = 26;
-const POWER = /\^(\([^()]*\)|−?[\w۰-۹٫α-ω]+)/g;
-
-/** Where a line may break: before a relation or a sum, and inside a product only when it is long. */
-const termsOf = (line: string): string[] =>
-  line
-    .replace(POWER, (power) => power.replace(/ /g, ''))
-    .split(/ (?=[=≈≤≥<>→⇒+−±] )/)
-    .flatMap((term) => (term.length > LONGEST_TERM ? term.split(/ (?=[×/] )/) : term));
 
 function Term({ text }: { text: string }): ReactElement {
   const parts = text.split(POWER);

@@ -1,11 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactElement, ReactNode } from 'react';
-import { useDevice } from '../../../device';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/routes';
 import { calculationSaved, MAX_CALCULATIONS, type Calculation } from '../../../store/slices/toolHistory';
 import { toolStrings } from '../../../strings/tools';
-import { Button, Row, useDigits, useToast } from '../../common';
+import { Button, Row, useToast } from '../../common';
+import { useShareText } from '../useShareText';
 
 interface ResultActionsProps {
   calculation: Pick<Calculation, 'toolId' | 'entries' | 'inputs' | 'answer'>;
@@ -18,8 +18,7 @@ export function ResultActions({ calculation, text, children }: ResultActionsProp
   const dispatch = useAppDispatch();
   const history = useAppSelector((state) => state.toolHistory);
   const navigation = useAppNavigation();
-  const { sharing } = useDevice();
-  const digits = useDigits();
+  const share = useShareText();
   const toast = useToast();
 
   function save(): void {
@@ -33,10 +32,6 @@ export function ResultActions({ calculation, text, children }: ResultActionsProp
     }
     dispatch(calculationSaved({ id: nanoid(), name: '', ...twin, ...calculation, savedAt: Date.now() }));
     toast(toolStrings.result.saved, { action });
-  }
-
-  function share(): void {
-    sharing.share(digits(text())).catch(() => toast(toolStrings.result.shareFailed, { kind: 'error' }));
   }
 
   return (
@@ -55,7 +50,7 @@ export function ResultActions({ calculation, text, children }: ResultActionsProp
         variant="secondary"
         icon="share-social-outline"
         label={toolStrings.result.share}
-        onPress={share}
+        onPress={() => share(text())}
       />
       {children}
     </Row>

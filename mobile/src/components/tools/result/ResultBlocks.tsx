@@ -16,7 +16,7 @@ import {
   type Fact,
 } from '../../common';
 import { Chart } from '../charts/Chart';
-import { useOpenTool } from '../useOpenTool';
+import { useHandOver } from '../useHandOver';
 import { Formula, upright } from './Formula';
 import { ResultTable } from './ResultTable';
 
@@ -49,7 +49,7 @@ function Steps({ steps }: StepsBlock): ReactElement {
 }
 
 function PlainResult({ block, currency }: { block: PlainBlock; currency: Currency }): ReactElement {
-  const openTool = useOpenTool();
+  const handOver = useHandOver();
   switch (block.kind) {
     case 'figure': {
       const fact = factOf(block, currency);
@@ -86,7 +86,7 @@ function PlainResult({ block, currency }: { block: PlainBlock; currency: Currenc
           variant="tinted"
           icon="arrow-forward"
           label={block.label}
-          onPress={() => openTool(block.toolId, block.preset)}
+          onPress={() => handOver(block.toolId, block.preset)}
         />
       );
     default:

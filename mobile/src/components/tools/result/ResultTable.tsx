@@ -15,8 +15,11 @@ const FRAME = 6;
 /** Words wrap past this many letters; a number never does. */
 const WRAP_AT = 14;
 
+/** In Vazirmatn, «۳» is wide enough to break ۸۳٬۳۳۳٬۳۳۳ over two lines if it counts as one letter. */
+const WIDTHS: Record<string, number> = { '۳': 1.2, '٬': 0.5, '٫': 0.8 };
+
 const letters = (text: string): number =>
-  stripInvisible(text).replace(/[٬٫]/g, '').length + (text.match(/[٬٫]/g)?.length ?? 0) / 2;
+  [...stripInvisible(text)].reduce((sum, letter) => sum + (WIDTHS[letter] ?? 1), 0);
 const longestWord = (text: string): number => Math.max(...text.split(' ').map(letters));
 
 /** Widens the columns in view so that the edge cuts no number, which would then read as a smaller one. */

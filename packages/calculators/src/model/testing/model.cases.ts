@@ -3,13 +3,16 @@ import {
   formatAmount,
   formatValue,
   makeEntries,
+  nextRow,
   regroup,
   runTool,
   shareText,
   typedText,
   valueText,
+  withHandOver,
 } from '..';
 import type { Preset } from '..';
+import { findTool } from '../../catalogue';
 import { casesOf, check, same } from './cases';
 import { sampleTool } from './sampleTool';
 import { errorsOf, resultOf, TODAY, typeInto } from './typeInto';
@@ -55,9 +58,8 @@ export const cases = casesOf({
     same(Object.keys(errors({ rooms: [] })), ['rooms']);
     same(Object.keys(errors({ rooms: [{}, {}, {}, {}] })), ['rooms']);
   },
-  'an ambiguous number offers its readings'() {
-    const outcome = typeInto(sampleTool, { ...sampleTool.example, outside: '۳/۴' });
-    same(outcome.kind === 'errors' && outcome.errors[0]?.readings, ['۳٫۴', '۰٫۷۵']);
+  'an ambiguous number is not guessed'() {
+    same(errors({ outside: '۳/۴' }), { outside: 'یکی را انتخاب کنید.' });
   },
   'calculate can blame a field'() {
     same(errors({ city: 'ahvaz', outside: -20 }), { outside: 'برای اهواز دمای بالاتری بنویسید.' });
@@ -74,6 +76,36 @@ export const cases = casesOf({
     same(regroup('۱۰۰٬۰۰۰', '۱۰۰٬۰۰'), '۱۰٬۰۰۰');
     same(regroup('−۱۲٬۳۴۵٫۶', '−12,3945.6'), '−123٬945.6');
     same([regroup('1', '1,'), regroup('1,', '1,5'), regroup('۱۰٬۰۰۰', '12,5')], ['1,', '1,5', '12,5']);
+  },
+  'a decimal comma survives any number of decimals'() {
+    const type = (keys: string) => [...keys].reduce((text, key) => regroup(text, text + key), '');
+    same(['0,0182', '3,14159', '1,500,0000'].map(type), ['0,0182', '3,14159', '15٬000٬000']);
+  },
+  'backspace gets past a thousands mark'() {
+    same(regroup('۱۲٬۳۴۵٬۶۷۸', '۱۲۳۴۵٬۶۷۸'), '۱٬۳۴۵٬۶۷۸');
+    same(regroup('۱۲٬۳۴۵٬۶۷۸', '12,345678'), '1٬234٬678');
+    same(regroup('۱۲٬۳۴۵', '۱۲۳۴۵'), '۱۲۳۴۵');
+  },
+  'a dot before three digits is never silently misread'() {
+    same(errors({ year: '42.000' }), { year: 'عدد را بدون نقطه بنویسید.' });
+    same(errors({ year: '1.042.000' }), {});
+    same(errors({ priced: true, price: '1234.567' }), { price: 'مبلغ را بدون اعشار بنویسید.' });
+  },
+  'a new row keeps the last unit, but never puts a default number in it'() {
+    const { bars } = findTool('steel-weight').fields;
+    const bar = nextRow(bars.columns, { length: '600', lengthUnit: 'cm' }, TODAY);
+    same([bar.length, bar.lengthUnit], ['۱۲', 'm']);
+    same(nextRow(sampleTool.fields.rooms.columns, { areaUnit: 'ha' }, TODAY).areaUnit, 'ha');
+  },
+  'a hand-over adds to what was typed'() {
+    const typed = { year: '1400', outside: '7', rooms: [{ name: 'هال', area: '20' }, {}] };
+    const preset = { city: 'ahvaz', rooms: [{ name: 'انبار' }] };
+    const entries = withHandOver(sampleTool.fields, typed, preset, TODAY);
+    same(
+      [entries.year, entries.outside, entries.rooms.map(({ name }) => name)],
+      ['1400', '۳', ['هال', 'انبار']],
+    );
+    same(withHandOver(sampleTool.fields, entries, preset, TODAY), entries);
   },
   'working brackets negatives and keeps names Latin'() {
     same(f`R20 = ${-2}² − 4.5 × ${-3} = ${-1}`, 'R20 = (−۲)² − ۴٫۵ × (−۳) = −۱');

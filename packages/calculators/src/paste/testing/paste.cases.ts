@@ -17,13 +17,13 @@ export function pasted(list: ListField, text: string): string[] | string {
   );
 }
 
-const reads = (list: ListField, expected: string[], texts: Record<string, string>): Case[] =>
+export const reads = (list: ListField, expected: string[], texts: Record<string, string>): Case[] =>
   Object.entries(texts).map(([name, text]) => ({
     name: `pastes ${expected[0]}…: ${name}`,
     run: () => same(pasted(list, text), expected),
   }));
 
-const refuses = (name: string, list: ListField, text: string, cause: RegExp): Case => ({
+export const refuses = (name: string, list: ListField, text: string, cause: RegExp): Case => ({
   name: `refuses ${name}`,
   run() {
     const answer = pasted(list, text);

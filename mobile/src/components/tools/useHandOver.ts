@@ -1,0 +1,15 @@
+import { findTool, withHandOver, type Preset } from '@pargar/calculators';
+import { useServices } from '../../hooks/useServices';
+import { today } from './form/useToolForm';
+import { useOpenTool } from './useOpenTool';
+
+/** Opens a tool with some values added to what was last typed there. */
+export function useHandOver(): (id: string, preset: Preset) => void {
+  const { store } = useServices();
+  const openTool = useOpenTool();
+  return (id, preset) => {
+    const tool = findTool(id);
+    const typed = store.getState().tools.typed[id];
+    openTool(id, tool?.kind === 'form' ? withHandOver(tool.fields, typed, preset, today()) : preset);
+  };
+}
