@@ -100,8 +100,9 @@ export function readNumberCell(
   const plain = style.decimalComma ? number.replace(/\./g, '').replace(',', '٫') : number;
   const ownScale = suffix ? scaleNamedIn(suffix) : 0;
   const scale = ownScale || style.scale;
-  // «۱/۵ میلیون» is never a fifth of a million.
-  const slash = style.slash === '/' && ownScale > 0 ? '٫' : style.slash;
+  // «۱/۵ میلیون» is never a fifth of a million, but ۲۵۰/۰۰۰ may be thousands even beside ۱۲/۵.
+  const decimalSlash = (style.slash === '٫' || ownScale > 0) && !/\/\d{3}(?!\d)/.test(plain);
+  const slash = decimalSlash ? '٫' : style.slash === '٬' ? '٬' : '/';
   const parsed = parseNumber(
     (spec.kind === 'money' && scale === 0 ? groupMoney(plain) : plain).replace(/\//g, slash),
   );

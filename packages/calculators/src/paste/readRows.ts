@@ -16,6 +16,9 @@ export interface Layout {
   title: string;
 }
 
+/** Any other scale in a title is that of the prices. */
+const PEOPLE_SCALE = /(هزار|میلیون).?نفر/;
+
 function styleOf({ header, title }: Layout, spec: NumericField, index: number, marks: Marks): NumberStyle {
   const heading = header?.cells[index]?.trim() ?? '';
   const bracketed = /[([](.*)[)\]]/.exec(heading)?.[1] ?? '';
@@ -30,7 +33,9 @@ function styleOf({ header, title }: Layout, spec: NumericField, index: number, m
     // «ارقام به میلیون ریال» is a scale, but «وام ۵۰۰ میلیون تومانی» is not.
     scale:
       scaleNamedIn(heading) ||
-      (spec.kind === 'number' && !spec.integer ? 0 : scaleNamedIn(title.replace(/[\d۰-۹]\s*\S+/g, ''))),
+      (spec.kind === 'number' && !(spec.integer && PEOPLE_SCALE.test(title))
+        ? 0
+        : scaleNamedIn(title.replace(/[\d۰-۹]\s*\S+/g, ''))),
   };
 }
 

@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@pargar/persian';
 import { isNumeric } from '../model';
 import { isYear, plainValue, quote, refuseLine, suffixOf } from './cells';
 import { inNamedOrder, placeByOrder } from './columns';
@@ -19,6 +20,14 @@ function wordsOf({ cells }: Line, isNumber: IsNumber): string[] {
     .flatMap((word) => (isNumber(word) ? word : word.split(',')))
     .filter((word) => !PUNCTUATION.test(word));
 }
+
+const DATE_OR_TIME = /\d+[/.-]\d+[/.-]\d+|\d+:\d\d/g;
+
+/** A greeting or a title may carry a date, but any other number belongs to an item. */
+const holdsFigure = ({ cells }: Line): boolean =>
+  (toLatinDigits(cells.join(' ')).replace(DATE_OR_TIME, '').match(/\d+/g) ?? []).some(
+    (digits) => !isYear(digits),
+  );
 
 /** The longest name at the first place that has one. */
 function findName(
@@ -52,7 +61,7 @@ export function layOutSentences(
     const words = wordsOf(line, isNumber);
     const span = findName(words, isName, isNumber);
     if (!span) {
-      if (!isLabelledTotal(line) && words.some((word) => isNumber(word) && !isYear(word))) {
+      if (!isLabelledTotal(line) && holdsFigure(line)) {
         refuseLine(
           line.number,
           `«${label}» در ${quote(words.join(' '))} شناخته نشد. آن را درست یا پاک کنید.`,

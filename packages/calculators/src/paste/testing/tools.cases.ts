@@ -27,8 +27,13 @@ export const cases: Case[] = [
 
   ...reads(uses, ['residential 120000', 'streets 8000'], {
     'units in a message': 'مسکونی: 12 هکتار\nمعابر: 8 هزار متر مربع',
+    'slashes for decimals': 'کاربری\tمساحت (هزار متر مربع)\nمسکونی\t۱۲۰/۰\nمعابر\t۸/۰',
     'longer names': 'کاربری مسکونی\t120000\nشبکه معابر\t8000',
   }),
+  ...reads(uses, ['residential 12.5', 'streets 3.4'], {
+    'a slash that its neighbour explains': 'مسکونی\t۱۲/۵\nمعابر\t۳/۴',
+  }),
+  refuses('a slash that may be thousands', uses, 'مسکونی\t۱۲۵/۰۰۰\t۴۲/۵', /روشن نیست/),
   refuses('a unit that the column lacks', uses, 'مسکونی 12 km2', /واحد «km²»/),
   refuses("a word from an option's hint", uses, 'وزارت\t100', /در گزینه‌های/),
 
@@ -43,6 +48,8 @@ export const cases: Case[] = [
     'the count first': '۲۰ شاخه تیرآهن ۱۸\n۴ تا HE 200 B 6m',
     'a whole message':
       'سلام، لیست دی ۱۴۰۵:\n۱- تیرآهن ۱۸: ۲۰ شاخه\n۲- HE 200 B - ۶ متری، ۴ عدد\nجمع ۲۴ شاخه\nممنون',
+    'a dated message with prices in thousands':
+      '[1405/10/18 10:15] قیمت به هزار تومان\nتیرآهن ۱۸ 20\nHE 200 B 6 4',
     'bare numbers': '1 تیرآهن ۱۸ × 20\n2 HE 200 B 6 4',
     'headings between spaces': 'مقطع تعداد طول\nتیرآهن ۱۸ 20 12\nHE 200 B 4 6',
     CSV: 'تیرآهن ۱۸,12,20\nHE 200 B,6,4',
@@ -52,6 +59,7 @@ export const cases: Case[] = [
   ...reads(bars, ['IPE 180 12 20'], { 'a column of sizes': 'ردیف\tنوع\tسایز\tتعداد\n1\tIPE\t180\t20' }),
   refuses('a section that no table has', bars, 'میلگرد ۱۴ ۲۰ شاخه\nتیرآهن ۱۸ ۲۰ شاخه', /^سطر ۱: «مقطع»/),
   refuses('a word that changes the section', bars, 'تیرآهن ۱۸ سبک ۲۰ شاخه', /«سبک» خوانده نشد/),
+  refuses('an item run together', bars, 'IPE180x20\nIPE 200 4', /^سطر ۱: «مقطع»/),
   refuses('a count that could be the size', bars, 'تیرآهن ۲۰ شاخه', /«شاخه» خوانده نشد/),
   refuses('bare numbers on both sides', bars, '۳ تیرآهن ۱۸ ۲۰', /معلوم نیست/),
 
