@@ -1,8 +1,19 @@
-import { jobRoutes, limits, magazineRoutes, materialRoutes, searchRoutes } from '@pargar/contract';
+import {
+  accountRoutes,
+  groupRoutes,
+  jobRoutes,
+  limits,
+  magazineRoutes,
+  materialRoutes,
+  moderationRoutes,
+  reportRoutes,
+  searchRoutes,
+} from '@pargar/contract';
 import { endOfTehranDay } from '@pargar/persian';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { DAY } from '../../server/src/clock';
 import { approve, submitMaterial, submitVideo, uploadPdf } from './support/content';
 import { searchStage } from './support/search';
 import { serverForFile } from './support/serverForFile';
@@ -46,6 +57,21 @@ test('groups results by section, and each list takes q beside its filters', asyn
   await moderator.call(magazineRoutes.remove, { params: { id } });
 });
 
+test('a query that names a category finds what is filed under it, after the titles', async () => {
+  const member = await server.signIn();
+  for (const [title, categoryId, type] of [
+    ['راهنمای رشتهٔ عمران', 'material-exams-3', 'book'],
+    ['تیر و ستون', 'material-civil-2', 'pamphlet'],
+    ['بال و بدنه', 'material-mechanical-8', 'book'],
+  ]) {
+    await approve(moderator, await submitMaterial(member, { title, categoryId, type, description: '…' }));
+  }
+  expect(await titles('عمران', 'material')).toEqual(['راهنمای رشتهٔ عمران', 'تیر و ستون']);
+  for (const q of ['مهندسي عمران', 'جزوه‌های عمران', 'بتن', 'جزوه ستون'])
+    expect(await titles(q, 'material'), q).toEqual(['تیر و ستون']);
+  for (const q of ['کتاب بتن', 'مکان', 'فنی بال']) expect(await titles(q, 'material'), q).toEqual([]);
+});
+
 test('an item is found only while it is published, even as a suggestion', async () => {
   const spellings = ['ژئوتکنیک', 'ژئوتک', 'ژئوتکینک'];
   const expectHidden = async () => {
@@ -67,6 +93,40 @@ test('an item is found only while it is published, even as a suggestion', async 
 
   server.clock.advanceTo(endOfTehranDay(ad.expiresAt));
   await expectHidden();
+});
+
+test('nothing private, taken down, suspended or erased is found, even as a correction', async () => {
+  const expectFound = async (sections: string[]) => {
+    for (const q of ['توربین', 'توربی', 'تورببن', 'j,vfdk'])
+      expect(
+        (await search(q)).groups.map(({ section }) => section),
+        q,
+      ).toEqual(sections);
+  };
+  const publishNamed = async () => {
+    const ad = await publish('توربین');
+    await ad.poster.call(accountRoutes.updateMe, { body: { displayName: 'گروه توربین' } });
+    await expectFound(['job', 'person']);
+    return ad;
+  };
+  const member = await server.signIn();
+  const body = { reason: 'آگهی نادرست' };
+
+  await member.call(groupRoutes.create, { body: { name: 'توربین', isPublic: false } });
+  await expectFound([]);
+
+  const ad = await publishNamed();
+  await member.call(reportRoutes.create, { body: { ...body, targetType: 'job', targetId: ad.id } });
+  const [reported] = (await moderator.call(reportRoutes.queue, { query: {} })).items;
+  await moderator.call(reportRoutes.takeDown, { params: { id: reported.id }, body });
+  await expectFound(['person']);
+  await moderator.call(moderationRoutes.suspend, { params: { id: ad.poster.id }, body });
+  await expectFound([]);
+
+  await (await publishNamed()).poster.call(accountRoutes.requestDeletion);
+  server.clock.advance(15 * DAY);
+  await server.runDueTasks();
+  await expectFound([]);
 });
 
 test('word counts stay exact through simultaneous approvals and a cascading delete', async () => {

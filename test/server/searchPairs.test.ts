@@ -18,7 +18,7 @@ test('the database has the C locale', async () => {
 
 test.each(MATCHING_PAIRS)('%s: %j finds %j as the only ad, uncorrected', async (_kind, query, title) => {
   await publish(title);
-  expect(await search(query)).toEqual({
+  expect(await search(query, { section: 'job' })).toEqual({
     groups: [{ section: 'job', items: [expect.anything()], nextCursor: null }],
   });
 });
@@ -35,7 +35,7 @@ test('among all the texts, each query finds just what the matcher on the phone d
     ads.push({ id: (await publish('…', { body })).id, matches: textMatcher(body) });
   }
   for (const [, q] of pairs) {
-    const { groups, correctedQuery } = await search(q, { limit: 50 });
+    const { groups, correctedQuery } = await search(q, { section: 'job', limit: 50 });
     const expected = ads.filter(({ matches }) => matches(parseQuery(correctedQuery ?? q))).reverse();
     expect(groups[0]?.items.map(({ id }) => id) ?? [], q).toEqual(expected.map(({ id }) => id));
   }

@@ -101,6 +101,8 @@ describe('parseDate', () => {
     '۱۴۰۵ دی ۱۸',
     'دی ۱۸، ۱۴۰۵',
     '۱۸ دی ۰۵',
+    'جمعه هجدهم دی‌ماه ۱۴۰۵',
+    '۱۴۰۵/۱۰/۱۸ ه.ش',
     '2027-01-08',
   ])('reads %j', (text) => {
     expect(parseDate(text)).toEqual({ kind: 'date', day: '2027-01-08' });
@@ -109,6 +111,7 @@ describe('parseDate', () => {
   test('reads a two-digit year when only one order can be meant', () => {
     expect(parseDate('99/2/5').day).toBe(jalali(1399, 2, 5));
     expect(parseDate('اول آبان ۹۸').day).toBe(jalali(1398, 8, 1));
+    expect(parseDate('سی و یکم اردی‌بهشت ۰۵').day).toBe(jalali(1405, 2, 31));
     expect(parseDate('05/10/18')).toMatchObject({
       kind: 'ambiguous',
       readings: [jalali(1405, 10, 18), jalali(1418, 10, 5)],

@@ -25,7 +25,7 @@ export { foldKey, foldText, stripInvisible } from './fold';
 export * from './formatDate';
 export * from './formatNumber';
 export * from './money';
-export * from './numberWords';
+export { numberInWords } from './numberWords';
 export * from './parseDate';
 export * from './parseNumber';
 export * from './phone';

@@ -50,6 +50,8 @@ test.each([
   ['1.500', { reason: 'fraction' }],
   ['۱/۵۰۰', { reason: 'fraction' }],
   ['-5', { reason: 'negative' }],
+  ['1.000.500', { rials: 10_005_000 }],
+  ['1500.000', { reason: 'fraction' }],
   ['1e20', { reason: 'too_large' }],
   ['زیاد', { reason: 'not_a_number' }],
 ])('the typed price %s', (text, expected) => {

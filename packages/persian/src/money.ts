@@ -79,8 +79,7 @@ export function decimalToRials(decimal: string, unit: MoneyUnit): bigint | null 
  * Three zeros after a dot or slash can only be a group: «۲۵۰/۰۰۰» is 250,000.
  */
 export function parseMoney(text: string, unit: MoneyUnit = 'toman'): ParsedMoney {
-  const asGroup = parseNumber(text.replace(/[./٫](?=[0۰٠]{3})/g, ','));
-  const parsed = asGroup.kind === 'number' ? asGroup : parseNumber(text);
+  const parsed = parseNumber(/[./٫][0۰٠]{3}/.test(text) ? text.replace(/[./٫]/g, ',') : text);
   if (parsed.kind === 'invalid') return { kind: 'invalid', reason: 'not_a_number' };
   if (parsed.kind === 'ambiguous' || parsed.decimal.includes('.'))
     return { kind: 'invalid', reason: 'fraction' };

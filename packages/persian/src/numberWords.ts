@@ -1,3 +1,5 @@
+import { lazy } from './lazy';
+
 const ONES =
   ' یک دو سه چهار پنج شش هفت هشت نه ده یازده دوازده سیزده چهارده پانزده شانزده هفده هجده نوزده'.split(' ');
 const TENS = '  بیست سی چهل پنجاه شصت هفتاد هشتاد نود'.split(' ');
@@ -25,4 +27,22 @@ function spell(digits: string): string {
 export function numberInWords(whole: number | bigint): string {
   const words = spell(String(BigInt(whole)).replace('-', '')) || 'صفر';
   return whole < 0 ? `منفی ${words}` : words;
+}
+
+const MOST_SPELLED = 50;
+
+const spellings = lazy(() => {
+  const byForm = new Map<string, string[]>();
+  for (let value = 1; value <= MOST_SPELLED; value++) {
+    const cardinal = numberInWords(value).replace(/ /g, '');
+    const ordinal = `${cardinal.replace(/سه$/, 'سو').replace(/ی$/, 'یا')}م`;
+    const forms = [String(value), cardinal, ordinal, ...(value === 1 ? ['اول'] : [])];
+    for (const form of forms) byForm.set(form, forms);
+  }
+  return byForm;
+});
+
+/** Given any of a small number's forms without spaces, all of them, digits first: 19, نوزده, نوزدهم. */
+export function numberForms(form: string): string[] {
+  return spellings().get(form) ?? [];
 }

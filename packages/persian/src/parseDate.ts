@@ -1,5 +1,6 @@
 import { JALALI_MONTHS, fromJalali, isValidJalali, type IsoDay } from './calendar';
 import { foldText } from './fold';
+import { numberForms } from './numberWords';
 
 export type DateProblem = 'unreadable' | 'no_year' | 'no_such_year' | 'no_such_month' | 'no_such_day';
 export type ParsedDate =
@@ -10,6 +11,8 @@ export type ParsedDate =
 type Parts = [year: string, month: string, day: string];
 
 const MAX_LENGTH = 80;
+const ERA = /(هجری |ه[. ]*)?(شمسی|خورشیدی|ش)\.?$/;
+const DAY_IN_WORDS = new RegExp(`[ا-ی ]+?(?=امرداد|${foldText(JALALI_MONTHS.join('|'))})`);
 const AMBIGUOUS = 'این تاریخ دو جور خوانده می‌شود. سال را اول و چهاررقمی بنویسید، مثل ۱۴۰۵/۱۰/۱۸.';
 const MESSAGES: Record<DateProblem, string> = {
   unreadable: 'تاریخ را مثل ۱۴۰۵/۱۰/۱۸ یا ۱۸ دی ۱۴۰۵ بنویسید.',
@@ -63,7 +66,9 @@ export function parseDate(text: string): ParsedDate {
     foldText(text)
       .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1/$2/$3')
       .replace(/(یک|دو|سه|چهار|پنج)? ?شنبه|جمعه|ماه|سال|(?<=\d) ?ا?م(?![ا-ی])/g, ' ')
-      .replace(/اول|یکم/, '1')
+      .replace(ERA, '')
+      .replace('اردی بهشت', 'اردیبهشت')
+      .replace(DAY_IN_WORDS, (day) => numberForms(day.replace(/ /g, ''))[0] ?? day)
       .match(/\d+|[a-z\u0621-\u064aپچژکگی]+/g) ?? [];
   const shape = words.map((word) => (/\d/.test(word) ? 'n' : monthNumber(word) ? 'm' : '?')).join('');
   if (/^n[nm]$/.test(shape) && !words.some((word) => /\d{3}/.test(word))) return invalid('no_year');

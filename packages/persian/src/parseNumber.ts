@@ -19,7 +19,7 @@ const COMMON_DENOMINATORS = ['2', '3', '4', '5', '6', '7', '8', '9', '16', '32',
 
 function ungroup(text: string): string | null {
   if (/^\d*$/.test(text)) return text;
-  return /^[1-9]\d{0,2}([, ./])\d{3}(\1\d{3})*$/.test(text) ? text.replace(/\D/g, '') : null;
+  return /^[1-9]\d{0,2}([, ./٫])\d{3}(\1\d{3})*$/.test(text) ? text.replace(/\D/g, '') : null;
 }
 
 function slashReadings(whole: string, fraction: string): Digits[] {
@@ -70,9 +70,11 @@ export function parseNumber(text: string): ParsedNumber {
   if (text.length > MAX_LENGTH) return { kind: 'invalid' };
   const clean = toLatinDigits(stripInvisible(text))
     .replace(/\s*×\s*10([⁻⁰¹²³⁴-⁹]+)/, (_, power: string) => `e${power.normalize('NFKC')}`)
-    .replace(/[−–]/g, '-')
-    .replace(/[٬،]/g, ',')
+    .replace(/[−\u2010-\u2014]/g, '-')
+    .replace(/[٬،'’]/g, ',')
     .replace(/\s+/g, ' ')
+    .replace(/ ?[×x*] ?10 ?\^ ?/i, 'e')
+    .replace(/ ?\/ ?/g, '/')
     .trim();
   const [, leading, body = '', exponent = '0', trailing] =
     /^(?:([+-]) ?)?([\d.٫](?:[\d.٫,/ ]*[\d.٫])?)(?:e([+-]?\d+))?(?: ?([+-]))?$/i.exec(clean) ?? [];

@@ -4,8 +4,9 @@ import { stripInvisible } from './fold';
 
 /** Any spelling of an Iranian mobile number as +989…. There is no list of operators to go stale. */
 export function parsePhone(text: string): string | null {
-  const compact = toLatinDigits(stripInvisible(text)).replace(/[\s().\u2010-\u2015-]/g, '');
-  const national = /^(?:\+98|0098|98)?0?(9\d{9})$/.exec(compact)?.[1];
+  const compact = toLatinDigits(stripInvisible(text)).replace(/[\s()./٫_ـ−\u2010-\u2015-]/g, '');
+  // In a right-to-left line people type the plus last, so that it shows first.
+  const national = /^(?:\+?0{0,2}98)?0?(9\d{9})$/.exec(compact.replace(/^(\d+)\+$/, '+$1'))?.[1];
   return national ? `+98${national}` : null;
 }
 

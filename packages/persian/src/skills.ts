@@ -7,13 +7,12 @@ export interface Skill {
   name: string;
   /** Other Latin and Persian spellings. */
   aliases: string[];
-  group: string;
 }
 
 export const allSkills = lazy((): readonly Skill[] =>
   SKILL_TABLE.split('\n').map((line) => {
-    const [group = '', name = '', ...aliases] = line.split('|');
-    return { name, aliases, group };
+    const [name = '', ...aliases] = line.split('|');
+    return { name, aliases };
   }),
 );
 

@@ -30,8 +30,8 @@ export async function searchStage(server: TestServer) {
   }
 
   const search = (q: string, more = {}) => server.guest.call(searchRoutes.search, { query: { q, ...more } });
-  const titles = async (q: string) =>
-    (await search(q, { limit: 50 })).groups.flatMap(({ items }) => items.map(({ title }) => title));
+  const titles = async (q: string, section = 'job') =>
+    (await search(q, { section, limit: 50 })).groups.flatMap(({ items }) => items.map(({ title }) => title));
 
   return {
     moderator,

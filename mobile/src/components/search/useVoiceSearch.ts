@@ -30,7 +30,7 @@ export function useVoiceSearch(onHeard: (text: string) => void): VoiceSearch {
   if (!focused && state !== 'idle') setState('idle');
 
   useEffect(() => {
-    void speech.isAvailable().then(setAvailable);
+    speech.isAvailable().then(setAvailable, () => setAvailable(false));
   }, [speech]);
 
   // The microphone is open only while this state shows on a screen in front.

@@ -4,3 +4,4 @@ export * from './phrases';
 export * from './query';
 export * from './respelling';
 export { joinWords, splitWords, type TextRange, type Word } from './words';
+export { OPTIONAL_WORDS } from './wordForms';

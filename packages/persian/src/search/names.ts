@@ -27,10 +27,10 @@ const EVERYDAY_ALIASES =
   پاسارگاد صدرا سرچشمه بهارستان تفتان خدابنده`);
 /** Towns whose names engineers use as plain words, so they are also matched as such. */
 const EVERYDAY_TOWNS = wordSet(
-  'مقاومت کشاورز اندیشه اهرم تراز دامنه سرباز جنگل بلوک کوره بافت صحنه ابریشم زرگر',
+  'مقاومت کشاورز اندیشه اهرم تراز دامنه سرباز جنگل بلوک کوره بافت صحنه ابریشم زرگر نور مهر بهار سرو',
 );
 /** Phrases that hold a name without meaning it. */
-const LOOK_ALIKES = ['fluent English', 'fluent in', 'قابل رویت', 'سیف الله', 'word press', 'ورد پرس'];
+const LOOK_ALIKES = ['fluent English', 'fluent in', 'قابل رویت', 'سیف الله'];
 const PREPOSITIONS = wordSet('از با بر به تا در و');
 const HARD_GAP = ',';
 
@@ -69,7 +69,12 @@ const tables = lazy(() => {
     link([name, ...aliases.filter((alias) => !provinces.includes(alias))]);
   for (const town of EVERYDAY_TOWNS) add(town).descriptive = true;
   for (const phrase of LOOK_ALIKES) add(phrase).solid = true;
-  return { names, skills: allSkills().flatMap(({ name, aliases }) => link([name, ...aliases])) };
+  const skills = allSkills().flatMap(({ name, aliases }) => link([name, ...aliases]));
+  // «اتوکدکار» and «اندرویدی» name their skill too.
+  const derived = skills
+    .filter(({ key, solid }) => solid && /^[ا-ی]{4,}$/.test(key))
+    .flatMap(({ key }) => ['کار', 'ی'].map((ending) => [key + ending, key] as const));
+  return { names, skills, skillOf: new Map(derived) };
 });
 
 export function nameByKey(key: string): Name | undefined {
@@ -83,12 +88,12 @@ export function skillsStartingWith(start: string): Name[] {
 
 /** Known names among the words, however they are spaced, the longest first at each word. */
 export function findMentions(words: readonly Word[], source: string): Mention[] {
-  const { names } = tables();
+  const { names, skillOf } = tables();
   const mentions: Mention[] = [];
   let hiddenThrough = -1;
 
   words.forEach((opening, first) => {
-    let key = opening.text;
+    let key = skillOf.get(opening.text) ?? opening.text;
     let name = names.get(key);
     // Folding makes «رؤیت» look like Revit's Persian name.
     if (name === undefined || PREPOSITIONS.has(key) || source.startsWith('رؤ', opening.start)) return;

@@ -41,13 +41,14 @@ function cut(pattern: Pattern, has: HasWord): Phrase[] {
   const phrases: Phrase[] = [];
   const visit = (lead: string[], from: number): void => {
     phrases.push(phraseOf(pattern, lead, from));
-    if (lead.length === MAX_LEAD_WORDS || /\d/.test(letters)) return;
+    if (lead.length === MAX_LEAD_WORDS) return;
     // No Persian compound opens with a single letter: «وزن» is not «و زن».
     const shortest = from === 0 && ending !== 'none' ? 2 : 1;
     const lastEnd = Math.min(letters.length - 1, from + MAX_LEAD_LETTERS);
     for (let end = lastEnd; end >= from + shortest && phrases.length < MAX_PHRASES; end--) {
       const piece = letters.slice(from, end);
-      if (has(piece)) visit([...lead, piece], end);
+      const cutsNumber = /\d\d/.test(letters.slice(end - 1, end + 1));
+      if (has(piece) && !cutsNumber) visit([...lead, piece], end);
     }
   };
   visit([], 0);

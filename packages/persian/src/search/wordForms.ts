@@ -20,6 +20,17 @@ const SPELLINGS = [
   ['لجستیک', 'لوجستیک'],
   ['انژکتور', 'اینژکتور'],
   ['هیدرولیک', 'ییدرولیک'],
+  ['سوال', 'سیوال'],
+  ['تیاتر', 'تاتر'],
+  ['ایدهال', 'ایدیال'],
+  ['بتن', 'بتون'],
+  ['الومینیوم', 'الومینیم', 'المینیوم'],
+  ['کمپرسور', 'کمپروسور'],
+  ['دیتیل', 'دتایل', 'دیتایل'],
+  ['جستجو', 'جستوجو'],
+  ['گفتگو', 'گفتوگو'],
+  ['شستشو', 'شستوشو'],
+  ['هوافضا', 'هواوفضا'],
 ];
 
 const IRREGULAR_PLURALS = [
@@ -37,6 +48,24 @@ const IRREGULAR_PLURALS = [
   ['نکته', 'نکات'],
   ['مدرک', 'مدارک'],
   ['مدرسه', 'مدارس'],
+  ['خط', 'خطوط'],
+  ['علم', 'علوم'],
+  ['سند', 'اسناد'],
+  ['ضریب', 'ضرایب'],
+  ['تابع', 'توابع'],
+  ['عدد', 'اعداد'],
+  ['موج', 'امواج'],
+  ['ضابطه', 'ضوابط'],
+  ['وسیله', 'وسایل'],
+  ['جدول', 'جداول'],
+  ['حادثه', 'حوادث'],
+  ['عنصر', 'عناصر'],
+  ['منطقه', 'مناطق'],
+  ['مرکز', 'مراکز'],
+  ['تصویر', 'تصاویر'],
+  ['متن', 'متون'],
+  ['مفهوم', 'مفاهیم'],
+  ['مرجع', 'مراجع'],
 ];
 
 /** Words that only look like an inflection of another. */
@@ -64,6 +93,9 @@ const ENDINGS: [ending: RegExp, replacement: string][] = [
 /** Typed apart from its word, an ending (or «و») need not be found by itself. */
 export const OPTIONAL_WORDS = wordSet('ها های هایی ای ی و');
 
+/** Between two words of a query these need not be found either: «مهندس برق در تهران». */
+export const LINKING_WORDS = wordSet('در با از به برای');
+
 /** The word in each accepted spelling, its own first. */
 export function spellingsOf(word: string): string[] {
   for (const group of SPELLINGS) {
@@ -77,18 +109,29 @@ export function spellingsOf(word: string): string[] {
   return [word];
 }
 
+const irregularForms = (word: string): string[] | undefined =>
+  IRREGULAR_PLURALS.find((pair) => pair.includes(word));
+/** After ا the ی is the ezafe: «هوای فشرده». */
+const isShortStem = (stem: string): boolean => SHORT_STEMS.has(stem) || /^..ا$/.test(stem);
+
 /** What the word may be a plural or -ی form of. A wrong guess is harmless unless it is a word too. */
 export function stemsOf(word: string, { closesCompound }: { closesCompound: boolean }): string[] {
   if (UNINFLECTED.has(word)) return [];
-  const irregular = IRREGULAR_PLURALS.find((pair) => pair.includes(word));
+  const irregular = irregularForms(word);
   if (irregular) return irregular.filter((form) => form !== word);
   const stems = ENDINGS.map(([ending, replacement]) => word.replace(ending, replacement)).filter(
-    (stem) => stem.length >= MIN_STEM || SHORT_STEMS.has(stem) || (closesCompound && VERB_STEMS.has(stem)),
+    (stem) => stem.length >= MIN_STEM || isShortStem(stem) || (closesCompound && VERB_STEMS.has(stem)),
   );
   const protectedStem = stems.find((stem) => UNINFLECTED.has(stem));
   if (protectedStem) return [protectedStem];
   stems.push(word.replace(/(..)ها(ی|یی)?$/, '$1'));
-  return [...new Set(stems)].filter((stem) => stem !== word);
+  return [...new Set(stems.flatMap((stem) => irregularForms(stem) ?? stem))].filter((stem) => stem !== word);
+}
+
+/** The plural of a singular, or the reverse. Shorter words are mostly abbreviations: "HTTP" is not "HTTPS". */
+export function englishFormsOf(word: string): string[] {
+  const [, singular, ending] = /^([a-z]{4,}[a-rt-z])(s?)$/.exec(word) ?? [];
+  return singular ? [ending ? singular : `${singular}s`] : [];
 }
 
 export function pluralsOf(word: string): string[] {

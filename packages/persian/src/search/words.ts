@@ -22,26 +22,34 @@ const DIGIT = '[0-9۰-۹٠-٩０-９²³₀-₉]';
 
 /** Names that splitting would turn into other names. People also type the symbols first, to look right in a Persian line. */
 const UNSPLIT: [word: string, pattern: string][] = [
-  ['c++', 'c ?\\+\\+|\\+\\+c(?![a-z+#])'],
-  ['c#', 'c#|#c(?![a-z\\d+#])'],
+  ['c++', '(?:c|سی) ?\\+\\+|\\+\\+c(?![a-z+#])'],
+  ['c#', 'c#|(?:c|سی) ?#(?![^\\s,،)])|#c(?![a-z\\d+#])'],
   ['f#', 'f#'],
-  ['.net', '\\.net(?![a-z])(?<=(?:^|[^a-z]|asp|ado|vb)\\.net)'],
+  ['asp', 'asp(?=net)'],
+  ['.net', '\\.net(?=core|[^a-z]|$)(?<=(?:^|[^a-z]|asp|ado|vb)\\.net)'],
+  ['.net', 'net(?:(?<=asp[ -]?net)(?=core|[^a-z]|$)|(?=[ -]?core)|\\.(?![a-z\\d])(?<![a-z.] ?net\\.))'],
   ['sap2000', 'sap ?(?:2000|۲۰۰۰)'],
 ];
 
 const WORD = new RegExp(
   [
-    `([${PERSIAN}][${PERSIAN}${UNSEEN}]*)`,
-    `(${DIGIT}{1,3}(?:[,٬]${DIGIT}{3})+(?!${DIGIT})|${DIGIT}+)`,
     ...UNSPLIT.map(([, pattern]) => `(${pattern})`),
+    `([${PERSIAN}][${PERSIAN}${UNSEEN}]*)`,
+    // The Persian comma also parts a list of numbers, so it groups only round thousands.
+    `(${DIGIT}{1,3}(?:(?:[,٬]${DIGIT}{3})+|(?:،${DIGIT}{3})*،[0۰٠]{3})(?!${DIGIT})|${DIGIT}+)`,
     `[${LATIN}][${LATIN}${UNSEEN}]*`,
   ].join('|'),
   'gi',
 );
-const FIRST_UNSPLIT_GROUP = 3;
+const PERSIAN_GROUP = UNSPLIT.length + 1;
 const ALREADY_FOLDED = /^[a-z0-9ابت-غفقل-وپچژکگی]+$/;
 // Word's optional hyphen, which Persian typists use as a half-space, is pasted as ¬.
 const SOFT_GAP = /^(?:[^\S\n]|[\u200b-\u200f¬\u2010\u2011_-])*$/;
+
+function foldWord(raw: string): string {
+  if (ALREADY_FOLDED.test(raw)) return raw;
+  return foldKey(raw).replace(/[\u00c0-\u024f]/g, (accented) => accented.normalize('NFD').charAt(0));
+}
 
 /** Splits at spaces, half-spaces, punctuation and each change between Persian, Latin and digits. */
 export function splitWords(source: string): Word[] {
@@ -49,12 +57,11 @@ export function splitWords(source: string): Word[] {
   let previousEnd = 0;
   WORD.lastIndex = 0;
   for (let found = WORD.exec(source); found; found = WORD.exec(source)) {
-    const { 0: raw, 1: persian, 2: number, index: start } = found;
+    const { 0: raw, [PERSIAN_GROUP]: persian, [PERSIAN_GROUP + 1]: number, index: start } = found;
     const groups = found;
     const script = persian ? 'persian' : number ? 'number' : 'latin';
-    const unsplit =
-      script === 'latin' ? UNSPLIT.find((_, index) => groups[FIRST_UNSPLIT_GROUP + index]) : undefined;
-    const text = unsplit?.[0] ?? (ALREADY_FOLDED.test(raw) ? raw : foldKey(raw)).slice(0, MAX_WORD_LENGTH);
+    const unsplit = script === 'latin' ? UNSPLIT.find((_, index) => groups[1 + index]) : undefined;
+    const text = unsplit?.[0] ?? foldWord(raw).slice(0, MAX_WORD_LENGTH);
     if (text === '') continue;
 
     const gap = source.slice(previousEnd, start);

@@ -12,6 +12,8 @@ export interface CategoryTrees {
   within(section: CategorySection, id: string): string[];
   /** Itself, its parent, and so on up. */
   upFrom(id: string): string[];
+  /** What people type for this category and those above it: «عمران», «مهندسی عمران», or after `kind`, «جزوه عمران». */
+  subjectsOf(id: string, kind: string): string[];
 }
 
 function buildTrees(all: Category[]): CategoryTrees {
@@ -26,8 +28,23 @@ function buildTrees(all: Category[]): CategoryTrees {
       fields: { categoryId: 'not_found' },
     });
   };
+  const subjectsOf: CategoryTrees['subjectsOf'] = (id, kind) =>
+    upFrom(id).flatMap((each) => {
+      const { name = '', field, parentId } = byId.get(each) ?? {};
+      const [first = name, ...others] = name.replace(/^نرم‌افزارهای /, '').split(/، | و /);
+      const headsField = field && !byId.get(parentId ?? '')?.field;
+      return [
+        name,
+        first,
+        `${kind} ${first}`,
+        // Of «مکانیک و هوافضا» above it, an item has only the first part for certain.
+        ...(each === id ? others : []),
+        ...(headsField ? [`مهندسی ${first}`] : []),
+      ];
+    });
   return {
     all,
+    subjectsOf,
     check,
     upFrom,
     nameOf: (id) => byId.get(id)?.name ?? '',

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { correctionsOf } from './corrections';
 import { type Position, readCursor } from './cursor';
 import { Lexicon } from './lexicon';
+import { withSubject } from './subjects';
 
 /** One reading of what was typed, ready to run. */
 export interface Attempt {
@@ -21,7 +22,7 @@ export async function* attemptsOf(
 ): AsyncGenerator<Attempt> {
   const lexicon = new Lexicon(ctx, sections);
   const attempt = async (start: Position): Promise<Attempt> => {
-    const query = parseQuery(start.correctedQuery ?? typed);
+    const query = withSubject(parseQuery(start.correctedQuery ?? typed));
     await lexicon.prepare(query);
     return { query, lexicon, start };
   };

@@ -1,4 +1,5 @@
 import { type AnalyzedText, analyzeText, joinWords } from '@pargar/persian';
+import { subjectKey } from './subjects';
 
 // PostgreSQL's own parser mangles Persian under the C locale and reads C++ as "c", so lexemes are made here.
 // They hold only letters, digits and `+#.`, and so need no escaping inside quotes.
@@ -8,6 +9,8 @@ export interface SearchText {
   /** Short fields that can be searched too, such as an author or a city. */
   keywords?: readonly (string | null | undefined)[];
   body?: string | null;
+  /** Phrases that find the item only as a whole query: the names of its category. */
+  subjects?: readonly string[];
 }
 
 /** A title's lexemes are stored a second time with a mark, so that the index alone can answer for titles. */
@@ -46,5 +49,6 @@ export function searchVector(text: SearchText): string {
     entries(title, 'titles'),
     entries(title, 'items'),
     entries(analyzeText(beyondTitle(text)), 'items', 2 * title.words.length),
+    ...(text.subjects ?? []).map((subject) => quoted(nameLexeme(subjectKey(subject)))),
   ].join(' ');
 }

@@ -14,6 +14,7 @@ export const videoSearch = defineSearch({
   describe: async (ctx, row) => ({
     title: row.title,
     body: row.description,
+    subjects: (await categoryTrees(ctx)).subjectsOf(row.categoryId, 'آموزش'),
     facts: [(await categoryTrees(ctx)).nameOf(row.categoryId), formatDuration(row.durationSec)],
     imageUrl: row.coverId && mediaUrl(row.coverId, 'thumb'),
     publishedAt: row.publishedAt,
