@@ -52,6 +52,7 @@ test("two photos reach the top of a follower's feed, past a failed upload and ev
     'افزودن عکس',
     await photos('iwan', 'plan', 'phases', ...Array<Drawing>(8).fill('gears')),
   );
+  await expect(text(author, '۱ عکس آخر افزوده نشد')).toBeVisible();
   await expect(text(author, 'بیش از ۱۰ عکس نمی‌شود')).toBeVisible({ timeout: 60_000 });
   await uploaded(author);
   await tap(author, 'انتشار پست');
@@ -108,7 +109,7 @@ test("two photos reach the top of a follower's feed, past a failed upload and ev
   await tap(author, 'انتشار پست');
   await expect(button(author, /پخش/)).toBeVisible();
   await inspect(author, 'social-own-profile');
-  await tap(author, /^دنبال‌کننده/);
+  await tap(author, /دنبال‌کننده$/);
   await expect(button(author, 'دنبال کردن سارا نیک‌نام')).toBeVisible();
   await inspect(author, 'social-followers');
 
@@ -191,7 +192,7 @@ test('a guest looks around, and a newcomer follows, joins, writes, blocks and un
 
   const [sara] = await people(server);
   const page = await openApp({ as: sara, link: 'pargar://social' });
-  await expect(text(page, 'هم‌رشته‌ای‌هایتان را دنبال کنید')).toBeVisible();
+  await expect(text(page, 'چند نفر را دنبال کنید')).toBeVisible();
   await inspect(page, 'social-newcomer');
   await tap(page, 'دنبال کردن معمار نمونه');
   await expect(page.getByRole('radio', { name: 'دنبال‌شده‌ها' })).toBeChecked();
@@ -202,7 +203,7 @@ test('a guest looks around, and a newcomer follows, joins, writes, blocks and un
   await expect(text(page, 'گزارش به ناظر رسید')).toBeVisible();
 
   await tap(page, 'معمار نمونه');
-  await expect(button(page, /^دنبال‌کننده.*۲/)).toBeVisible();
+  await expect(button(page, /۲.*دنبال‌کننده$/)).toBeVisible();
   await inspect(page, 'social-profile');
   await tap(page, 'فرستادن پیام');
   await expect(field(page, 'پیام')).toBeVisible();

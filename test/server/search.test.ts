@@ -15,18 +15,17 @@ import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY } from '../../server/src/clock';
 import { approve, submitMaterial, submitVideo, uploadPdf } from './support/content';
-import { searchStage } from './support/search';
+import { searchStage, unnamed } from './support/search';
 import { serverForFile } from './support/serverForFile';
 
 const server = await serverForFile();
 const { guest } = server;
 const { moderator, submit, publish, search, titles, clear } = await searchStage(server);
-const lexicon = async () =>
-  (await sql`select word, items, titles from search_words where section <> 'person'`.execute(server.db)).rows;
+const lexicon = async () => (await sql`select word, items, titles from search_words`.execute(server.db)).rows;
 beforeEach(async () => void (await clear()));
 
 test('groups results by section, and each list takes q beside its filters', async () => {
-  const member = await server.signIn();
+  const member = await server.signIn('member', unnamed);
   await publish('طراح سازهٔ بتنی', { city: 'کرج', employer: 'پایاسازه' });
   await publish('ناظر بتن', { city: 'یزد' });
   await approve(moderator, await submitMaterial(member, { title: 'فناوری بتن' }));

@@ -4,10 +4,10 @@ import { formatNumber } from '@pargar/persian';
 export const groupStrings = {
   segment: 'گروه‌ها',
   title: 'دربارهٔ گروه',
-  search: 'جست‌وجوی گروه‌های عمومی',
+  search: 'جست‌وجوی گروه',
   scope: 'کدام گروه‌ها',
   mine: 'گروه‌های من',
-  publicOnes: 'عمومی',
+  publicOnes: 'گروه‌های عمومی',
   noMatch: {
     title: 'گروهی پیدا نشد',
     hint: 'واژهٔ دیگری را امتحان کنید. برای گروه خصوصی از مدیرش دعوت بخواهید.',

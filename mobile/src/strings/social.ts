@@ -10,7 +10,7 @@ export const feedStrings = {
   source: 'پست‌های چه کسانی',
   followed: 'دنبال‌شده‌ها',
   everyone: 'همهٔ پست‌ها',
-  welcome: 'هم‌رشته‌ای‌هایتان را دنبال کنید',
+  welcome: 'چند نفر را دنبال کنید',
   seeAll: 'همه',
   nothingFollowed: {
     title: 'هنوز پستی برای شما نیست',

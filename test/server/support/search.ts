@@ -3,12 +3,15 @@ import { addDays, tehranDay } from '@pargar/persian';
 import { approve } from './content';
 import type { TestServer } from './testServer';
 
+/** A member who has a name would be found too. */
+export const unnamed = { displayName: '' };
+
 /** Ads whose only words are the ones that a test gives them. */
 export async function searchStage(server: TestServer) {
-  const moderator = await server.signIn('moderator');
+  const moderator = await server.signIn('moderator', unnamed);
 
   async function submit(title: string, given: Partial<JobInput> = {}) {
-    const poster = await server.signIn();
+    const poster = await server.signIn('member', unnamed);
     const expiresAt = addDays(tehranDay(server.clock.now()), 30);
     const body = {
       categoryId: 'job-civil',

@@ -23,8 +23,13 @@ function Earlier({ history }: Pick<Thread, 'history'>): ReactElement | null {
   return fetching || !error ? <Spinner /> : null;
 }
 
-/** `named` puts each sender's name over their messages. */
-export function MessageList({ rows, history, named }: Thread & { named: boolean }): ReactElement {
+interface Props extends Thread {
+  /** Puts each sender's name over their messages. */
+  named: boolean;
+  writable: boolean;
+}
+
+export function MessageList({ rows, history, named, writable }: Props): ReactElement {
   const navigation = useAppNavigation();
   const list = useRef<FlatList<ThreadRow>>(null);
   const [following, setFollowing] = useState(true);
@@ -45,7 +50,11 @@ export function MessageList({ rows, history, named }: Thread & { named: boolean 
           <ErrorState message={history.error} offline={history.offline} onRetry={history.refresh} />
         )}
         {history.status === 'ready' && (
-          <EmptyState {...chatStrings.noMessages} icon="chatbubble-ellipses-outline" />
+          <EmptyState
+            title={chatStrings.noMessages.title}
+            hint={writable ? chatStrings.noMessages.hint : undefined}
+            icon="chatbubble-ellipses-outline"
+          />
         )}
       </Column>
     );

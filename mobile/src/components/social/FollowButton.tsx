@@ -9,8 +9,14 @@ import { Button } from '../common';
 
 const listsOfPeople = [peopleRoutes.list, peopleRoutes.followers, peopleRoutes.following];
 
-/** `main` is the large form, for a profile. */
-export function FollowButton({ person, main }: { person: PersonSummary; main?: boolean }): ReactElement {
+interface Props {
+  person: PersonSummary;
+  /** The large form, for a profile. */
+  main?: boolean;
+  onChanged?: () => void;
+}
+
+export function FollowButton({ person, main, onChanged }: Props): ReactElement {
   const { id, following } = person;
   const dispatch = useAppDispatch();
   const [follow, unfollow] = [useWrite(peopleRoutes.follow), useWrite(peopleRoutes.unfollow)];
@@ -26,6 +32,7 @@ export function FollowButton({ person, main }: { person: PersonSummary; main?: b
     };
     dispatch(patchReplies(peopleRoutes.get, mark));
     for (const list of listsOfPeople) dispatch(patchItems(list, mark));
+    onChanged?.();
   }
 
   const icon = following ? 'checkmark' : 'person-add-outline';

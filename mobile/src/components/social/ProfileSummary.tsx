@@ -1,15 +1,29 @@
-import type { FollowSide, Profile } from '@pargar/contract';
+import { followSides, type Profile } from '@pargar/contract';
 import { formatDate, formatNumber } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useUser } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
 import { nameOrUnnamed } from '../../strings/chat';
 import { postStrings, profileStrings as words } from '../../strings/social';
+import type { Tone } from '../../theme';
 import { WriteToButton } from '../chat/WriteToButton';
-import { Button, Card, Column, FactTiles, IconButton, Row, Tag, Text } from '../common';
+import { Button, Card, Column, IconButton, Row, Tag, Tap, Text } from '../common';
 import { SuspensionButton } from '../moderation/SuspensionButton';
 import { FollowButton } from './FollowButton';
 import { PersonAvatar } from './PersonAvatar';
+
+function Count({ value, label, tone }: { value: number; label: string; tone?: Tone }): ReactElement {
+  return (
+    <Column align="center" padY={4}>
+      <Text variant="header" tone={tone}>
+        {formatNumber(value)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+    </Column>
+  );
+}
 
 /** All that stands above a person's posts. */
 export function ProfileSummary({ profile }: { profile: Profile }): ReactElement {
@@ -17,7 +31,7 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
   const navigation = useAppNavigation();
   const isSelf = useUser()?.id === id;
   const name = nameOrUnnamed(profile.displayName);
-  const open = (side: FollowSide) => (): void => navigation.navigate('Follows', { id, side, name });
+  const follows = { followers: profile.followerCount, following: profile.followingCount };
 
   return (
     <Column gap={10}>
@@ -34,24 +48,22 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
         </Row>
         {bio ? <Text selectable>{bio}</Text> : null}
       </Card>
-      <FactTiles
-        columns={3}
-        facts={[
-          { label: words.counts.posts, value: formatNumber(profile.postCount) },
-          {
-            label: words.counts.followers,
-            value: formatNumber(profile.followerCount),
-            tone: 'blue',
-            onPress: open('followers'),
-          },
-          {
-            label: words.counts.following,
-            value: formatNumber(profile.followingCount),
-            tone: 'blue',
-            onPress: open('following'),
-          },
-        ]}
-      />
+      <Card pad={4}>
+        <Row>
+          <Column flex accessible>
+            <Count value={profile.postCount} label={words.counts.posts} />
+          </Column>
+          {followSides.map((side) => (
+            <Tap
+              key={side}
+              style={{ flex: 1 }}
+              onPress={() => navigation.navigate('Follows', { id, side, name })}
+            >
+              <Count value={follows[side]} label={words.counts[side]} tone="blue" />
+            </Tap>
+          ))}
+        </Row>
+      </Card>
       {isSelf && (
         <Row gap={10}>
           <Button flex icon="add" label={postStrings.create} onPress={() => navigation.navigate('NewPost')} />

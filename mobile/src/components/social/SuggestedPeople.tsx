@@ -12,7 +12,7 @@ import { PersonAvatar } from './PersonAvatar';
 const CARD_WIDTH = 132;
 
 /** People who posted lately, for someone whose feed is still empty. */
-export function SuggestedPeople(): ReactElement | null {
+export function SuggestedPeople({ onFollow }: { onFollow: () => void }): ReactElement | null {
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
   const { items } = useList(peopleRoutes.list, { query: { limit: 8 } });
@@ -34,7 +34,7 @@ export function SuggestedPeople(): ReactElement | null {
                 </Text>
               </Column>
             </Tap>
-            <FollowButton person={person} />
+            <FollowButton person={person} onChanged={onFollow} />
           </Card>
         ))}
       </Rail>

@@ -31,6 +31,7 @@ function OpenChat({ conversation, user }: { conversation: Conversation; user: Me
     { skip: canSend || !peer },
   );
   const blocked = closedWith.data?.blocked ?? false;
+  const writable = canSend && !user.suspended;
   const openSubject = (): void => {
     if (kind !== 'direct') openLink(`pargar://${subjects[kind].path}/${subjectId}`);
   };
@@ -61,8 +62,8 @@ function OpenChat({ conversation, user }: { conversation: Conversation; user: Me
       }
     >
       {kind === 'job' && <AdStrip title={title ?? ''} onPress={openSubject} />}
-      <MessageList {...thread} named={!isBetweenTwo(kind)} />
-      {canSend && !user.suspended ? (
+      <MessageList {...thread} named={!isBetweenTwo(kind)} writable={writable} />
+      {writable ? (
         <Composer conversationId={id} />
       ) : (
         <Column pad={12} gap={8}>

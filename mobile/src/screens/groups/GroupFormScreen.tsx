@@ -64,7 +64,7 @@ function GroupForm({ group }: { group?: Group }): ReactElement {
       />
       {!group && (
         <FieldFrame label={words.kind} hint={words.kindHint}>
-          <Column role="radiogroup" aria-label={words.kind}>
+          <Column role="radiogroup" aria-label={words.kind} padX={8}>
             {[false, true].map((isPublic) => (
               <OptionRow
                 key={String(isPublic)}

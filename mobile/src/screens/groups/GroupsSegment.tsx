@@ -1,6 +1,13 @@
 import { groupRoutes } from '@pargar/contract';
 import { type ReactElement, useState } from 'react';
-import { Button, ChoiceChips, Column, type EmptyStateProps, PagedList, Row } from '../../components/common';
+import {
+  ChoiceChips,
+  Column,
+  type EmptyStateProps,
+  IconButton,
+  PagedList,
+  Row,
+} from '../../components/common';
 import { GroupCard } from '../../components/groups/GroupCard';
 import { SearchBar } from '../../components/search/SearchBar';
 import { useSettledQuery } from '../../components/search/useSettledQuery';
@@ -47,24 +54,20 @@ export function GroupsSegment(): ReactElement {
       empty={empty}
       header={
         <>
-          <SearchBar
-            value={text}
-            onChange={setText}
-            placeholder={words.search}
-            correctedQuery={found.firstPage?.correctedQuery}
-          />
-          <Row gap={8}>
+          <Row gap={8} align="start">
             <Column flex>
-              <ChoiceChips
-                label={words.scope}
-                hideLabel
-                options={user ? scopes : scopes.slice(1)}
-                value={scope}
-                onChange={choose}
+              <SearchBar
+                value={text}
+                onChange={setText}
+                placeholder={words.search}
+                correctedQuery={found.firstPage?.correctedQuery}
               />
             </Column>
-            <Button {...create} variant="link" icon="add" />
+            <IconButton {...create} variant="filled" icon="add" />
           </Row>
+          {user && (
+            <ChoiceChips label={words.scope} hideLabel options={scopes} value={scope} onChange={choose} />
+          )}
         </>
       }
     />

@@ -24,7 +24,6 @@ export function FeedSegment(): ReactElement {
     feed.status === 'ready' && !feed.hasMore && feed.items.every(({ authorId }) => authorId === user?.id);
   // The suggestions outlast the first follow, so that a second can be made.
   const [welcomedId, setWelcomedId] = useState<string>();
-  if (isNewcomer && welcomedId !== user?.id) setWelcomedId(user?.id);
 
   const [chosen, setChosen] = useState<(typeof sources)[number]['value']>();
   const source = user ? (chosen ?? (isNewcomer ? 'everyone' : 'followed')) : 'everyone';
@@ -47,7 +46,9 @@ export function FeedSegment(): ReactElement {
             </Column>
             <Button {...compose} small icon="add" />
           </Row>
-          {user && welcomedId === user.id && <SuggestedPeople />}
+          {user && (isNewcomer || welcomedId === user.id) && (
+            <SuggestedPeople onFollow={() => setWelcomedId(user.id)} />
+          )}
           {user && (
             <ChoiceChips
               label={words.source}
