@@ -125,6 +125,15 @@ export function placeByOrder(rows: Line[], columns: Column[], isNumber: IsNumber
   // Too few numbers go to the columns that cannot do without one.
   const needed = free.filter(({ spec }) => !spec.optional && spec.default === undefined);
   const takers = bare.length <= needed.length ? needed : free;
+  // In «دیوار ۱ ۲۳ ۲٫۲» the ۱ may end the name, and an optional column would hide that it is one number too many.
+  const afterFreeName = wordColumns[0]?.spec.optional && bare[0] === (words[0] ?? NaN) + 1;
+  const counts = columnOf(rows, bare[0] ?? 0).every((cell) => /^[1-9۱-۹١-٩]$/.test(cell));
+  if (takers === free && afterFreeName && counts) {
+    refuseLine(
+      rows[0]?.number ?? 1,
+      'معلوم نیست عدد اول بخشی از نام است یا نه. آن را بردارید یا سرستون بگذارید.',
+    );
+  }
   const pair = (wanted: Column[], found: number[]): Placed[] =>
     found.flatMap((index, order) => (wanted[order] ? [{ ...wanted[order], index }] : []));
   return [...pair(wordColumns, words), ...byUnit, ...pair(takers, bare)];

@@ -69,5 +69,6 @@ export const cases: Case[] = [
   ...reads(surfaces, ['دیوار 23  2.326 outside'], {
     'U in kilocalories': 'جدار\tمساحت\tU (kcal/h.m2.C)\nدیوار\t23 متر مربع\t2',
   }),
+  refuses('a number that may belong to the name', surfaces, 'دیوار ۱ ۲۳ ۲٫۲', /بخشی از نام/),
   refuses('a heading in another unit', surfaces, 'جدار\tمساحت (ft2)\tU\nدیوار\t23\t2', /^سطر ۱: واحد «ft2»/),
 ];
