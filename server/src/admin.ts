@@ -26,7 +26,7 @@ await runCommand(async () => {
     throw new SetupError(`"${typed}" is neither an e-mail address nor an Iranian mobile number.`);
   }
 
-  const database = openDatabase(readSettings(loadEnvironment()).databaseUrl);
+  const database = openDatabase(readSettings(loadEnvironment()));
   await migrate(database);
   const ctx = { db: database.db, clock: createClock() };
   const user = await (role === 'moderator' ? ensureAccount(ctx, contact) : findAccount(ctx, contact));

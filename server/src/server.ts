@@ -41,7 +41,7 @@ export async function startServer({
   modules = allModules,
   worker = true,
 }: ServerParts): Promise<RunningServer> {
-  const database = openDatabase(settings.databaseUrl);
+  const database = openDatabase(settings);
   let app: FastifyInstance | undefined;
   let runner: Runner | undefined;
   let stopped: Promise<void> | undefined;
@@ -66,7 +66,7 @@ export async function startServer({
       throw new SetupError(`Cannot listen (${error.message}): check HOST and PORT.`);
     });
     const tasks = modules.flatMap((module) => module.tasks ?? []);
-    if (worker) runner = await startWorker(ctx, database.pool, tasks);
+    if (worker) runner = await startWorker(ctx, tasks);
     return { url, ctx, pool: database.pool, stop: () => (stopped ??= stop()) };
   } catch (error) {
     await stop();

@@ -16,6 +16,7 @@ test.each([
   [{ SECRET: 'short' }, 'SECRET must be at least 32 random characters.'],
   [{ PORT: 'eighty' }, 'PORT must be a port number.'],
   [{ PORT: '70000' }, 'PORT must be a port number.'],
+  [{ DATABASE_CONNECTIONS: '2' }, 'DATABASE_CONNECTIONS must be a whole number, 5 or more.'],
   [{ DATABASE_URL: 'mysql://db' }, 'DATABASE_URL must be a postgres:// address.'],
   [{ SMTP_URL: 'mail.example.ir:25' }, 'SMTP_URL must be an smtp:// or smtps:// address.'],
   [{ TRUST_PROXY: 'true' }, "TRUST_PROXY must be the proxy's addresses"],

@@ -13,6 +13,8 @@ const webAddress = z.url({ protocol: /^https?$/, ...must('an http:// or https://
 
 const variables = z.object({
   DATABASE_URL: z.string(must('a postgres:// address')).regex(/^postgres(ql)?:\/\//),
+  // One only listens, and tasks may hold three.
+  DATABASE_CONNECTIONS: z.coerce.number(must('a whole number, 5 or more')).int().min(5).default(12),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(must('a port number')).int().min(0).max(65535).default(3000),
   PUBLIC_URL: webAddress,
@@ -35,6 +37,7 @@ const variables = z.object({
 
 export interface Settings {
   databaseUrl: string;
+  databaseConnections: number;
   host: string;
   port: number;
   /** Where phones and browsers reach this server, without a closing slash. */
@@ -71,6 +74,7 @@ export function readSettings(environment: Environment): Settings {
 
   return {
     databaseUrl: env.DATABASE_URL,
+    databaseConnections: env.DATABASE_CONNECTIONS,
     host: env.HOST,
     port: env.PORT,
     publicUrl: env.PUBLIC_URL.replace(/\/$/, ''),

@@ -1,60 +1,45 @@
-import { describe, expect, test } from 'vitest';
-import { modules } from '../../server/src/modules';
+import type { Route } from '@pargar/contract';
+import { expect, test } from 'vitest';
 import { type Caller, callers, type Expectation } from './support/access';
+import { expectations, expectationsOf, nameOf, servedRoutes, setScene } from './support/scenes';
 import { serverForFile } from './support/serverForFile';
-
-// Each area states its own in access/<area>.ts.
-const expectations = Object.values(
-  import.meta.glob<Expectation[]>('./access/*.ts', { eager: true, import: 'expectations' }),
-).flat();
-
-// The server refuses to start with a route that is not in this table.
-const routes = modules.flatMap((module) => module.routes.map(({ route }) => route));
-const nameOf = ({ method, path }: Expectation['route']) => `${method} ${path}`;
 
 const server = await serverForFile();
 
 test('every route has an expectation, and every expectation a route', () => {
-  expect(new Set(expectations.map(({ route }) => nameOf(route)))).toEqual(new Set(routes.map(nameOf)));
+  expect(new Set(expectations.map(({ route }) => nameOf(route)))).toEqual(new Set(servedRoutes.map(nameOf)));
 });
 
-describe.each(routes)('$method $path', (route) => {
-  async function outcomeFor(who: Caller, arrange: Expectation['arrange']) {
-    const [owner, team, moderator] = await Promise.all([
-      server.signIn(),
-      server.signIn('team'),
-      server.signIn('moderator'),
-    ]);
-    const suspended = { guest: owner, member: owner, team, moderator }[route.access];
-    const caller =
-      who === 'stranger'
-        ? await server.signIn()
-        : { guest: undefined, owner, suspended, team, moderator }[who];
-    const input = await arrange?.({ server, owner, team, moderator, caller });
-    if (who === 'suspended') {
-      await server.db
-        .updateTable('users')
-        .set({ suspendedAt: server.clock.iso() })
-        .where('id', '=', suspended.id)
-        .execute();
-    }
-    const response = await (caller ?? server.guest).send(route, input);
+const setSuspendedAt = ({ id }: { id: string }, suspendedAt: string | null) =>
+  server.db.updateTable('users').set({ suspendedAt }).where('id', '=', id).execute();
+
+/** A scene serves caller after caller, until a write succeeds. */
+async function outcomesOf(route: Route, expectation: Expectation, inOrder: Caller[]) {
+  const outcomes: Record<string, string> = {};
+  let scene: Awaited<ReturnType<typeof setScene>> | undefined;
+  for (const who of inOrder) {
+    if (!scene?.suitsAnyCaller) scene = await setScene(server, route, expectation, who);
+    const { people, input } = scene;
+    if (who === 'suspended') await setSuspendedAt(people.suspended, server.clock.iso());
+    const response = await (people[who] ?? server.guest).send(route, input);
     const text = await response.text();
-    return response.status < 400 ? 'ok' : JSON.parse(text).code;
+    outcomes[who] = response.status < 400 ? 'ok' : JSON.parse(text).code;
+    if (who === 'suspended') await setSuspendedAt(people.suspended, null);
+    if (outcomes[who] === 'ok' && route.method !== 'GET') scene = undefined;
   }
+  return outcomes;
+}
 
-  const stated = expectations.filter((expectation) => nameOf(expectation.route) === nameOf(route));
-
-  test('answers each caller as expected', async () => {
-    expect(stated).not.toEqual([]);
-    for (const { outcomes, arrange } of stated) {
+test.each(servedRoutes.map((route) => [nameOf(route), route] as const))(
+  '%s answers each caller as expected',
+  async (_, route) => {
+    expect(expectationsOf(route)).not.toEqual([]);
+    for (const expectation of expectationsOf(route)) {
+      const { outcomes } = expectation;
       const staysOpen = route.access === 'guest' || (route.access === 'member' && route.method === 'GET');
-      const actual: Record<string, string> = {};
-      for (const who of callers) actual[who] = await outcomeFor(who, arrange);
-      expect(actual).toEqual({
-        suspended: staysOpen ? outcomes.owner : 'account_suspended',
-        ...outcomes,
-      });
+      const expected = { suspended: staysOpen ? outcomes.owner : 'account_suspended', ...outcomes };
+      const refusedFirst = callers.toSorted((a, b) => +(expected[a] === 'ok') - +(expected[b] === 'ok'));
+      expect(await outcomesOf(route, expectation, refusedFirst)).toEqual(expected);
     }
-  });
-});
+  },
+);

@@ -120,7 +120,14 @@ test('a thread fetches the messages whose events were lost', async () => {
   const other = await connectSocket(server, reza);
   for (const text of ['یک', 'دو', 'سه', 'چهار']) await other.say(id, text);
   await eventually(() => expect(thread.pages()![0]!.items.map(({ seq }) => seq)).toEqual([4, 3, 2, 1]));
-  expect([...phone.device.notifications.tray.values()]).toMatchObject([{ title: 'رضا', body: 'چهار' }]);
+  const { tray } = phone.device.notifications;
+  expect([...tray.values()]).toMatchObject([{ title: 'رضا', body: 'چهار' }]);
+
+  const [shown] = tray.values();
+  const heardAgain = new Promise((resolve) => app.link.on('message:new', resolve));
+  await other.say(id, 'چهار', { clientId: thread.pages()![0]!.items[0]!.clientId });
+  await heardAgain;
+  expect([...tray.values()][0]).toBe(shown);
 
   await app.signOut();
   expect(phone.device.notifications.tray.size).toBe(0);

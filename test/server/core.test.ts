@@ -50,6 +50,7 @@ const remind = defineTask({
   payload: z.object({ title: z.string() }),
   run: async (_ctx, { title }) => void ran.push(title),
 });
+const circular = defineTask({ ...remind, name: 'circular', bulk: true });
 const daily = defineTask({ name: 'daily', every: 'day', run: async () => void ran.push('daily') });
 let beforeCommit = async (_ctx: Context) => {};
 
@@ -57,7 +58,7 @@ const server = await serverForFile({
   env: { LOG_LEVEL: 'silent' },
   extraModules: [
     {
-      tasks: [remind, daily],
+      tasks: [remind, circular, daily],
       routes: [
         serve(routes.list, (ctx, { query }) =>
           keysetPage(notesOf(ctx).selectFrom('notes').selectAll().$castTo<z.infer<typeof note>>(), query, [
@@ -183,6 +184,13 @@ test('deferred and scheduled work runs when it is due', async () => {
   await server.runDueTasks();
   expect(ran).toContain('daily');
   expect(await server.db.selectFrom('rateLimits').selectAll().execute()).toEqual([]);
+});
+
+test('bulk work lets every other task go first', async () => {
+  await enqueue(server.ctx, circular, { title: 'circular' });
+  await enqueue(server.ctx, remind, { title: 'urgent' });
+  await server.runDueTasks();
+  expect(ran.slice(-2)).toEqual(['urgent', 'circular']);
 });
 
 describe('a list', async () => {

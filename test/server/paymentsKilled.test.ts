@@ -1,7 +1,6 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { orderRoutes } from '@pargar/contract';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { startServerProcess } from '../../dev/serverProcess';
 import { MINUTE } from '../../server/src/clock';
 import { ordersModule } from '../../server/src/modules/orders/routes';
 import { shopForFile } from './support/shop';
@@ -9,14 +8,8 @@ import { shopForFile } from './support/shop';
 const { server, startPurchase, holdAnswer, expectBooksToBalance } = await shopForFile();
 
 test('a process killed after the bank moved money, and before it recorded that, loses nothing', async () => {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    env: { ...server.environment, LOG_LEVEL: 'info' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const { url, child, exited } = await startServerProcess(server.environment);
   onTestFinished(() => void child.kill('SIGKILL'));
-  let log = '';
-  child.stdout.on('data', (chunk) => (log += chunk));
-  const [, url] = await vi.waitUntil(() => /listening at (http:[^"]+)/.exec(log), { timeout: 200_000 });
 
   const [sold, cancelled] = [await startPurchase(), await startPurchase()];
   await cancelled.buyer.call(orderRoutes.cancel, { params: cancelled.order });
@@ -29,7 +22,7 @@ test('a process killed after the bank moved money, and before it recorded that, 
   const cutOff = sold.comeBack(url).catch(() => undefined);
   await verification.asked;
   child.kill('SIGKILL');
-  await Promise.all([once(child, 'exit'), cutOff]);
+  await Promise.all([exited, cutOff]);
 
   expect([sold.atBank.state, (await sold.read()).status]).toEqual(['verified', 'pending_payment']);
   expect([cancelled.atBank.state, (await cancelled.read()).refunds[0]!.status]).toEqual(['refunded', 'due']);

@@ -1,23 +1,24 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo, Server } from 'node:net';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { buffer, json } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { accountRoutes } from '@pargar/contract';
+import pg from 'pg';
 import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createThrowawayDatabase } from '../../dev/database';
 import { createClient } from '../../dev/apiClient';
+import { builtFile, startServerProcess } from '../../dev/serverProcess';
 
 // The built server, as an operator runs it: real SMTP, the real SMS adapter and no fake.
 const run = promisify(execFile);
-await run('npm', ['run', 'build']);
 
 async function portOf(server: Server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -66,16 +67,13 @@ afterAll(async () => {
   await Promise.all([database.drop(), rm(cwd, { recursive: true })]);
 });
 
-const [main, admin] = [resolve('server/dist/main.js'), resolve('server/dist/admin.js')];
+const [main, admin] = [builtFile('main.js'), builtFile('admin.js')];
 const patiently = { timeout: 100_000 };
 
 async function start() {
-  const child = spawn(process.execPath, [main], { cwd, env, stdio: ['ignore', 'pipe', 'inherit'] });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  const exited = once(child, 'close');
   let log = '';
-  child.stdout.on('data', (chunk) => (log += chunk));
-  const url = await vi.waitUntil(() => /listening at (http:[^"]+)/.exec(log)?.[1], patiently);
+  const { url, child, exited } = await startServerProcess(env, { cwd, onLog: (text) => (log += text) });
+  onTestFinished(() => void child.kill('SIGKILL'));
   return { child, exited, guest: createClient(url), log: () => log };
 }
 
@@ -129,6 +127,7 @@ test('two processes start together, share sign-in, log no secret and stop cleanl
 test.each([
   [[main], { SECRET: '' }, /^SECRET is not set: .*\n$/],
   [[main], { DATABASE_URL: `${database.url}_absent` }, /^Cannot open the database .*check DATABASE_URL\.\n$/],
+  [[main], { MEDIA_DIR: 'sms.json' }, /^Cannot store files .*check MEDIA_DIR\.\n$/],
   [[admin, 'grant-moderator', 'nobody'], {}, /^"nobody" is neither .*\n$/],
   [[admin, 'revoke-moderator', 'nobody@example.com'], {}, /is not a moderator\.\n$/],
 ])('a fault in the set-up is told in one line (case %#)', async (args, change, message) => {
@@ -136,4 +135,16 @@ test.each([
     code: 1,
     stderr: expect.stringMatching(message),
   });
+});
+
+test('a release refuses a database that a newer one has migrated', async () => {
+  const grant = () => run(process.execPath, [admin, 'grant-moderator', 'mina@example.com'], { cwd, env });
+  await grant();
+  const pool = new pg.Pool({ connectionString: database.url });
+  onTestFinished(async () => {
+    await pool.query(`delete from kysely_migration where name = '999-later'`);
+    await pool.end();
+  });
+  await pool.query(`insert into kysely_migration values ('999-later', $1)`, [new Date().toISOString()]);
+  await expect(grant()).rejects.toMatchObject({ stderr: expect.stringMatching(/^A newer release .*\n$/) });
 });

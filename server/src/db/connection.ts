@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../clock';
+import type { Settings } from '../settings';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -18,15 +19,22 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
 
-export function openDatabase(url: string): Database {
+const sessionSettings = [
+  // PostgreSQL compiles a query by its estimated cost, even of parts that never run. That takes longer than any of ours.
+  'jit=off',
+  // A machine that dies without closing its connections would keep its locks for hours.
+  'idle_in_transaction_session_timeout=60s',
+];
+
+export function openDatabase({ databaseUrl, databaseConnections }: Settings): Database {
   const pool = new pg.Pool({
-    connectionString: url,
+    connectionString: databaseUrl,
     types,
-    max: 12,
+    max: databaseConnections,
     connectionTimeoutMillis: 15 * SECOND,
     keepAlive: true,
-    // PostgreSQL compiles a query by its estimated cost, even of parts that never run. That takes longer than any of ours.
-    options: '-c jit=off',
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    options: sessionSettings.map((setting) => `-c ${setting}`).join(' '),
   });
   // A cut connection fails its own query and leaves the pool. Unheard, it would also end the process.
   const ignore = (): void => undefined;

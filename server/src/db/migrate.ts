@@ -27,6 +27,9 @@ export async function migrate({ db, pool }: Database): Promise<void> {
     await runMigrations({ pgPool: pool });
     const provider = { getMigrations: async () => steps };
     const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+    if (/executed migration .* is missing/.test(String(error))) {
+      throw new SetupError('A newer release has migrated this database: run that one, or restore a backup.');
+    }
     if (error) throw error;
   } finally {
     // Closing the connection frees the lock, whatever went wrong.

@@ -15,7 +15,7 @@ export interface MailGateway {
   send(mail: Mail): Promise<void>;
 }
 
-// Short enough that the app, which waits 20 s, hears of a failure.
+// Nodemailer's own are minutes long, and someone is waiting for their code.
 const timeouts = { connectionTimeout: 5 * SECOND, greetingTimeout: 5 * SECOND, socketTimeout: 10 * SECOND };
 
 export function createSmtpGateway({ smtpUrl, mailFrom }: Settings): MailGateway {

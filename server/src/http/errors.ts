@@ -19,9 +19,10 @@ export function found<T>(row: T | null | undefined, what: string): T {
   return row;
 }
 
-// Connection lost, deadlock, out of resources, shut down or timed out: the same request may succeed later.
-const passingSqlFault = /^(08|40|53|57)/;
-const lostConnection = /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|not queryable|trying to connect/;
+// Connection lost, standby, deadlock, out of resources, shut down or timed out: the same request may succeed later.
+const passingSqlFault = /^(08|25006|25P03|40|53|57)/;
+const lostConnection =
+  /ECONN|EPIPE|ETIMEDOUT|UNREACH|ENOTFOUND|EAI_AGAIN|Connection terminated|not queryable|trying to connect/;
 
 function expectedRefusal(error: unknown): ErrorReply | undefined {
   if (error instanceof ApiError) return { code: error.code, message: error.message, ...error.details };

@@ -40,6 +40,15 @@ export async function limitRate(ctx: Context, limit: RateLimit, subject: string)
   throw new ApiError(limit.code ?? 'rate_limited', message, { retryAfterSec });
 }
 
+/** Takes back one use, of something that did not happen after all. */
+export async function refundRate(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
+  await ctx.db
+    .updateTable('rateLimits')
+    .set({ used: sql`used - 1` })
+    .where('key', '=', keyOf(ctx, limit, subject))
+    .execute();
+}
+
 export async function resetRate(ctx: Context, limit: RateLimit, subject: string): Promise<void> {
   await ctx.db
     .deleteFrom('rateLimits')

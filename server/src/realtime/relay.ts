@@ -4,40 +4,41 @@ import type pg from 'pg';
 import type { Server } from 'socket.io';
 import type { Context } from '../context';
 
-const CHANNEL_PREFIX = 'socket.io';
 const MISSED: ServerEventName = 'events:missed';
 
 /**
  * Links this process's sockets to the others' through PostgreSQL. What is sent while a connection is cut is lost,
- * so the sockets are then told to catch up. The adapter reports no recovery; the sign of one is the next thing
- * heard on its channel, at the latest its own heartbeat.
+ * so the sockets are then told to catch up, and `onGap` is called. The adapter reports no recovery; the sign of one
+ * is the next thing heard on its channel, at the latest its own heartbeat.
  */
-export function relayThroughDatabase(io: Server, pool: pg.Pool, log: Context['log']): void {
-  const watched = new WeakSet<pg.PoolClient>();
-  let listener: pg.PoolClient | undefined;
-  let everCut = false;
+export function relayThroughDatabase(
+  io: Server,
+  pool: pg.Pool,
+  log: Context['log'],
+  onGap: () => void,
+): void {
+  let wasDeaf = false;
   let eventDropped = false;
 
-  function onHeard(connection: pg.PoolClient): void {
+  function onHeard(): void {
+    if (!eventDropped && !wasDeaf) return;
     // An event that we could not pass on is missing in every process; one that we did not hear, only in ours.
-    if (eventDropped) io.emit(MISSED, {});
-    else if (everCut && connection !== listener) io.local.emit(MISSED, {});
-    eventDropped = false;
-    listener = connection;
+    (eventDropped ? io : io.local).emit(MISSED, {});
+    eventDropped = wasDeaf = false;
+    onGap();
   }
 
-  pool.on('acquire', (connection) => {
-    if (watched.has(connection)) return;
-    watched.add(connection);
-    connection.on('error', () => (everCut = true));
-    connection.on('notification', ({ channel }) => {
-      if (channel.startsWith(CHANNEL_PREFIX)) onHeard(connection);
+  async function lendListener(): Promise<pg.PoolClient> {
+    const listener = await pool.connect();
+    return listener.on('notification', onHeard).once('end', () => {
+      wasDeaf = true;
+      // The adapter takes another without returning this one, so each cut would shrink the pool for good.
+      listener.release(true);
     });
-  });
+  }
 
   io.adapter(
-    createAdapter(pool, {
-      channelPrefix: CHANNEL_PREFIX,
+    createAdapter({ query: pool.query.bind(pool), connect: lendListener } as pg.Pool, {
       payloadThreshold: 7000,
       errorHandler(err) {
         eventDropped = true;

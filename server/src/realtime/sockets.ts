@@ -1,8 +1,10 @@
 import { limits } from '@pargar/contract';
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type pg from 'pg';
 import type { Server, Socket } from 'socket.io';
+import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import { checkAccess, type SignedInUser, userOfToken } from '../http/access';
 import { ApiError, toErrorReply } from '../http/errors';
@@ -21,6 +23,7 @@ async function userOf(ctx: Context, socket: Socket): Promise<SignedInUser> {
 async function admit(ctx: Context, socket: Socket, next: (refusal?: Error) => void): Promise<void> {
   try {
     const user = await userOf(ctx, socket);
+    socket.data.tokenHash = user.tokenHash;
     await socket.join([user.id, user.tokenHash]);
     next();
   } catch (error) {
@@ -58,6 +61,23 @@ function listen(ctx: Context, socket: Socket, events: ServedEvent[]): void {
   });
 }
 
+/** Word of a sign-out can be lost between processes, and its sockets would go on getting messages. */
+async function closeEndedSessions({ db, log }: Context, io: Server): Promise<void> {
+  const sockets = [...io.sockets.sockets.values()];
+  if (sockets.length === 0) return;
+  try {
+    const sessions = await db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('tokenHash', '=', sql<string>`any(${sockets.map(({ data }) => data.tokenHash)})`)
+      .execute();
+    const open = new Set(sessions.map(({ tokenHash }) => tokenHash));
+    for (const socket of sockets) if (!open.has(socket.data.tokenHash)) socket.disconnect(true);
+  } catch (err) {
+    log.warn({ err }, 'the sessions of open sockets were not checked');
+  }
+}
+
 /** Serves Socket.IO on the app's own port, and links it to the other processes through PostgreSQL. */
 export function attachSockets(
   app: FastifyInstance,
@@ -66,10 +86,15 @@ export function attachSockets(
   pool: pg.Pool,
   events: ServedEvent[],
 ): void {
-  relayThroughDatabase(io, pool, ctx.log);
+  const checkSessions = (): void => void closeEndedSessions(ctx, io);
+  const checking = setInterval(checkSessions, MINUTE).unref();
+  relayThroughDatabase(io, pool, ctx.log, checkSessions);
   // WebSocket only: long polling would need each client pinned to one process.
   io.attach(app.server, { transports: ['websocket'], maxHttpBufferSize: limits.jsonBytes });
   io.use((socket, next) => void admit(ctx, socket, next));
   io.on('connection', (socket) => listen(ctx, socket, events));
-  app.addHook('preClose', () => io.close());
+  app.addHook('preClose', () => {
+    clearInterval(checking);
+    return io.close();
+  });
 }

@@ -8,6 +8,8 @@ export interface Task<Payload> {
   payload?: z.ZodType<Payload>;
   /** Also runs by itself, in one of the processes. `day` is 08:00 in Tehran. */
   every?: 'minute' | 'hour' | 'day';
+  /** Comes by the thousand and waits on a gateway, so every other task goes first. */
+  bulk?: true;
   /** Runs outside any transaction. */
   run(ctx: Context, payload: Payload): Promise<void>;
 }
@@ -34,7 +36,7 @@ export async function enqueue<Payload>(
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
-      ${task.name}, ${JSON.stringify(payload ?? {})}::json,
+      ${task.name}, ${JSON.stringify(payload ?? {})}::json, priority := ${task.bulk ? 1 : 0},
       run_at := ${runAt ?? null}, job_key := ${key === undefined ? null : `${task.name}:${key}`}
     )`.execute(db);
 }

@@ -1,10 +1,23 @@
-import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
-import type pg from 'pg';
+import { type CronItem, Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { DAY, HOUR } from '../clock';
 import type { Context } from '../context';
 import type { AnyTask } from './task';
 
-// In UTC.
-const schedules = { minute: '* * * * *', hour: '7 * * * *', day: '30 4 * * *' };
+const TASKS_AT_ONCE = 3;
+
+// In UTC. A run that was missed within `backfillPeriod`, while the server or the database was down, is made up for.
+const schedules = {
+  minute: { match: '* * * * *', backfillPeriod: 0 },
+  hour: { match: '7 * * * *', backfillPeriod: HOUR },
+  day: { match: '30 4 * * *', backfillPeriod: DAY },
+};
+
+function scheduleOf({ name, every }: AnyTask): CronItem[] {
+  if (!every) return [];
+  const { match, backfillPeriod } = schedules[every];
+  // With a key, a run replaces one that still waits, so that none pile up behind a fault.
+  return [{ task: name, match, options: { backfillPeriod, jobKey: name } }];
+}
 
 export function taskListOf(ctx: Context, tasks: AnyTask[]): TaskList {
   return Object.fromEntries(
@@ -12,15 +25,15 @@ export function taskListOf(ctx: Context, tasks: AnyTask[]): TaskList {
   );
 }
 
-export function startWorker(ctx: Context, pgPool: pg.Pool, tasks: AnyTask[]): Promise<Runner> {
+export function startWorker(ctx: Context, tasks: AnyTask[]): Promise<Runner> {
   return run({
-    pgPool,
-    concurrency: 3,
+    // A pool of its own: ours gives instants as text, with which it would never see that a run was missed.
+    connectionString: ctx.settings.databaseUrl,
+    maxPoolSize: TASKS_AT_ONCE,
+    concurrency: TASKS_AT_ONCE,
     noHandleSignals: true,
     taskList: taskListOf(ctx, tasks),
-    parsedCronItems: parseCronItems(
-      tasks.flatMap(({ name, every }) => (every ? [{ task: name, match: schedules[every] }] : [])),
-    ),
+    parsedCronItems: parseCronItems(tasks.flatMap(scheduleOf)),
     logger: new Logger(({ taskIdentifier }) => (level, message) => {
       const write = level === 'error' ? 'error' : level === 'warning' ? 'warn' : 'debug';
       ctx.log[write]({ task: taskIdentifier }, message);

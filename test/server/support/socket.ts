@@ -1,6 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import type { ChatMessage, ErrorReply, ServerEvent, ServerEventName } from '@pargar/contract';
+import {
+  type ChatMessage,
+  chatRoutes,
+  type ClientEventName,
+  type ErrorReply,
+  type ServerEvent,
+  type ServerEventName,
+} from '@pargar/contract';
 import { io } from 'socket.io-client';
+import type { Person } from './testServer';
+
+/** For each event, makes what `owner` needs in order to send it to `peer`, and gives its payload. */
+export const validEvents: Record<ClientEventName, (owner: Person, peer: Person) => Promise<object>> = {
+  async 'message:send'(owner, peer) {
+    const { id } = await owner.call(chatRoutes.open, { body: { userId: peer.id } });
+    return { conversationId: id, text: 'سلام', clientId: randomUUID() };
+  },
+};
 
 /** A connected socket that keeps every event it gets. It ends with its server. Rejects if it is refused. */
 export async function connectSocket({ url }: { url: string }, { token }: { token?: unknown }) {

@@ -32,6 +32,8 @@ export function createChat(core: CoreServices, link: Link): Chat {
     liveList(store, chatRoutes.messages, { params: { id } });
   const recount = (): Promise<{ count: number } | undefined> => refetchReply(store, chatRoutes.unread, {});
   let watchedId: string | null = null;
+  /** An event can come twice or late, and must then raise no notification. */
+  const lastHeardSeq = new Map<string, number>();
 
   const listed = (id: string, pages = chats.pages()): Conversation | undefined =>
     pages?.flatMap(({ items }) => items).find((each) => each.id === id);
@@ -86,7 +88,9 @@ export function createChat(core: CoreServices, link: Link): Chat {
 
   function receive({ conversationTitle, ...message }: ServerEvent<'message:new'>): void {
     const id = message.conversationId;
-    if (isNews(message)) {
+    const isLatest = message.seq > (lastHeardSeq.get(id) ?? 0);
+    if (isLatest) lastHeardSeq.set(id, message.seq);
+    if (isLatest && isNews(message)) {
       if (!listed(id)?.unread) void recount();
       const notice = messageNotice(message, conversationTitle);
       void device.notifications.show({ id, channel: 'chat', link: `pargar://chats/${id}`, ...notice });

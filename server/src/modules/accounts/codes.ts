@@ -3,7 +3,7 @@ import { type CodeSent, type Contact, limits } from '@pargar/contract';
 import { DAY, HOUR, SECOND } from '../../clock';
 import { type Context, transaction } from '../../context';
 import { ApiError } from '../../http/errors';
-import { limitRate, type RateLimit, resetRate } from '../../http/rateLimit';
+import { limitRate, type RateLimit, refundRate, resetRate } from '../../http/rateLimit';
 import { keyedHash } from '../../keyedHash';
 import { codeMail, codeSms } from './messages';
 
@@ -13,6 +13,11 @@ const dailySends: RateLimit = { name: 'daily codes to one recipient', max: 20, p
 // Loose, because a whole campus shares one address.
 const addressSends: RateLimit = { name: 'codes from one address', max: 600, perMs: HOUR };
 const wrongTries: RateLimit = { name: 'wrong codes', max: 20, perMs: DAY };
+
+/** The app waits 20 s for any answer, and must hear of a failure before that. */
+const SENDING_DEADLINE = 15 * SECOND;
+/** A gateway that fails sooner has refused the message. One that timed out may still deliver it. */
+const REFUSED_WITHIN = 5 * SECOND;
 
 export interface CodeTarget {
   contact: Contact;
@@ -34,6 +39,13 @@ function senderFor(
   if (!target.contact.phone) return (code) => mail.send(codeMail(to, code, purpose));
   if (!sms) throw new ApiError('sms_not_set_up', 'This server sends no SMS: use an e-mail address');
   return (code) => sms.send(codeSms(to, code, purpose));
+}
+
+function beforeDeadline(sending: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const deadline = setTimeout(() => reject(new Error('The gateway is too slow')), SENDING_DEADLINE);
+    void sending.then(resolve, reject).finally(() => clearTimeout(deadline));
+  });
 }
 
 /** Sends a new code, which replaces any earlier one. It goes out now, so that it never rests in the queue. */
@@ -58,11 +70,15 @@ export async function sendCode(ctx: Context, target: CodeTarget, ip: string): Pr
       .execute();
   });
 
+  const refusedBy = ctx.clock.iso(REFUSED_WITHIN);
   try {
-    await send(code);
+    await beforeDeadline(send(code));
   } catch (error) {
     ctx.log.error({ err: error }, 'a sign-in code was not sent');
     await resetRate(ctx, resends, recipient);
+    // Or those who keep trying through an outage would be locked out after it.
+    if (ctx.clock.iso() < refusedBy)
+      for (const limit of [dailySends, hourlySends]) await refundRate(ctx, limit, recipient);
     throw new ApiError('code_not_sent', 'The code could not be sent; try again shortly');
   }
   return { expiresInSec: limits.codeSeconds, resendInSec: limits.codeResendSeconds };

@@ -3,7 +3,7 @@ import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { MINUTE } from '../../clock';
 import { type Context, transaction } from '../../context';
 import type { Tables } from '../../db/tables';
-import { found } from '../../http/errors';
+import { ApiError, found } from '../../http/errors';
 import { keysetPage, mapPage } from '../../http/paging';
 import { limitRate, type RateLimit } from '../../http/rateLimit';
 import { push } from '../../realtime/push';
@@ -66,6 +66,18 @@ async function audienceOf(ctx: Context, conversation: ConversationRow, senderId:
   return found(userIds?.includes(senderId) ? userIds : null, 'conversation');
 }
 
+/** Refuses a sender who may not write here now, and otherwise resolves to their audience. */
+async function admitSender(ctx: Context, conversation: ConversationRow, senderId: string): Promise<string[]> {
+  const audience = await audienceOf(ctx, conversation, senderId);
+  if (conversation.pairKey) {
+    const peerId = audience.find((userId) => userId !== senderId);
+    if (!peerId) throw chatClosed();
+    await refuseIfBlocked(ctx, senderId, peerId);
+  }
+  await limitRate(ctx, sending, senderId);
+  return audience;
+}
+
 async function store(
   ctx: Context,
   senderId: string,
@@ -114,17 +126,15 @@ export function sendMessage(outer: Context, senderId: string, message: NewMessag
     const earlier = await selectMessages(ctx)
       .where((eb) => eb.and({ senderId, conversationId, clientId }))
       .executeTakeFirst();
-    if (earlier) return toMessage(ctx, earlier);
+    // The first try's process may have died between the commit and the push. A later message shows the gap; the
+    // last one has to be announced again.
+    if (earlier && earlier.seq < conversation.lastSeq) return toMessage(ctx, earlier);
 
-    const audience = await audienceOf(ctx, conversation, senderId);
-    if (conversation.pairKey) {
-      const peerId = audience.find((userId) => userId !== senderId);
-      if (!peerId) throw chatClosed();
-      await refuseIfBlocked(ctx, senderId, peerId);
-    }
-    await limitRate(ctx, sending, senderId);
-
-    const sent = toMessage(ctx, await store(ctx, senderId, conversation.lastSeq + 1, message));
+    const audience = await admitSender(ctx, conversation, senderId).catch((error: unknown) => {
+      if (earlier && error instanceof ApiError) return [];
+      throw error;
+    });
+    const sent = toMessage(ctx, earlier ?? (await store(ctx, senderId, conversation.lastSeq + 1, message)));
     push(ctx, audience, 'message:new', { ...sent, conversationTitle: conversation.title });
     return sent;
   });

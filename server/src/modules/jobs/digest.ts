@@ -9,6 +9,7 @@ import { unsubscribeUrl } from './unsubscribe';
 export const sendJobDigest = defineTask({
   name: 'sendJobDigest',
   payload: idParams,
+  bulk: true,
   async run(ctx, { id: userId }) {
     const matches = await ctx.db
       .selectFrom('jobAlerts')

@@ -5,6 +5,7 @@ import { type ServedRoute, serveRaw } from '../../http/serve';
 import type { Module } from '../../module';
 import { mediaUrl, toMediaFile, type Use } from './addresses';
 import { deliver } from './deliver';
+import { prepareStore } from './store';
 import { eraseFilesOf, removeFiles, sweepUploads } from './tasks';
 import { storeUpload } from './uploads';
 
@@ -19,7 +20,8 @@ function serveFile(path: `/${string}`, use: Use): ServedRoute {
 }
 
 export const mediaModule: Module = {
-  async setUp(app) {
+  async setUp(app, { settings }) {
+    await prepareStore(settings.mediaDir);
     await app.register(multipart);
   },
   routes: [

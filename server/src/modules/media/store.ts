@@ -1,5 +1,6 @@
-import { mkdir, opendir, rename, rm, stat } from 'node:fs/promises';
+import { access, constants, mkdir, opendir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { SetupError } from '../../settings';
 
 export const VARIANTS = ['original', 'thumb', 'preview'] as const;
 export type Variant = (typeof VARIANTS)[number];
@@ -10,6 +11,16 @@ export function storedPath(mediaDir: string, id: string, variant: Variant): stri
 }
 
 const incomingDir = (mediaDir: string): string => resolve(mediaDir, 'incoming');
+
+/** Stops the start if no upload could ever be stored. A full disk does not, since the rest still works. */
+export async function prepareStore(mediaDir: string): Promise<void> {
+  try {
+    await mkdir(incomingDir(mediaDir), { recursive: true });
+    await access(incomingDir(mediaDir), constants.W_OK);
+  } catch (error) {
+    if (!isDiskFull(error)) throw new SetupError(`Cannot store files (${String(error)}): check MEDIA_DIR.`);
+  }
+}
 
 /** Gives `work` a folder that nothing is served from, and removes it afterwards whatever happens. */
 export async function withStaging<T>(
@@ -55,5 +66,7 @@ export async function removeAbandonedStaging(mediaDir: string, before: Date): Pr
 }
 
 export function isDiskFull(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && (error.code === 'ENOSPC' || error.code === 'EDQUOT');
+  return (
+    error instanceof Error && 'code' in error && ['ENOSPC', 'EDQUOT', 'EFBIG'].includes(String(error.code))
+  );
 }
