@@ -1,19 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from './support/renderApp';
+import { renderApp, user } from './support/renderApp';
 import { pass, press, type } from './support/renderKit';
-
-const user = {
-  id: '00000000-0000-4000-8000-000000000001',
-  displayName: 'سارا نمونه',
-  avatarUrl: null,
-  bio: null,
-  role: 'member',
-  phone: '+989120000001',
-  email: null,
-  createdAt: '2027-01-08T09:00:00.000Z',
-  deletionRequested: false,
-  suspended: false,
-};
 
 it("draws every tab with React Native's own components, with no server", async () => {
   await renderApp();

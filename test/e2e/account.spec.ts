@@ -122,7 +122,7 @@ test('signing out warns of an unsent message and clears drafts, and About opens 
   await text(page, 'xcfem/xc').scrollIntoViewIfNeeded();
   await expect(text(page, 'Roham Hosseini')).toBeVisible();
   await inspect(page, 'about-credits');
-  await tap(page, /^پروانه‌های متن‌باز/);
+  await tap(page, /^مجوزهای متن‌باز/);
   await expect(text(page, 'axios')).toBeVisible();
   await inspect(page, 'licences');
   await page.getByRole('searchbox').last().fill('Jalaali');

@@ -127,7 +127,7 @@ test('an employer writes an ad, a moderator approves it, and a guest finds, shar
   await expect(text(guest, '۱ آگهی، مرتبط‌ترین')).toBeVisible();
   await card(guest, 'نقشه‌کش سازه').click();
   await tap(guest, /دربارهٔ پایاسازه/);
-  await expect(text(guest, 'آگهی‌های باز')).toBeVisible();
+  await expect(text(guest, 'آگهی‌های فعال')).toBeVisible();
   await inspect(guest, 'employer');
   await tap(guest, 'بازگشت');
   await tap(guest, 'اشتراک‌گذاری');
@@ -228,7 +228,7 @@ test('a guest filters, learns a skill, saves an ad for offline and is alerted to
     .toMatchObject([{ email: false }]);
   await inspect(page, 'job-alerts');
   await tap(page, /^حذف عمران/);
-  await tap(page, 'حذف شود');
+  await tap(page, 'حذف');
   await expect(text(page, 'جست‌وجویی ذخیره نکرده‌اید')).toBeVisible();
 
   // This ad was saved from its card, and has never been opened.
@@ -246,7 +246,7 @@ test('a guest filters, learns a skill, saves an ad for offline and is alerted to
   await expect(text(page, 'بسته‌شده')).toBeVisible();
   await inspect(page, 'saved-jobs');
   await follow(page, `pargar://jobs/${jobs[0]!.id}`);
-  await expect(text(page, 'این آگهی دیگر باز نیست')).toBeVisible();
+  await expect(text(page, 'این آگهی دیگر فعال نیست')).toBeVisible();
 });
 
 test('a guest applies, and follows the answers of an employer, who then closes, renews and copies', async ({
@@ -278,7 +278,7 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
   await addSkill(seeker, 'صورت‌وضعیت‌نویسی', 'صورت‌وضعیت‌نویسی');
   await inspect(seeker, 'career-profile');
   await tap(seeker, 'ذخیره');
-  await expect(button(seeker, 'فرستادن درخواست')).toBeVisible();
+  await expect(button(seeker, 'ارسال درخواست')).toBeVisible();
   await pickFiles(seeker, /^فایل رزومه: /, {
     name: 'رزومه.pdf',
     mimeType: 'application/pdf',
@@ -286,7 +286,7 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
   });
   await expect(text(seeker, /^(?!.*٪).*بارگذاری شد/)).toBeVisible();
   await inspect(seeker, 'apply');
-  await button(seeker, 'فرستادن درخواست').dblclick();
+  await button(seeker, 'ارسال درخواست').dblclick();
   await expect(seeker.getByRole('listitem', { name: /فرستاده شد/ })).toBeVisible();
 
   await expect(card(employer, ad.title)).toContainText('۲ درخواست تازه');
@@ -305,7 +305,7 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
   await choose(employer, 'دعوت به مصاحبه');
   await field(employer, 'پیام برای کارجو').fill('شنبه ساعت ۱۰ در دفتر');
   await inspect(employer, 'applicant-answer');
-  await tap(employer, 'فرستادن پاسخ');
+  await tap(employer, 'ارسال پاسخ');
   await expect(text(seeker, 'شنبه ساعت ۱۰ در دفتر')).toBeVisible();
   await inspect(seeker, 'application');
 
@@ -313,11 +313,11 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
   await card(employer, 'رضا').click();
   await tap(employer, 'پاسخ به درخواست');
   await choose(employer, 'رد درخواست');
-  await tap(employer, 'فرستادن پاسخ');
+  await tap(employer, 'ارسال پاسخ');
   await expect(text(employer, 'این بخش را پر کنید')).toBeVisible();
   await tap(employer, /^دلیل رد: /);
   await choose(employer, 'محل زندگی دور است');
-  await tap(employer, 'فرستادن پاسخ');
+  await tap(employer, 'ارسال پاسخ');
   await expect
     .poll(() => poster.call(applicantRoutes.get, { params: rival }))
     .toMatchObject({ rejectReason: 'distance' });

@@ -68,7 +68,7 @@ test('a translation is ordered, assigned, quoted, accepted, delivered and closed
   await field(team, 'قیمت پیشنهادی').fill('۱۲۰۰۰۰۰');
   await field(team, /^توضیح برای/).fill('با تایپ رابطه‌ها، در پنج روز کاری.');
   await inspect(team, 'service-quote');
-  await tap(team, 'فرستادن قیمت');
+  await tap(team, 'ارسال قیمت');
 
   await expect(text(customer, 'قیمت اعلام شد')).toBeVisible();
   await inspect(customer, 'service-quoted');
@@ -76,8 +76,8 @@ test('a translation is ordered, assigned, quoted, accepted, delivered and closed
   await expect(text(customer, '۱٬۲۰۰٬۰۰۰ تومان را می‌پذیرید؟')).toBeVisible();
   await tap(team, 'تغییر قیمت');
   await field(team, 'قیمت پیشنهادی').fill('۱۵۰۰۰۰۰');
-  await tap(team, 'فرستادن قیمت');
-  await expect(button(team, 'فرستادن قیمت')).toBeHidden();
+  await tap(team, 'ارسال قیمت');
+  await expect(button(team, 'ارسال قیمت')).toBeHidden();
   await tap(customer, 'می‌پذیرم');
   await expect(text(customer, 'تیم قیمت را عوض کرده است')).toBeVisible();
   await expect(text(customer, '۱٬۵۰۰٬۰۰۰')).toBeVisible();
@@ -98,7 +98,7 @@ test('a translation is ordered, assigned, quoted, accepted, delivered and closed
   await pickFiles(team, /^فایل‌های تحویلی: /, pdf('ترجمه.pdf'));
   await expect(text(team, '۴ صفحه')).toBeVisible();
   await inspect(team, 'service-delivery');
-  await tap(team, 'فرستادن فایل‌ها');
+  await tap(team, 'ارسال فایل‌ها');
   await expect(button(team, 'تحویل نسخهٔ تازه')).toBeVisible();
 
   await tap(customer, /^دانلود ترجمه/);

@@ -56,7 +56,7 @@ test('a new member signs in by phone in Persian digits, gives a name, and signs 
   await tap(page, 'خروج');
   await expect(button(page, 'ورود یا ثبت‌نام')).toBeVisible();
   await expect.poll(tokenStatus).toBe(401);
-  expect(await page.evaluate(() => localStorage.getItem('keychain'))).toBeNull();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('keychain'))).toBeNull();
 });
 
 test('without SMS a member signs in by e-mail, after an outage and with a second code', async ({

@@ -179,9 +179,9 @@ test('a failed upload loses nothing, and a rejected item is put right, withdrawn
   await expect(button(page, /^گزارش کارآموزی.*برداشته‌شده/)).toBeVisible();
   await tap(page, /^گزینه‌های/);
   await tap(page, 'حذف');
-  await tap(page, 'حذف شود');
+  await tap(page, 'حذف');
   await expect(text(page, 'هنوز چیزی نفرستاده‌اید')).toBeVisible();
 
   await page.evaluate(() => window.phone.openLink('pargar://moderation'));
-  await expect(text(page, 'این بخش برای ناظران است')).toBeVisible();
+  await expect(text(page, 'این بخش ویژهٔ ناظران است')).toBeVisible();
 });

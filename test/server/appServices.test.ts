@@ -1,9 +1,11 @@
 import { once } from 'node:events';
-import { createServer, request } from 'node:http';
+import { createServer, type IncomingMessage, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { accountRoutes, materialRoutes, submissionRoutes } from '@pargar/contract';
+import axios from 'axios';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { api } from '../../mobile/src/services/api';
+import { patchReplies } from '../../mobile/src/services/cachePatches';
 import { openCoreServices } from '../../mobile/src/services/coreServices';
 import { requestOf } from '../../mobile/src/services/request';
 import { reachabilityChanged } from '../../mobile/src/store/slices/connection';
@@ -28,22 +30,21 @@ async function signedInApp(url = server.url) {
   return { ...app, device, person, restart };
 }
 
-/** Passes requests to the server, and loses the first reply. */
-async function lossyLink() {
-  let lost = false;
+/** Passes requests to the server and notes its replies, the first `lost` of which never arrive. */
+async function watchedLink({ lost = 0 } = {}) {
+  const replies: IncomingMessage[] = [];
   const proxy = createServer((incoming, outgoing) => {
     const { method, headers } = incoming;
     incoming.pipe(
       request(server.url + incoming.url, { method, headers }, (reply) => {
-        if (lost) reply.pipe(outgoing.writeHead(reply.statusCode!, reply.headers));
+        if (replies.push(reply) > lost) reply.pipe(outgoing.writeHead(reply.statusCode!, reply.headers));
         else reply.resume().on('end', () => outgoing.destroy());
-        lost = true;
       }),
     );
   }).listen(0, '127.0.0.1');
   await once(proxy, 'listening');
   onTestFinished(() => void proxy.close());
-  return `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+  return { url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`, replies };
 }
 
 afterEach(() => vi.useRealTimers());
@@ -94,17 +95,69 @@ describe('the session', () => {
 
     await signOut();
     expect((await restart()).store.getState().preferences.theme).toBe('dark');
-    expect(device.keychain.token).toBeNull();
     expect([...device.storage.values].join()).not.toMatch(new RegExp(`${person.id}|${draft.values.title}`));
-    await expect
-      .poll(async () => (await person.send(accountRoutes.me)).status, { timeout: 60_000 })
-      .toBe(401);
+    await expect.poll(() => device.keychain.token, { timeout: 60_000 }).toBeNull();
+    expect((await person.send(accountRoutes.me)).status).toBe(401);
   });
+
+  it('never uses a token that was signed out offline, and revokes it later without harm to the next', async () => {
+    const { device, person, signOut, restart } = await signedInApp();
+    const beforeSignOut = await written().then(() => device.storage.values.get('session')!);
+    vi.spyOn(axios, 'post').mockRejectedValueOnce(new Error('Network Error'));
+    await signOut();
+    await written();
+    // As if the app were ended before it stored the sign-out.
+    device.storage.values.set('session', beforeSignOut);
+
+    const [again, next] = [await restart(), await server.signIn()];
+    expect(again.session.token()).toBeNull();
+    expect((await person.send(accountRoutes.me)).status).toBe(200);
+    await Promise.all([again.finishSignOuts(), again.session.begin(next)]);
+    expect((await person.send(accountRoutes.me)).status).toBe(401);
+    expect(device.keychain.token).toBe(next.token);
+    expect((await again.http.call(accountRoutes.me, {})).id).toBe(next.id);
+  });
+});
+
+it('an unchanged reply costs a 304, for a member, for each page and after a restart', async () => {
+  const link = await watchedLink();
+  const { device, store, person, restart } = await signedInApp(link.url);
+  await Promise.all([submitMaterial(person), submitMaterial(person)]);
+  const [me, mine] = [
+    requestOf(accountRoutes.me, {}),
+    requestOf(submissionRoutes.mine, { query: { limit: 1 } }),
+  ];
+  const readMe = (from = store) =>
+    from.dispatch(api.endpoints.read.initiate(me, { forceRefetch: true })).unwrap();
+  const readMine = (from = store, direction?: 'forward') =>
+    from.dispatch(api.endpoints.list.initiate(mine, { forceRefetch: true, direction })).unwrap();
+  const statuses = () => link.replies.splice(0).map(({ statusCode }) => statusCode);
+
+  await readMe();
+  await readMine();
+  const { pages } = await readMine(store, 'forward');
+  expect(statuses()).toEqual([200, 200, 200]);
+  expect((await readMine()).pages).toEqual(pages);
+  // React Native on Android would try to unzip the missing body.
+  expect(link.replies[0]!.headers['content-encoding']).toBeUndefined();
+  expect(statuses()).toEqual([304, 304]);
+
+  const saved = () => [...device.storage.values.keys()].filter((key) => key.startsWith('reply:'));
+  await expect.poll(saved, { timeout: 60_000 }).toHaveLength(2);
+  const again = (await restart()).store;
+  expect([await readMe(again), (await readMine(again)).pages]).toEqual([person.user, pages.slice(0, 1)]);
+  expect(statuses()).toEqual([304, 304]);
+
+  again.dispatch(patchReplies(accountRoutes.me, (user) => (user.bio = 'حدس')));
+  expect((await readMe(again)).bio).toBeNull();
+  await person.call(accountRoutes.updateMe, { body: { bio: 'برق' } });
+  expect([(await readMe(again)).bio, (await readMe(again)).bio]).toEqual(['برق', 'برق']);
+  expect(statuses()).toEqual([200, 200, 304]);
 });
 
 describe('the write path', () => {
   it('creates nothing twice when a reply is lost and the app restarts', async () => {
-    const { write, person, restart } = await signedInApp(await lossyLink());
+    const { write, person, restart } = await signedInApp((await watchedLink({ lost: 1 })).url);
     const { url: fileUrl } = await uploadPdf(person);
     const { categoryId } = await submitMaterial(await server.signIn());
     const body = { categoryId, type: 'book', title: 'استاتیک', description: 'کتاب درس', fileUrl } as const;

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { type FieldValues, useForm, type UseFormProps, type UseFormReturn } from 'react-hook-form';
 import { draftChanged, draftDropped } from '../store/slices/drafts';
 import { useServices } from './useServices';
@@ -17,6 +17,7 @@ export function useDraftForm<Values extends FieldValues, Output = Values>(
   const { store } = useServices();
   const form = useForm(options);
   const { getValues, reset, subscribe } = form;
+  const [untouched] = useState(() => JSON.stringify(options.defaultValues));
 
   useLayoutEffect(() => {
     const draft = store.getState().drafts.find((each) => each.form === name);
@@ -27,11 +28,18 @@ export function useDraftForm<Values extends FieldValues, Output = Values>(
     () =>
       subscribe({
         formState: { values: true },
-        // A copy, since the store freezes what it holds and the form changes its values in place.
-        callback: ({ values }) =>
-          store.dispatch(draftChanged({ form: name, values: JSON.parse(JSON.stringify(values)) })),
+        callback({ values }) {
+          // A copy, since the store freezes what it holds and the form changes its values in place.
+          const typed = JSON.stringify(values);
+          // The phone keeps only so many drafts, and an empty one must not push out another.
+          store.dispatch(
+            typed === untouched
+              ? draftDropped(name)
+              : draftChanged({ form: name, values: JSON.parse(typed) }),
+          );
+        },
       }),
-    [store, name, subscribe],
+    [store, name, subscribe, untouched],
   );
 
   return { form, dropDraft: useCallback(() => void store.dispatch(draftDropped(name)), [store, name]) };

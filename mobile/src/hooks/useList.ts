@@ -26,7 +26,9 @@ export function useList<R extends Route>(
     skip: options.skip,
     ...refetchOnMount(options),
   });
-  const { data, ...state } = useLoadState(result, options);
+  // Coming back from an item far down a list must not cost a request for each page above it.
+  const isShort = (result.currentData?.pages.length ?? 0) <= 1;
+  const { data, ...state } = useLoadState(result, options, isShort);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items as ItemOf<R>[]) ?? [], [data]);
 
   // A refetch asks for every page held, so a list that is left keeps only its first.

@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useScreenFocused } from '../components/common';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type Failure, isGone } from '../services/failure';
 import { describeFailure } from '../strings/errors';
 import { useServices } from './useServices';
-import { useAppSelector, useOnline } from './useStore';
+import { useOnline } from './useStore';
 
 const FRESH_SECONDS = 30;
 const STABLE_SECONDS = 60 * 60;
@@ -47,36 +47,54 @@ export interface LoadState<Data> {
 }
 
 /** Refetches, while the screen is in front, whatever a write, a reconnection or time has made doubtful. */
-function useFreshness(result: QueryResult<unknown>, { skip, stable }: ReadOptions): void {
+function useFreshness(result: QueryResult<unknown>, { skip, stable }: ReadOptions, ages: boolean): void {
   const { store } = useServices();
-  const watching = useScreenFocused() && !skip && (!stable || result.isError);
-  const revision = useAppSelector((state) => (watching ? state.connection.revision : null));
-  const fetchedRevision = useRef(store.getState().connection.revision);
+  const navigation = useContext(NavigationContext);
+  const watching = !skip && (!stable || result.isError);
+  const [revision, setRevision] = useState(store.getState().connection.revision);
+  const fetchedRevision = useRef(revision);
   const { isFetching, refetch } = result;
 
   // A request under way may predate the change, so this waits for it and asks again.
   useEffect(() => {
-    if (revision === null || revision === fetchedRevision.current || isFetching) return;
+    if (!watching || revision === fetchedRevision.current || isFetching) return;
     fetchedRevision.current = revision;
     void refetch();
-  }, [revision, isFetching, refetch]);
+  }, [watching, revision, isFetching, refetch]);
 
-  const refetchIfOld = useEffectEvent(() => {
-    const age = Date.now() - (result.fulfilledTimeStamp ?? 0);
-    if (!stable && !isFetching && age > FRESH_SECONDS * 1000) void refetch();
+  const noteRevision = useEffectEvent(() => {
+    const newest = store.getState().connection.revision;
+    if (newest !== revision && navigation?.isFocused() !== false) setRevision(newest);
   });
+  const onShown = useEffectEvent(() => {
+    noteRevision();
+    const age = Date.now() - (result.fulfilledTimeStamp ?? 0);
+    if (ages && !stable && !isFetching && age > FRESH_SECONDS * 1000) void refetch();
+  });
+
+  // Listeners, since focus held as state would redraw the whole screen each time that another covers it.
   useEffect(() => {
-    if (watching) refetchIfOld();
-  }, [watching]);
+    if (!watching) return;
+    if (navigation?.isFocused() !== false) onShown();
+    const stops = [store.subscribe(() => noteRevision()), navigation?.addListener('focus', () => onShown())];
+    return () => stops.forEach((stop) => stop?.());
+  }, [watching, navigation, store]);
 }
 
-/** Turns an RTK Query result into what the kit's `Loaded` and `PagedList` show. */
-export function useLoadState<Data>(result: QueryResult<Data>, options: ReadOptions): LoadState<Data> {
+/**
+ * Turns an RTK Query result into what the kit's `Loaded` and `PagedList` show. Unless it `ages`, time alone
+ * never refetches it.
+ */
+export function useLoadState<Data>(
+  result: QueryResult<Data>,
+  options: ReadOptions,
+  ages = true,
+): LoadState<Data> {
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
   const { refetch } = result;
   const { skip } = options;
-  useFreshness(result, options);
+  useFreshness(result, options, ages);
 
   const refresh = useCallback(() => {
     if (skip) return;

@@ -17,7 +17,9 @@ export function watchConnection(core: CoreServices): Unsubscribe {
 
   const stopVerdicts = device.network.subscribe((online) => {
     store.dispatch(reachabilityChanged(online));
-    if (online) void catchUp();
+    if (!online) return;
+    void core.finishSignOuts();
+    void catchUp();
   });
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;

@@ -6,6 +6,7 @@ import { parseEntry, writeEntry } from '../store/persistence';
 import type { RootState } from '../store/rootReducer';
 import { api, repliesRestored } from './api';
 import { type Failure, isGone } from './failure';
+import { tagged, tagOf } from './replyTags';
 
 const PREFIX = 'reply:';
 const MAX_REPLIES = 150;
@@ -16,18 +17,23 @@ const savedReply = z.object({
   endpointName: z.enum(['read', 'list']),
   originalArgs: z.unknown(),
   fulfilledTimeStamp: z.number(),
-  data: z.unknown(),
+  /** Of a list, its first page. */
+  reply: z.looseObject({}),
+  etag: z.string().optional(),
 });
 type SavedReply = z.infer<typeof savedReply>;
 
-const pagedData = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+const pagedData = z.object({ pages: z.array(z.unknown()) });
 const typedSearch = z.object({ query: z.object({ q: z.string().min(1) }) });
 
 function toSaved({ endpointName, originalArgs, fulfilledTimeStamp, data }: NonNullable<Entry>): object {
-  if (endpointName === 'read') return { endpointName, originalArgs, fulfilledTimeStamp, data };
-  const { pages, pageParams } = pagedData.parse(data);
-  const firstPage = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
-  return { endpointName, originalArgs, fulfilledTimeStamp, data: firstPage };
+  const reply = endpointName === 'read' ? data : pagedData.parse(data).pages[0];
+  return { endpointName, originalArgs, fulfilledTimeStamp, reply, etag: tagOf(reply) };
+}
+
+function toCached({ reply, etag, ...entry }: SavedReply): Omit<SavedReply, 'reply'> & { data: unknown } {
+  const held = tagged(reply, etag);
+  return { ...entry, data: entry.endpointName === 'read' ? held : { pages: [held], pageParams: [''] } };
 }
 
 // These are only copies of the server's data: one that cannot be read or written is fetched again.
@@ -59,7 +65,7 @@ export async function keepReplies(store: AppStore, storage: KeyValueStorage): Pr
     startedTimeStamp: 0,
     error: undefined,
   } as const;
-  const queries = Object.fromEntries(saved.map(([key, reply]) => [key, { ...reply, ...restored }]));
+  const queries = Object.fromEntries(saved.map(([key, reply]) => [key, { ...toCached(reply), ...restored }]));
   store.dispatch(repliesRestored({ ...store.getState().api, queries }));
 
   function forget(key: string): void {

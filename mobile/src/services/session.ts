@@ -1,18 +1,19 @@
 import type { Session as SignInReply } from '@pargar/contract';
-import type { Keychain, Unsubscribe } from '../device';
+import type { Unsubscribe } from '../device';
 import { createEmitter } from '../device/subscription';
 import { accountCleared } from '../store/actions';
 import type { AppStore } from '../store/openStore';
 import { serverDataChanged } from '../store/slices/connection';
 import { tokenLost, userLoaded } from '../store/slices/session';
 import { failureOf, RequestError } from './failure';
+import type { Tokens } from './tokens';
 
 export interface Session {
   token(): string | null;
   headers(): Record<string, string>;
   /** Keeps a verified sign-in. Another account's private data is cleared first. */
   begin(reply: SignInReply): Promise<void>;
-  /** Forgets the token and the account's private data. */
+  /** Retires the token, and forgets the account's private data. */
   end(): Promise<void>;
   /** Opens the sign-in screen for a guest. Resolves, once it closes, to whether they signed in. */
   require(): Promise<boolean>;
@@ -24,14 +25,14 @@ export interface Session {
   promptClosed(): void;
 }
 
-export async function openSession(store: AppStore, keychain: Keychain): Promise<Session> {
+export function openSession(store: AppStore, tokens: Tokens): Session {
   const prompts = createEmitter<void>();
   const clearings = createEmitter<void>();
   const accountId = (): string | undefined => store.getState().session.account?.id;
   let waiting: ((signedIn: boolean) => void)[] = [];
 
   // The keychain outlives the app on iOS, so a token counts only beside the account stored with it.
-  let token = store.getState().session.signedIn ? await keychain.read().catch(() => null) : null;
+  let token = store.getState().session.signedIn ? tokens.current() : null;
   if (token === null && store.getState().session.signedIn) store.dispatch(tokenLost());
 
   function clearAccount(): void {
@@ -56,7 +57,7 @@ export async function openSession(store: AppStore, keychain: Keychain): Promise<
     token: () => token,
     headers: (): Record<string, string> => (token === null ? {} : { Authorization: `Bearer ${token}` }),
     async begin(reply) {
-      await keychain.write(reply.token);
+      await tokens.keep(reply.token);
       if ((accountId() ?? reply.user.id) !== reply.user.id) clearAccount();
       token = reply.token;
       store.dispatch(userLoaded(reply.user));
@@ -65,7 +66,7 @@ export async function openSession(store: AppStore, keychain: Keychain): Promise<
     async end() {
       token = null;
       clearAccount();
-      await keychain.clear();
+      await tokens.retire();
     },
     require: requireSignIn,
     async authorised(needsSignIn, request) {

@@ -1,7 +1,8 @@
 import { type MediaFile, mediaRoutes } from '@pargar/contract';
 import type { Device, PickedFile, UploadReply } from '../device';
+import { STALL_MS } from '../device/stall';
 import { type FailureCode, refusal, RequestError } from './failure';
-import { type Http, REQUEST_TIMEOUT_MS } from './http';
+import type { Http } from './http';
 import type { Session } from './session';
 
 // The last bytes may still sit in the phone's buffers, and the server then inspects the file.
@@ -36,7 +37,7 @@ export function createUpload(device: Device, http: Http, session: Session): Uplo
       controller.abort();
     };
     const cancel = (): void => stop('cancelled');
-    let stall = setTimeout(stop, REQUEST_TIMEOUT_MS, 'timeout');
+    let stall = setTimeout(stop, STALL_MS, 'timeout');
     signal?.addEventListener('abort', cancel);
     try {
       return await device.uploader.upload({
@@ -47,7 +48,7 @@ export function createUpload(device: Device, http: Http, session: Session): Uplo
         signal: controller.signal,
         onProgress(sent, total) {
           clearTimeout(stall);
-          stall = setTimeout(stop, sent < total ? REQUEST_TIMEOUT_MS : FINISH_TIMEOUT_MS, 'timeout');
+          stall = setTimeout(stop, sent < total ? STALL_MS : FINISH_TIMEOUT_MS, 'timeout');
           onProgress?.(total > 0 ? sent / total : 0);
         },
       });

@@ -4,10 +4,10 @@ import { formatNumber, ltr, toPersianDigits } from '@pargar/persian';
 
 export const aboutStrings = {
   title: 'دربارهٔ پرگار',
-  hint: 'حریم خصوصی، منابع داده و پروانه‌ها',
+  hint: 'حریم خصوصی، منابع داده و مجوزها',
   version: (version: string): string => `نسخهٔ ${ltr(toPersianDigits(version))}`,
   summary:
-    'ابزارهای محاسبهٔ بدون اینترنت، آگهی‌های کار، کتابخانهٔ رایگان و فروشگاه برای دانشجویان و مهندسان ایران.',
+    'ابزارهای محاسبهٔ بدون اینترنت، آگهی‌های استخدام، کتابخانهٔ رایگان و فروشگاه برای دانشجویان و مهندسان ایران.',
   caution: 'نتیجهٔ ابزارها برآورد اولیه است و جای آیین‌نامه و نظر مهندس مسئول را نمی‌گیرد.',
   privacy: {
     title: 'حریم خصوصی',
@@ -40,7 +40,7 @@ export const aboutStrings = {
       },
       { title: 'جمعیت', text: CENSUS_CREDIT },
       {
-        title: 'جدول پروفیل‌های فولادی',
+        title: 'جدول مقاطع فولادی',
         text: 'رونوشت‌های عمومی، بیشتر از کاتالوگ‌های آرسلورمیتال.',
         origins: ['pcachim/eurocodepy', 'xcfem/xc', 'fib-international/structuralcodes'],
       },
@@ -61,7 +61,7 @@ export const aboutStrings = {
       },
     ],
   },
-  licences: 'پروانه‌های متن‌باز',
+  licences: 'مجوزهای متن‌باز',
   libraryCount: (count: number): string => `${formatNumber(count)} کتابخانه و قلم`,
   noLibraries: 'کتابخانه‌ای با این نام نیست',
   findLibrary: 'نام کتابخانه',

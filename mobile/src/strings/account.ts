@@ -5,7 +5,7 @@ export const accountStrings = {
   },
   unnamed: 'نام خود را بنویسید',
   whySuspended: 'دیدن دلیل',
-  roles: { member: 'عضو', team: 'عضو تیم تخصصی', moderator: 'ناظر' },
+  roles: { member: 'عضو', team: 'عضو تیم متخصص', moderator: 'ناظر' },
   groups: { work: 'میز کار', activity: 'فعالیت‌های من', more: 'بیشتر' },
   rows: {
     chats: { title: 'گفت‌وگوها', subtitle: 'پیام‌های شما با کارفرماها و دیگران' },

@@ -5,18 +5,18 @@ import type { Failure, FailureCode } from '../services/failure';
 const failures: Record<FailureCode, string> = {
   offline: 'به سرور دسترسی نداریم. اینترنت را بررسی کنید و دوباره تلاش کنید.',
   timeout: 'پاسخی از سرور نرسید. دوباره تلاش کنید.',
-  cancelled: 'این کار لغو شد.',
+  cancelled: 'این کار لغو شد. اگر لازم است، دوباره تلاش کنید.',
 
   invalid_input: 'بخشی از اطلاعات درست نیست. آن را اصلاح کنید و دوباره بفرستید.',
   invalid_cursor: 'این فهرست قدیمی شده است. آن را تازه کنید.',
   unauthorized: 'برای ادامه وارد حساب خود شوید.',
-  forbidden: 'حساب شما به این بخش دسترسی ندارد.',
+  forbidden: 'حساب شما به این بخش دسترسی ندارد. به صفحهٔ قبل برگردید.',
   not_found: 'این مورد حذف شده یا دیگر در دسترس نیست. به صفحهٔ قبل برگردید.',
   conflict: 'این مورد همین حالا تغییر کرد. صفحه را تازه کنید و دوباره تلاش کنید.',
   wrong_status: 'وضعیت این مورد عوض شده و این کار دیگر ممکن نیست. وضعیت تازه را ببینید.',
   idempotency_key_reused: 'درخواست ثبت نشد. دوباره تلاش کنید.',
   too_large: 'متن بیش از اندازه بلند است. آن را کوتاه‌تر کنید.',
-  rate_limited: 'درخواست‌هایتان زیاد بوده است.',
+  rate_limited: 'درخواست‌هایتان زیاد بوده است. کمی بعد دوباره تلاش کنید.',
   internal: 'مشکلی پیش آمد. کمی بعد دوباره تلاش کنید.',
   unavailable: 'سرور فعلاً در دسترس نیست. کمی بعد دوباره تلاش کنید.',
 
@@ -27,23 +27,24 @@ const failures: Record<FailureCode, string> = {
   code_not_sent: 'کد فرستاده نشد. کمی بعد دوباره تلاش کنید.',
   sms_not_set_up: 'ورود با پیامک فعال نیست. با ایمیل وارد شوید.',
   contact_taken: 'این شماره یا ایمیل برای حساب دیگری ثبت شده است. یکی دیگر بنویسید.',
-  account_suspended: 'حساب شما تعلیق شده است و فقط می‌توانید محتوا را ببینید.',
+  account_suspended: 'حساب شما تعلیق شده است و فقط می‌توانید محتوا را ببینید. دلیل را در اعلان‌ها بخوانید.',
 
   // Moderation
   report_own: 'این مورد از خود شماست. به‌جای گزارش، آن را ویرایش یا حذف کنید.',
   suspend_moderator: 'حساب ناظر تعلیق نمی‌شود. از مدیر سرور بخواهید نقش او را بردارد.',
 
   // Chat
-  chat_closed: 'نمی‌توانید به این شخص پیام بدهید.',
-  chat_with_self: 'نمی‌توانید با خودتان گفت‌وگو کنید.',
+  chat_closed: 'نمی‌توانید به این شخص پیام بدهید. اگر او را مسدود کرده‌اید، مسدودی را بردارید.',
+  chat_with_self: 'نمی‌توانید با خودتان گفت‌وگو کنید. شخص دیگری را انتخاب کنید.',
   group_full: `این گروه ${formatNumber(limits.groupMembers)} عضو دارد و پر است. بعداً دوباره تلاش کنید.`,
 
   // Social
-  follow_self: 'نمی‌توانید خودتان را دنبال کنید.',
-  block_self: 'نمی‌توانید خودتان را مسدود کنید.',
+  follow_self: 'نمی‌توانید خودتان را دنبال کنید. شخص دیگری را انتخاب کنید.',
+  block_self: 'نمی‌توانید خودتان را مسدود کنید. شخص دیگری را انتخاب کنید.',
   too_many_follows: `بیش از ${formatNumber(limits.follows)} نفر را نمی‌توان دنبال کرد. نخست چند نفر را از فهرستتان بردارید.`,
-  person_unreachable: 'نمی‌توانید این شخص را دنبال یا دعوت کنید.',
-  removed_from_group: 'مدیر گروه شما را برداشته است. فقط با دعوت او دوباره عضو می‌شوید.',
+  person_unreachable:
+    'نمی‌توانید این شخص را دنبال یا دعوت کنید. اگر او را مسدود کرده‌اید، مسدودی را بردارید.',
+  removed_from_group: 'مدیر گروه شما را برداشته است. برای عضویت دوباره، از او دعوت بخواهید.',
 
   // Files
   file_empty: 'این فایل خالی است. فایل دیگری انتخاب کنید.',
@@ -62,9 +63,9 @@ const failures: Record<FailureCode, string> = {
   job_closed: 'این آگهی بسته شده است. آگهی‌های مشابه را ببینید.',
   own_job: 'این آگهی از خود شماست. درخواست‌هایش را در «آگهی‌های من» ببینید.',
   already_applied: 'برای این آگهی پیش‌تر درخواست داده‌اید. آن را در «درخواست‌های من» دنبال کنید.',
-  too_many_saved_jobs: `${formatNumber(jobLimits.saved)} آگهی نشان کرده‌اید. چند تا را بردارید.`,
+  too_many_saved_jobs: `${formatNumber(jobLimits.saved)} آگهی نشان کرده‌اید. چند مورد را بردارید.`,
   too_many_alerts: `${formatNumber(jobLimits.alerts)} جست‌وجوی ذخیره‌شده دارید. یکی را حذف کنید.`,
-  email_missing: 'حساب شما ایمیل ندارد. نخست در حساب کاربری ایمیل اضافه کنید.',
+  email_missing: 'حساب شما ایمیل ندارد. نخست در «حساب من» ایمیل اضافه کنید.',
 
   // Store
   checkout_closed: 'پرداخت اینترنتی فعال نیست و فعلاً سفارشی ثبت نمی‌شود. بعداً دوباره سر بزنید.',
@@ -99,7 +100,7 @@ const reasons: Record<FieldReason, string> = {
   in_the_past: 'این تاریخ گذشته است. امروز یا روزی پس از آن را انتخاب کنید.',
   below_minimum: 'سقف نباید از کف کمتر باشد. یکی از دو مبلغ را اصلاح کنید.',
   invalid_email: 'نشانی ایمیل را کامل و درست بنویسید.',
-  invalid_phone: 'شمارهٔ همراه را مانند ۰۹۱۲۳۴۵۶۷۸۹ بنویسید.',
+  invalid_phone: 'شمارهٔ همراه را مثل ۰۹۱۲۳۴۵۶۷۸۹ بنویسید.',
   invalid_code: 'کد شش‌رقمی را کامل بنویسید.',
   invalid_contact: 'یک نشانی ایمیل یا شمارهٔ همراه درست بنویسید.',
   invalid_postal_code: 'کد پستی ده‌رقمی را کامل بنویسید.',
@@ -113,13 +114,17 @@ const reasons: Record<FieldReason, string> = {
 };
 
 function describeWait(seconds: number): string {
-  const wait =
-    seconds < 90 ? `${formatNumber(seconds)} ثانیه` : `${formatNumber(Math.ceil(seconds / 60))} دقیقه`;
-  return `${wait} دیگر دوباره تلاش کنید.`;
+  if (seconds < 90) return `${formatNumber(seconds)} ثانیهٔ دیگر`;
+  const minutes = Math.ceil(seconds / 60);
+  return minutes < 90
+    ? `${formatNumber(minutes)} دقیقهٔ دیگر`
+    : `${formatNumber(Math.ceil(minutes / 60))} ساعت دیگر`;
 }
 
 export function describeFailure({ code, retryAfterSec }: Failure): string {
-  return retryAfterSec === undefined ? failures[code] : `${failures[code]} ${describeWait(retryAfterSec)}`;
+  return retryAfterSec === undefined
+    ? failures[code]
+    : failures[code].replace('کمی بعد', describeWait(retryAfterSec));
 }
 
 /** Words a field's reason code. A form's own rule may give its Persian message directly. */

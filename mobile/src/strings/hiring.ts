@@ -4,7 +4,7 @@ export const jobFormStrings = {
   create: 'ثبت آگهی',
   edit: 'ویرایش آگهی',
   title: 'عنوان شغل',
-  titleExample: 'مانند کارشناس دفتر فنی',
+  titleExample: 'مثلاً کارشناس دفتر فنی',
   employer: 'نام شرکت یا کارفرما',
   employerHint: (name: string): string => `با نام «${name}»، لوگو و معرفی شرکتتان روی آگهی می‌آید.`,
   place: 'شهر محل کار',
@@ -23,9 +23,9 @@ export const jobFormStrings = {
     `این مبلغ از حداقل قانونی کار تمام‌وقت (${formatTomanShort(rials)}) کمتر است. صفرهایش را بررسی کنید.`,
   farAboveWage: 'این مبلغ بسیار بالاست. مطمئن شوید آن را به تومان نوشته‌اید، نه ریال.',
   salaryText: 'توضیح حقوق',
-  salaryExample: 'مانند به‌اضافهٔ پاداش پروژه',
+  salaryExample: 'مثلاً به‌اضافهٔ پاداش پروژه',
   internshipHint: 'کارآموز می‌پذیرید.',
-  amriehHint: 'خدمت سربازی را می‌شود نزد شما گذراند.',
+  amriehHint: 'خدمت سربازی را می‌توان نزد شما گذراند.',
   conditions: 'سابقه، مدرک و نظام وظیفه',
   minExperience: 'کمترین سابقه',
   minDegree: 'کمترین مدرک',
@@ -49,7 +49,7 @@ export const employerStrings = {
   title: 'نام شرکت',
   titleHint: 'آگهی‌هایی که با این نام ثبت کنید به این پروفایل وصل می‌شوند.',
   description: 'معرفی شرکت',
-  size: 'شمار کارکنان',
+  size: 'تعداد کارکنان',
   sizes: {
     10: 'تا ۱۰ نفر',
     50: '۱۱ تا ۵۰ نفر',
@@ -58,8 +58,8 @@ export const employerStrings = {
     more: 'بیش از ۱۰۰۰ نفر',
   },
   website: 'وب‌سایت',
-  ads: 'آگهی‌های باز',
-  noAds: 'اکنون آگهی بازی ندارد',
+  ads: 'آگهی‌های فعال',
+  noAds: 'اکنون آگهی فعالی ندارد',
 };
 
 export const hiringStrings = {
@@ -123,6 +123,6 @@ export const applicantStrings = {
   reason: 'دلیل رد',
   message: 'پیام برای کارجو',
   interviewHint: 'زمان و جای مصاحبه را بنویسید.',
-  send: 'فرستادن پاسخ',
+  send: 'ارسال پاسخ',
   answered: 'پاسخ برای کارجو فرستاده شد.',
 };

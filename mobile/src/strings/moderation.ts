@@ -7,12 +7,12 @@ export const moderationStrings = {
   waitingCount: (count: number): string => (count > 0 ? `${formatNumber(count)} مورد` : 'کاری نمانده'),
   queues: 'صف‌ها',
   tasks: 'کارهای دیگر',
-  refusal: 'این بخش برای ناظران است',
-  refusalHint: 'حساب شما به این بخش دسترسی ندارد.',
+  refusal: 'این بخش ویژهٔ ناظران است',
+  refusalHint: 'حساب شما به این بخش دسترسی ندارد. به صفحهٔ قبل برگردید.',
   waitingTab: 'در انتظار',
   decidedTab: 'رسیدگی‌شده',
   erased: 'حساب حذف‌شده',
-  unnamed: 'بدون نام',
+  unnamed: 'کاربر پرگار',
 };
 
 export const suspensionStrings = {

@@ -13,7 +13,7 @@ export const submissionStrings = {
     emptyTitle: 'هنوز چیزی نفرستاده‌اید',
     emptyHint: 'جزوه، ویدئو، آگهی یا کالایتان را بفرستید تا پس از بررسی منتشر شود.',
     noneInStatus: 'موردی با این وضعیت ندارید',
-    showAll: 'دیدن همه',
+    showAll: 'نمایش همه',
     menuOf: (title: string): string => `گزینه‌های ${title}`,
   },
   form: {
@@ -52,7 +52,7 @@ export const submissionStrings = {
   removeQuestion: (title: string): { title: string; message: string; confirmLabel: string } => ({
     title: 'این مورد حذف شود؟',
     message: `«${title}» برای همیشه حذف می‌شود.`,
-    confirmLabel: 'حذف شود',
+    confirmLabel: 'حذف',
   }),
   removed: 'حذف شد.',
 };
@@ -62,9 +62,9 @@ export const reviewStrings = {
   queueHint: 'تأیید یا رد، از قدیمی‌ترین',
   all: 'همه',
   emptyTitle: 'صف خالی است',
-  emptyHint: 'همهٔ ارسال‌ها بررسی شده‌اند. موردهای تازه همین‌جا می‌آیند.',
+  emptyHint: 'همهٔ ارسال‌ها بررسی شده‌اند. موارد تازه همین‌جا می‌آیند.',
   title: 'بررسی',
-  from: (name: string): string => `از ${name || 'کاربر بی‌نام'}`,
+  from: (name: string): string => `از ${name || 'کاربر پرگار'}`,
   edited: 'ویرایش‌شده',
   approve: 'تأیید و انتشار',
   approved: 'منتشر شد.',

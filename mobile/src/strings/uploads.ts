@@ -32,7 +32,6 @@ export const uploadStrings = {
   done: 'بارگذاری شد',
   progressOf: (name: string): string => `بارگذاری ${name}`,
   cancelOf: (name: string): string => `لغو بارگذاری ${name}`,
-  retryOf: (name: string): string => `بارگذاری دوبارهٔ ${name}`,
   interrupted: 'بارگذاری نیمه‌کاره ماند. این فایل را بردارید و دوباره انتخاب کنید.',
   unfinished: 'فرم را پس از پایان بارگذاری بفرستید.',
   missing: 'فایل را انتخاب کنید.',

@@ -22,6 +22,7 @@ const outcome = (schema: z.ZodType, value: unknown) => {
 test.each([
   [text(20), '  می‌خواهم\nبروم ', 'می‌خواهم\nبروم'],
   [line(20), ' مقاومت \n مصالح ', 'مقاومت مصالح'],
+  [line(40), '(Back-End Developer (.NET', '(Back-End Developer (.NET'],
   [text(20), 'سلام 😀', 'سلام 😀'],
   [text(20), undefined, 'refused: required'],
   [text(20), ' \u200c\u200f ', 'refused: required'],

@@ -38,6 +38,12 @@ describe('NumberField', () => {
     expect(parseNumber(field.value)).toMatchObject({ value });
   });
 
+  it.each(['7.25', '۷٫۲۵'])('reads the decimal mark of %s', (typed) => {
+    const field = renderField('', (props) => <NumberField label="طول" {...props} />);
+    type('طول', typed);
+    expect(parseNumber(field.value)).toMatchObject({ value: 7.25 });
+  });
+
   it.each(['1/2', '3/4', '۱/۸', '1/3', '5/16'])('settles each reading of %s with one tap', async (typed) => {
     const parsed = parseNumber(typed);
     const readings = parsed.kind === 'ambiguous' ? parsed.readings : [];

@@ -68,6 +68,17 @@ describe('PagedList', () => {
     expect(loadMore).toHaveBeenCalled();
   });
 
+  it('offers the page again after a drop that no reconnection follows', async () => {
+    renderKit(list({ hasMore: true, offline: true }));
+    await press('تلاش دوباره');
+    expect(loadMore).toHaveBeenCalledTimes(1);
+  });
+
+  it('says how old an empty list is too', () => {
+    renderKit(list({ items: [], offline: true, savedAt: Date.now() - 5 * 60_000 }));
+    expect(screen.getByText(/۵ دقیقه پیش/)).toBeOnTheScreen();
+  });
+
   it('mounts only the rows near the screen', async () => {
     renderKit(list({ items: Array.from({ length: 2000 }, (_, id) => ({ id, title: 'آگهی' })) }));
     await pass(100);
@@ -87,5 +98,5 @@ it('keeps loaded data beside an error, and explains being offline without any', 
   expect(screen.getByText('استاتیک')).toBeOnTheScreen();
   expect(screen.getByRole('alert')).toHaveTextContent('پاسخی نرسید');
   screen.rerender(loaded({ offline: true }));
-  expect(screen.getByText(/اینترنت را وصل کنید/)).toBeOnTheScreen();
+  expect(screen.getByText(/به اینترنت وصل شوید/)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { createNavigationContainerRef, NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import {
   Button,
@@ -59,8 +60,12 @@ it('closes a sheet that is dragged away', () => {
 
 it('requires a reason, and keeps it when saving fails', async () => {
   const onSubmit = jest.fn().mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  function Rejection(props) {
+    const [text, setText] = useState('');
+    return <ReasonSheet {...props} value={text} onChange={setText} />;
+  }
   const open = renderField(true, ({ value, onChange }) => (
-    <ReasonSheet
+    <Rejection
       open={value}
       onClose={() => onChange(false)}
       title="رد"

@@ -1,21 +1,14 @@
-import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import { servePreview } from '../../../dev/builtPreview';
-import { devSettings } from '../../../dev/settings';
 import { type StandIns, startStandIns } from '../../../dev/standIns';
-import type { Preferences } from '../../../mobile/src/store/slices/preferences';
-import { createGateways } from '../../../server/src/gateways';
-import { type Person, startTestServer, type TestServer } from '../../server/support/testServer';
+import type { TestServer } from '../../server/support/testServer';
 import { controlLink, setOnline } from './phone';
+import { type PhoneState, phoneStorage } from './phoneStorage';
+import { startServerOn } from './server';
 
-export interface AppOptions {
-  /** Starts signed in as this person. */
-  as?: Pick<Person, 'token' | 'user'>;
+export interface AppOptions extends PhoneState {
   /** Starts at a deep link, such as `pargar://tools`. */
   link?: string;
-  /** `null` is a first launch. */
-  preferences?: Partial<Preferences> | null;
   offline?: boolean;
   /** Presets of `window.phone`. */
   phone?: object;
@@ -29,36 +22,6 @@ interface Fixtures {
   openApp(options?: AppOptions): Promise<Page>;
 }
 
-async function freePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
-}
-
-const settled: Partial<Preferences> = {
-  theme: 'system',
-  digits: 'persian',
-  welcomed: true,
-  field: null,
-  standing: null,
-  placeCode: null,
-};
-
-function phoneStorage({ as, preferences }: AppOptions) {
-  const kept = (name: string, value: unknown) => ({
-    name: `storage:${name}`,
-    value: JSON.stringify({ version: 1, value }),
-  });
-  return [
-    ...(preferences === null ? [] : [kept('preferences', { ...settled, ...preferences })]),
-    ...(as
-      ? [{ name: 'keychain', value: as.token }, kept('session', { account: as.user, signedIn: true })]
-      : []),
-  ];
-}
-
 export const test = base.extend<Fixtures>({
   async standIns({}, use) {
     const standIns = await startStandIns();
@@ -67,12 +30,7 @@ export const test = base.extend<Fixtures>({
   },
 
   async server({ standIns }, use) {
-    const port = await freePort();
-    const server = await startTestServer({
-      env: { ...standIns.environment, PORT: String(port), PUBLIC_URL: `http://127.0.0.1:${port}` },
-      gateways: createGateways(devSettings(standIns, port)),
-      worker: true,
-    });
+    const server = await startServerOn(standIns);
     await use(server);
     await server.stop();
   },

@@ -1,6 +1,6 @@
 import type { Job, Submitted } from '@pargar/contract';
 import { daysBetween, formatRelative, tehranDay } from '@pargar/persian';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { jobStrings as words } from '../../strings/jobs';
 import {
@@ -93,7 +93,7 @@ interface Props {
   heldSkills?: string[];
 }
 
-export function JobDetails({ job, heldSkills = [] }: Props): ReactElement {
+export const JobDetails = memo(function JobDetails({ job, heldSkills = [] }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { skills, benefits, employerProfile, publishedAt } = job;
   const daysLeft = daysLeftOf(job);
@@ -157,4 +157,4 @@ export function JobDetails({ job, heldSkills = [] }: Props): ReactElement {
       )}
     </>
   );
-}
+});

@@ -16,10 +16,10 @@ interface Props extends FieldProps {
 }
 
 function LastDay(props: Props): ReactElement {
-  const { label, value, error, onChange } = props;
+  const { ref, label, value, error, onChange } = props;
   return (
     <Column>
-      <DateField label={label} value={value} error={error} onChange={onChange} min={inDays(0)} />
+      <DateField ref={ref} label={label} value={value} error={error} onChange={onChange} min={inDays(0)} />
       <ChipWrap role="radiogroup" aria-label={label}>
         {SPANS.map((days) => (
           <Chip

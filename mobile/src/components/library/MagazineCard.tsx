@@ -1,6 +1,6 @@
 import type { MagazineSummary } from '@pargar/contract';
 import { formatDate } from '@pargar/persian';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useMediaUrl } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
 import { magazineStrings } from '../../strings/library';
@@ -8,7 +8,13 @@ import { PictureCard } from '../common';
 import { PAGE_RATIO } from './FirstPage';
 
 /** Give it a `width` in a Rail. */
-export function MagazineCard({ issue, width }: { issue: MagazineSummary; width?: number }): ReactElement {
+export const MagazineCard = memo(function MagazineCard({
+  issue,
+  width,
+}: {
+  issue: MagazineSummary;
+  width?: number;
+}): ReactElement {
   const navigation = useAppNavigation();
   return (
     <PictureCard
@@ -22,4 +28,4 @@ export function MagazineCard({ issue, width }: { issue: MagazineSummary; width?:
       onPress={() => navigation.navigate('Magazine', { id: issue.id })}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { MaterialSummary } from '@pargar/contract';
 import { formatBytes } from '@pargar/persian';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useMediaUrl } from '../../hooks/useServices';
@@ -12,7 +12,11 @@ import { DownloadButton } from '../downloads/DownloadButton';
 import { PAGE_RATIO } from './FirstPage';
 import { formatOf, materialIcons } from './materialLooks';
 
-export function MaterialCard({ material }: { material: MaterialSummary }): ReactElement {
+export const MaterialCard = memo(function MaterialCard({
+  material,
+}: {
+  material: MaterialSummary;
+}): ReactElement {
   const navigation = useAppNavigation();
   const { id, type, pages } = material;
   return (
@@ -42,7 +46,7 @@ export function MaterialCard({ material }: { material: MaterialSummary }): React
       </Text>
     </ListCard>
   );
-}
+});
 
 /** Most first pages are white, as the card is. */
 const PageEdge = styled(View)`

@@ -1,6 +1,6 @@
 import type { Material } from '@pargar/contract';
 import { formatBytes, formatNumber } from '@pargar/persian';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { libraryStrings, materialStrings as words } from '../../strings/library';
 import { Badge, FactTiles, IconTile, Notice, Row, Text } from '../common';
 import { Description } from './Description';
@@ -8,7 +8,7 @@ import { FirstPage } from './FirstPage';
 import { formatOf, materialIcons } from './materialLooks';
 
 /** `children` go under the title. */
-export function MaterialDetails({
+export const MaterialDetails = memo(function MaterialDetails({
   material,
   children,
 }: {
@@ -44,4 +44,4 @@ export function MaterialDetails({
       <Description item={material} />
     </>
   );
-}
+});

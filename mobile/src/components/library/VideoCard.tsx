@@ -1,11 +1,11 @@
 import type { VideoSummary } from '@pargar/contract';
 import { formatDuration, formatRelative } from '@pargar/persian';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useMediaUrl } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
 import { ListCard, Picture } from '../common';
 
-export function VideoCard({ video }: { video: VideoSummary }): ReactElement {
+export const VideoCard = memo(function VideoCard({ video }: { video: VideoSummary }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <ListCard
@@ -24,4 +24,4 @@ export function VideoCard({ video }: { video: VideoSummary }): ReactElement {
       onPress={() => navigation.navigate('Video', { id: video.id })}
     />
   );
-}
+});

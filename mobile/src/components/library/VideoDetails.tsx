@@ -1,12 +1,12 @@
 import type { Video } from '@pargar/contract';
 import { formatBytes, formatDuration } from '@pargar/persian';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { libraryStrings, videoStrings } from '../../strings/library';
 import { Badge, FactTiles, Row, Text } from '../common';
 import { VideoPlayer } from '../video/VideoPlayer';
 import { Description } from './Description';
 
-export function VideoDetails({ video }: { video: Video }): ReactElement {
+export const VideoDetails = memo(function VideoDetails({ video }: { video: Video }): ReactElement {
   return (
     <>
       <VideoPlayer url={video.streamUrl} posterUrl={video.posterUrl} title={video.title} />
@@ -26,4 +26,4 @@ export function VideoDetails({ video }: { video: Video }): ReactElement {
       <Description item={video} />
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { type idParams, limits, type Route, type withReason } from '@pargar/contract';
 import { type ReactElement, useState } from 'react';
 import { useOnline } from '../../hooks/useStore';
+import { useDraftText } from '../../hooks/useDraftText';
 import { useWrite } from '../../hooks/useWrite';
 import { describeFailure } from '../../strings/errors';
 import { Button, type ButtonProps, ReasonSheet, useToast } from '../common';
@@ -26,6 +27,7 @@ export function DecisionButton(props: DecisionButtonProps): ReactElement {
   const { label, done, ...sheet } = words;
   const [online, toast] = [useOnline(), useToast()];
   const [asking, setAsking] = useState(false);
+  const draft = useDraftText(`${route.path}:${id}`);
   const decision = useWrite(route, { done, inlineError: true });
 
   async function decide(reason: string): Promise<boolean> {
@@ -41,6 +43,7 @@ export function DecisionButton(props: DecisionButtonProps): ReactElement {
     <>
       <Button {...look} label={label} disabled={!online} onPress={() => setAsking(true)} />
       <ReasonSheet
+        {...draft}
         {...sheet}
         open={asking}
         onClose={() => setAsking(false)}

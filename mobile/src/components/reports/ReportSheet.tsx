@@ -7,8 +7,9 @@ import {
   reportRoutes,
 } from '@pargar/contract';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useUser } from '../../hooks/useStore';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppNavigation } from '../../navigation/routes';
 import { concernWords, reportStrings as words } from '../../strings/reports';
@@ -26,7 +27,7 @@ interface ReportSheetProps {
 export function ReportSheet({ type, id, open, onClose }: ReportSheetProps): ReactElement {
   const [navigation, toast] = [useAppNavigation(), useToast()];
   const isModerator = useUser()?.role === 'moderator';
-  const form = useForm<Blank<ReportInput>, unknown, ReportInput>({
+  const { form, dropDraft } = useDraftForm<Blank<ReportInput>, ReportInput>(`report:${id}`, {
     defaultValues: { targetType: type, targetId: id, concern: null, reason: '' },
     resolver: formResolver(reportInput),
   });
@@ -39,6 +40,7 @@ export function ReportSheet({ type, id, open, onClose }: ReportSheetProps): Reac
     if (!outcome.ok) return;
     onClose();
     form.reset();
+    dropDraft();
     const handleNow = (): void => navigation.navigate('ReportCase', { id: outcome.reply.caseId });
     toast(words.sent, isModerator ? { action: { label: words.handleNow, onPress: handleNow } } : undefined);
   });

@@ -1,6 +1,6 @@
 import { type Team, teamInput, teamMemberInput, teamRoutes } from '@pargar/contract';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWrite } from '../../hooks/useWrite';
 import { teamStrings as words } from '../../strings/services';
 import { formResolver } from '../../utils/formResolver';
@@ -11,11 +11,16 @@ const memberResolver = formResolver<{ contact: string }, { contact: string }>(te
 
 /** Renames the team, or makes a new one. */
 export function TeamNameSheet({ team, onClose }: { team?: Team; onClose: () => void }): ReactElement {
-  const form = useForm({ resolver: nameResolver, defaultValues: { name: team?.name ?? '' } });
+  const { form, dropDraft } = useDraftForm(`team:${team?.id ?? 'new'}`, {
+    resolver: nameResolver,
+    defaultValues: { name: team?.name ?? '' },
+  });
   const [create, rename] = [useWrite(teamRoutes.create, { form }), useWrite(teamRoutes.rename, { form })];
   const submit = form.handleSubmit(async (body) => {
     const { ok } = await (team ? rename.send({ params: { id: team.id }, body }) : create.send({ body }));
-    if (ok) onClose();
+    if (!ok) return;
+    dropDraft();
+    onClose();
   });
   return (
     <Sheet
@@ -30,10 +35,15 @@ export function TeamNameSheet({ team, onClose }: { team?: Team; onClose: () => v
 }
 
 export function TeamMemberSheet({ team, onClose }: { team: Team; onClose: () => void }): ReactElement {
-  const form = useForm({ resolver: memberResolver, defaultValues: { contact: '' } });
+  const { form, dropDraft } = useDraftForm(`team-member:${team.id}`, {
+    resolver: memberResolver,
+    defaultValues: { contact: '' },
+  });
   const { send, button } = useWrite(teamRoutes.addMember, { form });
   const submit = form.handleSubmit(async (body) => {
-    if ((await send({ params: { id: team.id }, body })).ok) onClose();
+    if (!(await send({ params: { id: team.id }, body })).ok) return;
+    dropDraft();
+    onClose();
   });
   return (
     <Sheet

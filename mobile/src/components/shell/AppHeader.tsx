@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useMediaUrl } from '../../hooks/useServices';
 import { usePreferences, useUser } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
@@ -10,7 +10,7 @@ import { OwnFieldSheet } from '../home/OwnFieldSheet';
 import { InboxBell } from '../inbox/InboxBell';
 
 /** The header of every tab but Tools. Its pill holds the user's field and city, unless a tab gives its own. */
-export function AppHeader({ pill }: { pill?: Action }): ReactElement {
+export const AppHeader = memo(function AppHeader({ pill }: { pill?: Action }): ReactElement {
   const navigation = useAppNavigation();
   const user = useUser();
   const label = describeOwnField(usePreferences()).join('، ') || welcomeStrings.choose;
@@ -39,4 +39,4 @@ export function AppHeader({ pill }: { pill?: Action }): ReactElement {
       {choosing && <OwnFieldSheet onClose={() => setChoosing(false)} />}
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { ProductSummary } from '@pargar/contract';
 import { formatToman } from '@pargar/persian';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useMediaUrl } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
 import { productStrings } from '../../strings/store';
@@ -16,7 +16,7 @@ interface Props {
   buyable?: boolean;
 }
 
-export function ProductCard({ product, width, buyable }: Props): ReactElement {
+export const ProductCard = memo(function ProductCard({ product, width, buyable }: Props): ReactElement {
   const navigation = useAppNavigation();
   return (
     <PictureCard
@@ -31,4 +31,4 @@ export function ProductCard({ product, width, buyable }: Props): ReactElement {
       onPress={() => navigation.navigate('Product', { id: product.id })}
     />
   );
-}
+});

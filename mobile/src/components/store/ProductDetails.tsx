@@ -1,6 +1,6 @@
 import type { Product } from '@pargar/contract';
 import { formatBytes, formatToman } from '@pargar/persian';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useMediaUrl } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/routes';
 import { libraryStrings, materialStrings } from '../../strings/library';
@@ -40,7 +40,7 @@ function Gallery({ product }: { product: Product }): ReactElement {
   );
 }
 
-export function ProductDetails({ product }: { product: Product }): ReactElement {
+export const ProductDetails = memo(function ProductDetails({ product }: { product: Product }): ReactElement {
   const { stock, file, digital } = product;
   return (
     <>
@@ -74,4 +74,4 @@ export function ProductDetails({ product }: { product: Product }): ReactElement 
       <Description item={product} />
     </>
   );
-}
+});

@@ -4,6 +4,7 @@ import { Button, EmptyState, Loaded, Notice, ReasonSheet, Row, Screen } from '..
 import { type KindRow, kindRowOf } from '../../components/submissions/kinds';
 import { useRead } from '../../hooks/useRead';
 import { useOnline } from '../../hooks/useStore';
+import { useDraftText } from '../../hooks/useDraftText';
 import { useWrite } from '../../hooks/useWrite';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { reviewStrings as words } from '../../strings/submissions';
@@ -21,6 +22,7 @@ function Decision({ queued, kind, shown }: Props & { shown: Submitted }): ReactE
   const approval = useWrite(submissionRoutes.approve, { done: words.approved });
   const rejection = useWrite(submissionRoutes.reject, { done: words.rejected, inlineError: true });
   const { id, version, status } = shown;
+  const draft = useDraftText(`rejection:${id}`);
 
   function leaveIfDone({ ok }: { ok: boolean }): boolean {
     if (ok) navigation.goBack();
@@ -55,6 +57,7 @@ function Decision({ queued, kind, shown }: Props & { shown: Submitted }): ReactE
         onPress={() => setRejecting(true)}
       />
       <ReasonSheet
+        {...draft}
         open={rejecting}
         onClose={() => setRejecting(false)}
         title={words.rejectTitle}

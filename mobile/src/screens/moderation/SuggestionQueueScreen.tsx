@@ -19,12 +19,14 @@ import { SuggestionText } from '../../components/suggestions/SuggestionText';
 import { useList } from '../../hooks/useList';
 import { useMediaUrl } from '../../hooks/useServices';
 import { useOnline } from '../../hooks/useStore';
+import { useDraftText } from '../../hooks/useDraftText';
 import { useWrite } from '../../hooks/useWrite';
 import { suggestionStrings as words } from '../../strings/suggestions';
 
 function Replies({ id }: { id: string }): ReactElement {
   const online = useOnline();
   const [answering, setAnswering] = useState(false);
+  const draft = useDraftText(`suggestion:${id}`);
   const marking = useWrite(suggestionRoutes.review);
   const reply = useWrite(suggestionRoutes.review, { done: words.answerSent, inlineError: true });
   return (
@@ -48,6 +50,7 @@ function Replies({ id }: { id: string }): ReactElement {
         onPress={() => marking.send({ params: { id }, body: {} })}
       />
       <ReasonSheet
+        {...draft}
         {...words.answerSheet}
         open={answering}
         onClose={() => setAnswering(false)}

@@ -15,6 +15,7 @@ import {
 import { ModeratorOnly } from '../../components/moderation/ModeratorOnly';
 import { CodeLine, OrderHeading } from '../../components/orders/OrderParts';
 import { useList } from '../../hooks/useList';
+import { useDraftText } from '../../hooks/useDraftText';
 import { useWrite } from '../../hooks/useWrite';
 import { orderStrings, paymentStrings, refundStrings as words, saleStrings } from '../../strings/orders';
 
@@ -65,6 +66,7 @@ function RefundQueue(): ReactElement {
   const list = useList(refundRoutes.queue, {});
   const settle = useWrite(refundRoutes.settle, { done: words.saved });
   const [deciding, setDeciding] = useState<{ id: string; status: Decision } | null>(null);
+  const draft = useDraftText(`refund:${deciding?.id}:${deciding?.status}`);
   return (
     <Screen title={words.title}>
       <PagedList
@@ -77,6 +79,7 @@ function RefundQueue(): ReactElement {
       />
       {deciding && (
         <ReasonSheet
+          {...draft}
           open
           onClose={() => setDeciding(null)}
           title={words.decisions[deciding.status].title}

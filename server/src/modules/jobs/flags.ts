@@ -13,7 +13,7 @@ interface Twin {
 }
 
 const standing = {
-  pending: 'در صف بررسی',
+  pending: 'در انتظار بررسی',
   published: 'منتشرشده',
   rejected: 'ردشده',
   withdrawn: 'برداشته‌شده',

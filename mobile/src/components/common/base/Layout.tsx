@@ -1,7 +1,8 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 import { layout, type Space } from '../../../theme';
+import { cachedStyle, FILL } from './cachedStyle';
 
 const positions = {
   start: 'flex-start',
@@ -10,9 +11,10 @@ const positions = {
   stretch: 'stretch',
   baseline: 'baseline',
   between: 'space-between',
-};
+} as const;
 
 export interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Space;
   pad?: Space;
   padX?: Space;
@@ -29,29 +31,47 @@ export interface RowProps extends StackProps {
   ltr?: boolean;
 }
 
-function stack(flow: string, props: StackProps): ReactElement {
-  const { gap, pad, padX = pad, padY = pad, align, justify, flex, ...rest } = props;
-  const rules = [
-    flow,
-    gap && `gap: ${gap}px;`,
-    padX && `padding-inline: ${padX}px;`,
-    padY && `padding-block: ${padY}px;`,
-    align && `align-items: ${positions[align]};`,
-    justify && `justify-content: ${positions[justify]};`,
-    flex && 'flex: 1;',
-  ];
-  return <Box {...rest} $rules={rules.filter(Boolean).join('')} />;
+const flows = {
+  column: undefined,
+  row: { flexDirection: 'row' },
+  fromLeft: { flexDirection: 'row-reverse' },
+} as const;
+type Flow = keyof typeof flows;
+
+const stackStyle = cachedStyle(
+  (
+    flow: Flow,
+    wrap?: boolean,
+    gap?: Space,
+    padX?: Space,
+    padY?: Space,
+    align?: StackProps['align'],
+    justify?: StackProps['justify'],
+    flex?: boolean,
+  ) => ({
+    ...flows[flow],
+    ...(flex && FILL),
+    flexWrap: wrap ? 'wrap' : undefined,
+    gap: gap || undefined,
+    paddingInline: padX || undefined,
+    paddingBlock: padY || undefined,
+    alignItems: align && positions[align],
+    justifyContent: justify && positions[justify],
+  }),
+);
+
+function stack(flow: Flow, props: Omit<RowProps, 'ltr'>): ReactElement {
+  const { wrap, gap, pad, padX = pad, padY = pad, align, justify, flex, style, ...rest } = props;
+  const own = stackStyle(flow, wrap, gap, padX, padY, align, justify, flex);
+  return <View {...rest} style={style ? [own, style] : own} />;
 }
 
 export function Column(props: StackProps): ReactElement {
-  return stack('', props);
+  return stack('column', props);
 }
 
-export function Row({ wrap, ltr, align = 'center', ...rest }: RowProps): ReactElement {
-  return stack(`flex-direction: ${ltr ? 'row-reverse' : 'row'};${wrap ? 'flex-wrap: wrap;' : ''}`, {
-    align,
-    ...rest,
-  });
+export function Row({ ltr, align = 'center', ...rest }: RowProps): ReactElement {
+  return stack(ltr ? 'fromLeft' : 'row', { align, ...rest });
 }
 
 /** Splits items into rows of `size`, for grids: a wrapping or multi-column list would start on the left. */
@@ -105,10 +125,6 @@ export function Rail({ gap = 12, bleed = layout.gutter, children }: RailProps): 
     </ScrollView>
   );
 }
-
-const Box = styled(View)<{ $rules: string }>`
-  ${({ $rules }) => $rules}
-`;
 
 export const Divider = styled(View)`
   height: 1px;

@@ -1,8 +1,16 @@
 import { isolateRuns, toPersianDigits } from '@pargar/persian';
 import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { styled } from 'styled-components/native';
-import { fonts, toneColor, typeScale, type FontWeight, type TextVariant, type Tone } from '../../../theme';
+import {
+  fonts,
+  toneColor,
+  typeScale,
+  useTheme,
+  type FontWeight,
+  type TextVariant,
+  type Tone,
+} from '../../../theme';
+import { cachedStyle, FILL } from './cachedStyle';
 import { useDigits } from './useDigits';
 
 export interface TextProps extends NativeTextProps {
@@ -46,10 +54,12 @@ export function Text({
   align,
   ltr,
   flex,
+  style,
   children,
   ...rest
 }: TextProps): ReactElement {
   const nested = useContext(InsideText);
+  const theme = useTheme();
   const digits = useDigits();
   const parts = joinStrings(children).map((part) =>
     typeof part === 'string' ? digits(ltr ? part : isolateRuns(part)) : part,
@@ -63,38 +73,34 @@ export function Text({
   if (!nested && !startsPersian) parts.unshift(RIGHT_TO_LEFT_MARK);
 
   const size = variant ?? (nested ? undefined : 'body');
+  const color = nested && !tone ? undefined : toneColor(theme, tone ?? 'text');
+  const own = letters(size, weight ?? (size && typeScale[size].weight), color, align, flex);
   return (
-    <Letters
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...rest}
-      $variant={size}
-      $weight={weight ?? (size && typeScale[size].weight)}
-      $tone={tone ?? (nested ? undefined : 'text')}
-      $align={align}
-      $flex={flex}
-    >
+    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...rest} style={style ? [own, style] : own}>
       {parts.every((part) => typeof part === 'string') ? (
         parts.join('')
       ) : (
         <InsideText value>{parts}</InsideText>
       )}
-    </Letters>
+    </NativeText>
   );
 }
 
-const alignments = { start: '', center: 'text-align: center;', end: 'align-self: flex-end;' };
-
-const Letters = styled(NativeText)<{
-  $variant?: TextVariant;
-  $weight?: FontWeight;
-  $tone?: Tone;
-  $align: TextProps['align'];
-  $flex?: boolean;
-}>`
-  writing-direction: rtl;
-  ${({ $variant }) => $variant && `font-size: ${typeScale[$variant].size}px; line-height: ${typeScale[$variant].line}px;`}
-  ${({ $weight }) => $weight && `font-family: ${fonts[$weight]};`}
-  ${({ theme, $tone }) => $tone && `color: ${toneColor(theme, $tone)};`}
-  ${({ $align }) => $align && alignments[$align]}
-  ${({ $flex }) => ($flex ? 'flex: 1;' : 'flex-shrink: 1;')}
-`;
+const letters = cachedStyle(
+  (
+    variant?: TextVariant,
+    weight?: FontWeight,
+    color?: string,
+    align?: TextProps['align'],
+    flex?: boolean,
+  ) => ({
+    writingDirection: 'rtl',
+    fontSize: variant && typeScale[variant].size,
+    lineHeight: variant && typeScale[variant].line,
+    fontFamily: weight && fonts[weight],
+    color,
+    textAlign: align === 'center' ? 'center' : undefined,
+    alignSelf: align === 'end' ? 'flex-end' : undefined,
+    ...(flex ? FILL : { flexShrink: 1 }),
+  }),
+);

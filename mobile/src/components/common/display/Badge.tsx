@@ -40,16 +40,13 @@ export const statusLooks: Record<Status, { hue: Hue; icon: IconName }> = {
   pending: { hue: 'amber', icon: 'time-outline' },
   pending_payment: { hue: 'amber', icon: 'card-outline' },
   submitted: { hue: 'amber', icon: 'time-outline' },
-  queued: { hue: 'amber', icon: 'time-outline' },
   quoted: { hue: 'orange', icon: 'pricetag-outline' },
   paid: { hue: 'blue', icon: 'card-outline' },
   shipped: { hue: 'blue', icon: 'cube-outline' },
   accepted: { hue: 'blue', icon: 'checkmark-outline' },
   in_progress: { hue: 'blue', icon: 'construct-outline' },
-  running: { hue: 'blue', icon: 'download-outline' },
   published: { hue: 'emerald', icon: 'checkmark-circle-outline' },
   delivered: { hue: 'emerald', icon: 'checkmark-done-outline' },
-  done: { hue: 'emerald', icon: 'checkmark-circle-outline' },
   rejected: { hue: 'red', icon: 'close-circle-outline' },
   failed: { hue: 'red', icon: 'alert-circle-outline' },
   cancelled: { hue: 'grey', icon: 'close-outline' },
@@ -57,7 +54,6 @@ export const statusLooks: Record<Status, { hue: Hue; icon: IconName }> = {
   closed: { hue: 'grey', icon: 'lock-closed-outline' },
   withdrawn: { hue: 'grey', icon: 'eye-off-outline' },
   expired: { hue: 'grey', icon: 'hourglass-outline' },
-  paused: { hue: 'grey', icon: 'pause-outline' },
 };
 
 interface StatusBadgeProps {

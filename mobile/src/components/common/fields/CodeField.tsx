@@ -10,7 +10,7 @@ import { Input, inputWell, type InputProps, type WellState } from './Input';
 /** iOS sends no touches, and so offers no Paste, to a view that is fully transparent. */
 const unseen = { opacity: 0.02, color: 'transparent' };
 
-export interface CodeFieldProps extends FieldProps, Pick<InputProps, 'ref' | 'autoFocus'> {
+export interface CodeFieldProps extends FieldProps, Pick<InputProps, 'autoFocus'> {
   /** Latin digits, whichever were typed or pasted. */
   value: string;
   onChange: (code: string) => void;

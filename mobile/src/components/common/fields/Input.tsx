@@ -6,7 +6,7 @@ import { fonts, inputAlignment, layout, radius, useTheme } from '../../../theme'
 import { MAX_FONT_SCALE } from '../base/Text';
 import { InsideSheet } from '../overlays/Sheet';
 
-export type InputHandle = Pick<TextInput, 'focus' | 'blur'>;
+export type InputHandle = Pick<TextInput, 'focus'>;
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<InputHandle>;
@@ -28,7 +28,7 @@ export function Input({
   const { dark, colors, hues } = useTheme();
   const inSheet = useContext(InsideSheet);
   const [box, setBox] = useState<InputHandle | null | undefined>(null);
-  useImperativeHandle(ref, () => ({ focus: () => box?.focus(), blur: () => box?.blur() }), [box]);
+  useImperativeHandle(ref, () => ({ focus: () => box?.focus() }), [box]);
 
   // A sheet's content gets its props one commit late. Were the old text shown for that commit, a phone
   // would put it back in the box and move the caret.

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { kitStrings } from '../../../strings/kit';
@@ -6,7 +6,7 @@ import { opacity } from '../../../theme';
 import { Text } from '../base/Text';
 import { useDigits } from '../base/useDigits';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { Input, inputWell, type InputProps, type WellState } from './Input';
+import { Input, inputWell, type InputHandle, type InputProps, type WellState } from './Input';
 
 const COUNT_FROM_SHARE = 0.8;
 const severalLines = { minHeight: 112, maxHeight: 220, lineHeight: 24 };
@@ -29,6 +29,7 @@ export interface TextFieldProps
 
 export function TextField(props: TextFieldProps): ReactElement {
   const {
+    ref,
     label,
     hideLabel,
     optional,
@@ -47,6 +48,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     ...input
   } = props;
   const digits = useDigits();
+  const box = useRef<InputHandle>(null);
   const [focused, setFocused] = useState(false);
   const text = value ?? '';
   const counter = maxLength !== undefined && text.length >= maxLength * COUNT_FROM_SHARE && (
@@ -56,7 +58,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   );
   return (
     <FieldFrame
-      {...{ label, hideLabel, optional, hint, error, flex, counter }}
+      {...{ ref, box, label, hideLabel, optional, hint, error, flex, counter }}
       labelAtEnd={input.align === 'end'}
     >
       <Well
@@ -66,6 +68,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         $invalid={Boolean(error)}
       >
         <Input
+          ref={box}
           aria-label={label}
           accessibilityHint={error ?? hint}
           readOnly={disabled}

@@ -7,8 +7,9 @@ import { layout, useTheme, type GradientName, type Space } from '../../../theme'
 import { Gradient } from '../base/Gradient';
 import { Column } from '../base/Layout';
 import { Header, type HeaderProps } from './Headers';
-import { useKeyboardOpen, useRevealFocusedField } from './keyboard';
+import { useKeyboardOpen } from './keyboard';
 import { PullToRefresh } from './PullToRefresh';
+import { RevealInScroll, useReveal } from './reveal';
 import { useScreenFocused } from './useScreenFocused';
 
 /** What every Screen shows under its header, such as the offline banner. */
@@ -42,7 +43,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const keyboardOpen = useKeyboardOpen();
   const ownScrollRef = useRef<ScrollView>(null);
   const scrollRef = props.scrollRef ?? ownScrollRef;
-  const reveal = useRevealFocusedField(scrollRef, focused && keyboardOpen);
+  const { reveal, content, scrollProps } = useReveal(scrollRef, focused && keyboardOpen);
 
   return (
     <Page>
@@ -62,15 +63,18 @@ export function Screen(props: ScreenProps): ReactElement {
           {scroll ? (
             <ScrollView
               ref={scrollRef}
-              {...reveal}
+              {...scrollProps}
+              scrollEventThrottle={32}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ flexGrow: 1, padding: pad, gap }}
+              contentContainerStyle={{ flexGrow: 1 }}
               refreshControl={
                 refresh && <PullToRefresh refreshing={refresh.refreshing} onRefresh={refresh.refresh} />
               }
             >
-              {children}
+              <View ref={content} style={{ flexGrow: 1, padding: pad, gap }}>
+                <RevealInScroll value={reveal}>{children}</RevealInScroll>
+              </View>
             </ScrollView>
           ) : (
             <Column flex pad={pad} gap={gap}>

@@ -7,6 +7,8 @@ import { TextField } from '../fields/TextField';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface ReasonSheetProps extends Pick<SheetProps, 'open' | 'onClose' | 'title' | 'subtitle'> {
+  value: string;
+  onChange: (text: string) => void;
   label?: string;
   /** Common reasons; a tap adds one to the text. */
   presets?: readonly string[];
@@ -21,6 +23,8 @@ interface ReasonSheetProps extends Pick<SheetProps, 'open' | 'onClose' | 'title'
 
 export function ReasonSheet(props: ReasonSheetProps): ReactElement {
   const {
+    value,
+    onChange,
     label = kitStrings.reason.label,
     presets = [],
     maxLength,
@@ -31,13 +35,12 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
     disabledReason,
     ...sheet
   } = props;
-  const [text, setText] = useState('');
   const [stage, setStage] = useState<'writing' | 'refused' | 'sending'>('writing');
-  const reason = text.trim();
+  const reason = value.trim();
   const lines = reason ? reason.split('\n') : [];
 
   function togglePreset(preset: string): void {
-    setText(
+    onChange(
       (lines.includes(preset) ? lines.filter((line) => line !== preset) : [...lines, preset]).join('\n'),
     );
   }
@@ -48,7 +51,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
     try {
       if (await onSubmit(reason)) {
         sheet.onClose();
-        setText('');
+        onChange('');
       }
     } finally {
       setStage('writing');
@@ -82,8 +85,8 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
       )}
       <TextField
         label={label}
-        value={text}
-        onChange={setText}
+        value={value}
+        onChange={onChange}
         multiline
         maxLength={maxLength}
         error={stage === 'refused' && !reason ? kitStrings.reason.required : undefined}

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import {
   createContext,
@@ -18,6 +18,8 @@ import { layout, motion, radius, useTheme, type Space } from '../../../theme';
 import { Column, Row } from '../base/Layout';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
+import { useKeyboardOpen } from '../frame/keyboard';
+import { RevealInScroll, useReveal } from '../frame/reveal';
 import { FooterBar } from '../frame/Screen';
 import { useMeasured } from '../frame/useMeasured';
 import { useScreenFocused } from '../frame/useScreenFocused';
@@ -87,6 +89,8 @@ function SheetPanel({
     ? tallest
     : Math.min(tallest, Math.max(layout.touch, headHeight + bodyHeight + footHeight));
   const snapPoints = useMemo(() => [height], [height]);
+  const scroll = useRef<BottomSheetScrollViewMethods>(null);
+  const { reveal, content, scrollProps } = useReveal(scroll, useKeyboardOpen());
 
   // A sheet that was dragged away comes back if its owner keeps it open.
   const sheet = useRef<BottomSheet>(null);
@@ -151,9 +155,9 @@ function SheetPanel({
           </TitleLine>
           {sticky}
         </Head>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Body gap={gap} padX={layout.sheetGutter} onLayout={measureBody}>
-            {children}
+        <BottomSheetScrollView ref={scroll} {...scrollProps} keyboardShouldPersistTaps="handled">
+          <Body ref={content} style={{ gap }} onLayout={measureBody}>
+            <RevealInScroll value={reveal}>{children}</RevealInScroll>
           </Body>
         </BottomSheetScrollView>
         <View onLayout={measureFoot} style={{ paddingBottom: insets.bottom }}>
@@ -186,6 +190,7 @@ const TitleLine = styled(Row)`
   margin-inline-end: -12px;
 `;
 
-const Body = styled(Column)`
+const Body = styled(View)`
+  padding-inline: ${layout.sheetGutter}px;
   padding-bottom: 16px;
 `;

@@ -62,7 +62,7 @@ export function PagedList<T>(props: PagedListProps<T>): ReactElement {
     list.loadMore();
   };
   const freshness = { ...list, refresh, error: pageError ? undefined : list.error };
-  const stale = hasRows && mayBeStale(freshness);
+  const stale = (hasRows || list.status === 'ready') && mayBeStale(freshness);
 
   function placeholder(): ReactElement {
     if (list.status === 'loading') return <Skeleton shape={columns === 2 ? 'grid' : 'rows'} />;
@@ -75,9 +75,12 @@ export function PagedList<T>(props: PagedListProps<T>): ReactElement {
 
   function ending(): ReactNode {
     if (!list.hasMore) return footer;
-    if (list.offline) return <Notice icon="cloud-offline-outline" message={kitStrings.moreWhenOnline} />;
-    if (pageError && !list.loadingMore) {
-      return <Notice hue="red" message={pageError} action={{ label: kitStrings.retry, onPress: loadMore }} />;
+    if (!list.loadingMore) {
+      const retry = { label: kitStrings.retry, onPress: loadMore };
+      // A drop too short for the app to notice is followed by no reconnection.
+      if (list.offline)
+        return <Notice icon="cloud-offline-outline" message={kitStrings.moreWhenOnline} action={retry} />;
+      if (pageError) return <Notice hue="red" message={pageError} action={retry} />;
     }
     // Scrolling asks for the page; the button is for a list that reached its end while offline.
     return <Button variant="link" label={kitStrings.more} loading={list.loadingMore} onPress={loadMore} />;
