@@ -49,6 +49,7 @@ test('a message written offline is queued, outlives a restart and is sent on rec
   await inspect(seeker, 'chat-queued');
 
   await seeker.reload();
+  await expect(button(seeker, /رضا کاویانی.*در صف ارسال/)).toBeVisible();
   await tap(seeker, 'حساب من');
   await tap(seeker, 'خروج از حساب');
   await expect(text(seeker, '۱ پیام هنوز فرستاده نشده')).toBeVisible();

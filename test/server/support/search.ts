@@ -42,6 +42,7 @@ export async function searchStage(server: TestServer) {
     publish,
     search,
     titles,
-    clear: () => server.db.deleteFrom('submissions').execute(),
+    clear: () =>
+      server.pool.query('delete from submissions; delete from groups; update users set search = null'),
   };
 }
