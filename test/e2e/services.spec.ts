@@ -111,4 +111,12 @@ test('a translation is ordered, assigned, quoted, accepted, delivered and closed
   await tap(customer, 'بازگشت');
   await expect(button(customer, /^ترجمهٔ انگلیسی به فارسی.*بسته‌شده.*۱٬۵۰۰٬۰۰۰/)).toBeVisible();
   await inspect(customer, 'services');
+
+  await tap(desk, 'بازگشت');
+  await tap(desk, /^پروژهٔ/);
+  await tap(desk, 'پایان دادن به سفارش');
+  await desk.getByRole('checkbox', { name: 'تیمی برای این کار نداریم.' }).click();
+  await inspect(desk, 'service-stop');
+  await tap(desk, 'بستن سفارش');
+  await expect(text(desk, 'بسته‌شده')).toBeVisible();
 });

@@ -4,9 +4,10 @@ import { makePdf } from '../../dev/files/pdf';
 import { testLogins } from '../../dev/logins';
 import { createStage } from '../../dev/sample/stage';
 import { loadStore } from '../../dev/sample/store';
-import { MINUTE } from '../../server/src/clock';
+import { visitBank } from '../../dev/standIns/bank';
+import { DAY, MINUTE } from '../../server/src/clock';
 import { plainPicture } from '../server/support/content';
-import { publishProduct, stockOf } from '../server/support/store';
+import { paymentPath, placeOrder, publishProduct, stockOf } from '../server/support/store';
 import { button, expect, field, inspect, setOnline, tap, test, text } from './support';
 import { chooseCategory, pickFiles } from './support/forms';
 
@@ -178,6 +179,42 @@ test('a file is put on sale, bought at the second try and downloaded', async ({
   await expect(page.frameLocator('iframe').getByText('Page 1', { exact: true })).toBeAttached();
 });
 
+test('paid goods that are not sent are refunded, when the seller cancels or the buyer has waited long enough', async ({
+  openApp,
+  server,
+}) => {
+  const [buyer, seller] = [await server.signIn(), await server.signIn()];
+  const product = await publishProduct(seller, await server.signIn('moderator'));
+  const [late, refused] = [await placeOrder(buyer, product), await placeOrder(buyer, product)];
+  for (const order of [late, refused]) {
+    const path = await paymentPath(buyer, order);
+    await (await visitBank(new URL(path, server.url))).choose('pay');
+    await buyer.fetch(`${path}/callback`);
+  }
+
+  const page = await openApp({ as: buyer, link: `pargar://orders/${late.id}` });
+  await expect(text(page, 'ارسال نشود، می‌توانید آن را لغو کنید.')).toBeVisible();
+  server.clock.advance(8 * DAY);
+  await page.reload();
+  await expect(button(page, 'لغو و بازگشت مبلغ')).toBeVisible();
+  await inspect(page, 'order-late');
+  await tap(page, 'لغو و بازگشت مبلغ');
+  await tap(page, 'لغو مرسوله');
+  await expect(text(page, 'کالا ارسال نشد')).toBeVisible();
+  await server.runDueTasks();
+  await expect(text(page, '۸۵۰٬۰۰۰ تومان به شما برگردانده شد.')).toBeVisible();
+  await inspect(page, 'order-refunded');
+
+  const shop = await openApp({ as: seller, link: 'pargar://sales' });
+  await expect(text(shop, 'لغوشده')).toBeVisible();
+  await tap(shop, /^لغو$/);
+  await tap(shop, 'لغو فروش');
+  await expect(button(shop, 'ثبت ارسال')).toBeHidden();
+  await expect
+    .poll(async () => (await buyer.call(orderRoutes.get, { params: refused })).refunds)
+    .toMatchObject([{ amount: product.price, reason: 'seller_cancelled' }]);
+});
+
 test('in the sample store a guest browses, the seller ships and restocks, the buyer confirms and a moderator refunds', async ({
   openApp,
   server,
@@ -250,7 +287,7 @@ test('in the sample store a guest browses, the seller ships and restocks, the bu
 
   const desk = await open('moderator', 'pargar://moderation');
   await tap(desk, /^بازپرداخت‌ها/);
-  await expect(text(desk, 'پرداخت پس از لغو سفارش رسید')).toBeVisible();
+  await expect(text(desk, 'فروشنده نتوانست کالا را بفرستد')).toBeVisible();
   await inspect(desk, 'refunds');
   await tap(desk, 'برگرداندم');
   await field(desk, 'شمارهٔ پیگیری یا توضیح').fill('حوالهٔ ۸۸۱۲');

@@ -9,12 +9,13 @@ import {
 import { afterEach, expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../server/src/clock';
 import { shopForFile } from './support/shop';
-import { newsOf, paymentPath, placeOrder } from './support/store';
+import { newsOf, paymentPath, placeOrder, publishProduct } from './support/store';
 
 const { server, bank, moderator, goToBank, startPurchase, holdAnswer, expectBooksToBalance } =
   await shopForFile();
 const peer = await server.startPeer();
 type Purchase = Awaited<ReturnType<typeof startPurchase>>;
+type Visit = Pick<Purchase, 'choose' | 'comeBack'>;
 
 async function pass(ms: number) {
   server.clock.advance(ms);
@@ -22,6 +23,19 @@ async function pass(ms: number) {
 }
 
 const fail = () => Promise.reject(new Error('The bank is down'));
+
+/** Pays, and makes a change between the bank's taking the money and the server's hearing of it. */
+async function whileVerifying({ choose, comeBack }: Visit, change: () => Promise<unknown>) {
+  await choose('pay');
+  const verification = holdAnswer('verify');
+  const returning = comeBack();
+  await verification.asked;
+  await change();
+  verification.answer();
+  const page = await returning;
+  await server.runDueTasks();
+  return page;
+}
 
 afterEach(async () => {
   bank.beforeAnswer = {};
@@ -72,7 +86,9 @@ test('after a refusal at the bank the buyer can try again, and a double tap lead
   expect((await buyer.refusal(orderRoutes.pay, { params: order })).code).toBe('payment_not_started');
   bank.beforeAnswer = {};
   const paths = await Promise.all([1, 2, 3].map(() => paymentPath(buyer, order)));
+  const asked = bank.payments.size;
   const second = await goToBank(buyer, order);
+  expect(bank.payments.size).toBe(asked);
   expect(new Set(paths)).toEqual(new Set([second.path]));
 
   await second.choose('pay');
@@ -95,13 +111,16 @@ test('a buyer who paid and never came back is not asked to pay again', async () 
   expect((await late.read()).status).toBe('paid');
 });
 
-test('paying in two browser tabs buys once and returns the rest', async () => {
+test('paying in three browser tabs buys once: a payment taken meanwhile is refunded, and a later one is not taken', async () => {
   const first = await startPurchase({ stock: 2 });
-  const second = await goToBank(first.buyer, first.order);
-  for (const tab of [first, second]) await tab.choose('pay');
-  await Promise.all([first.comeBack(), second.comeBack(peer.url)]);
-  await server.runDueTasks();
-  expect([first.atBank.state, second.atBank.state].sort()).toEqual(['refunded', 'verified']);
+  const [second, third] = [
+    await goToBank(first.buyer, first.order),
+    await goToBank(first.buyer, first.order),
+  ];
+  await whileVerifying(first, () => second.choose('pay').then(() => second.comeBack(peer.url)));
+  await third.choose('pay');
+  await third.comeBack();
+  expect([first, second, third].map(({ atBank }) => atBank.state)).toEqual(['refunded', 'verified', 'paid']);
   expect(await first.read()).toMatchObject({
     status: 'paid',
     refunds: [{ reason: 'paid_twice', status: 'returned' }],
@@ -109,25 +128,38 @@ test('paying in two browser tabs buys once and returns the rest', async () => {
   expect(await first.stock()).toBe(1);
 });
 
-test('stock set to zero under a reservation fails the order, refunds it, and brings no unit back', async () => {
-  const { buyer, seller, product, order, atBank, choose, comeBack, read } = await startPurchase();
-  const restocked = await seller.call(productRoutes.update, { params: product, body: { stock: 0 } });
-  expect(restocked).toMatchObject({ status: 'published', stock: 0, inventory: { onHand: 0, reserved: 1 } });
+const emptyShelf = ({ seller, product }: Purchase) =>
+  seller.call(productRoutes.update, { params: product, body: { stock: 0 } });
 
-  await choose('pay');
-  expect(await comeBack()).toContain('مبلغ به شما برمی‌گردد');
+test('stock set to zero under a reservation fails the order, keeps no money, and brings no unit back', async () => {
+  const [early, late] = [await startPurchase(), await startPurchase()];
+  expect(await emptyShelf(early)).toMatchObject({
+    status: 'published',
+    inventory: { onHand: 0, reserved: 1 },
+  });
+  await early.choose('pay');
+  expect(await early.comeBack()).toContain('بانک خودش آن را برمی‌گرداند');
+  expect(await whileVerifying(late, () => emptyShelf(late))).toContain('مبلغ به شما برمی‌گردد');
   await pass(HOUR);
-  expect(await read()).toMatchObject({
+
+  expect([early.atBank.state, late.atBank.state]).toEqual(['paid', 'refunded']);
+  expect(await early.read()).toMatchObject({ status: 'failed', paymentStatus: 'dropped', refunds: [] });
+  expect(await late.read()).toMatchObject({
     status: 'failed',
     paymentRef: null,
-    refunds: [{ amount: order.total, reason: 'order_failed', status: 'returned' }],
+    refunds: [{ amount: late.order.total, reason: 'order_failed', status: 'returned' }],
   });
-  expect(atBank.state).toBe('refunded');
-  expect(await seller.call(productRoutes.get, { params: product })).toMatchObject({
-    stock: 0,
-    inventory: { onHand: 0, reserved: 0 },
-  });
-  expect(await newsOf(buyer)).toEqual(['order_moved failed', 'refund_moved due', 'refund_moved returned']);
+  expect(await newsOf(late.buyer)).toEqual([
+    'order_moved failed',
+    'refund_moved due',
+    'refund_moved returned',
+  ]);
+  for (const { seller, product } of [early, late]) {
+    expect(await seller.call(productRoutes.get, { params: product })).toMatchObject({
+      stock: 0,
+      inventory: { onHand: 0, reserved: 0 },
+    });
+  }
 });
 
 test('an order whose goods are already gone fails before the buyer reaches the bank', async () => {
@@ -142,10 +174,8 @@ test('of two reservations on one remaining unit, paid at once, one is sold and o
   const rival = await server.signIn();
   const second = await goToBank(rival, await placeOrder(rival, first.product));
   await first.seller.call(productRoutes.update, { params: first.product, body: { stock: 1 } });
-  for (const visit of [first, second]) await visit.choose('pay');
-  await Promise.all([first.comeBack(), second.comeBack(peer.url)]);
-  await server.runDueTasks();
-  expect([first.atBank.state, second.atBank.state].sort()).toEqual(['refunded', 'verified']);
+  await whileVerifying(first, () => second.choose('pay').then(() => second.comeBack(peer.url)));
+  expect([first.atBank.state, second.atBank.state]).toEqual(['refunded', 'verified']);
   expect(await first.stock()).toBe(0);
 });
 
@@ -178,19 +208,25 @@ test.each<[string, string, (purchase: Purchase) => Promise<unknown>]>([
 });
 
 test('a payment whose answer hangs while the order expires is paid once, and holds nothing up', async () => {
-  const { choose, comeBack, read, stock } = await startPurchase();
-  await choose('pay');
-  const verification = holdAnswer('verify');
-  const returning = comeBack();
-  await verification.asked;
-  await pass(30 * MINUTE);
-  verification.answer();
-  await returning;
+  const { read, stock, ...visit } = await startPurchase();
+  await whileVerifying(visit, () => pass(30 * MINUTE));
   expect(await read()).toMatchObject({ status: 'paid', refunds: [] });
   expect(await stock()).toBe(0);
 });
 
-test('a payment made just after the order was cancelled goes back, with or without a callback', async () => {
+test('a payment that the bank took unheard before the order was cancelled is still found and refunded', async () => {
+  const { choose, comeBack, read, atBank } = await startPurchase();
+  await choose('pay');
+  bank.beforeAnswer.verify = fail;
+  await comeBack();
+  await pass(30 * MINUTE);
+  expect([(await read()).status, atBank.state]).toEqual(['cancelled', 'verified']);
+  bank.beforeAnswer = {};
+  await pass(5 * MINUTE);
+  expect((await read()).refunds).toMatchObject([{ reason: 'order_cancelled', status: 'returned' }]);
+});
+
+test('a payment made just after the order was cancelled is never taken, with or without a callback', async () => {
   const [returning, gone] = [await startPurchase(), await startPurchase()];
   await pass(30 * MINUTE);
   await returning.choose('pay');
@@ -200,9 +236,10 @@ test('a payment made just after the order was cancelled goes back, with or witho
   for (const { read, stock, atBank } of [returning, gone]) {
     expect(await read()).toMatchObject({
       status: 'cancelled',
-      refunds: [{ reason: 'order_cancelled', status: 'returned' }],
+      paymentStatus: 'dropped',
+      refunds: [],
     });
-    expect([atBank.state, await stock()]).toEqual(['refunded', 1]);
+    expect([atBank.state, await stock()]).toEqual(['paid', 1]);
   }
 });
 
@@ -217,7 +254,7 @@ test('payments that race their cancellation across two servers end paid or retur
   ]);
   await server.runDueTasks();
   for (const { read, stock, atBank } of purchases) {
-    expect(['paid verified 0', 'cancelled refunded 1']).toContain(
+    expect(['paid verified 0', 'cancelled refunded 1', 'cancelled paid 1']).toContain(
       `${(await read()).status} ${atBank.state} ${await stock()}`,
     );
   }
@@ -254,18 +291,18 @@ test('a payment that the bank says nothing of for a day, or that repeats a refer
   expect(await newsOf(silent.buyer)).toContain('refund_moved dismissed');
 });
 
-async function payForCancelled(choice: 'pay' | 'final') {
+async function cancelledSale(choice: 'pay' | 'final') {
   const purchase = await startPurchase();
-  await purchase.buyer.call(orderRoutes.cancel, { params: purchase.order });
   await purchase.choose(choice);
   await purchase.comeBack();
+  await purchase.seller.call(saleRoutes.cancel, { params: purchase.order });
   await server.runDueTasks();
   return purchase;
 }
 
 test('a refund that the gateway refuses waits for a moderator, and only one can settle it', async () => {
   const colleague = await server.signIn('moderator');
-  const { buyer, order, atBank, queued, read } = await payForCancelled('final');
+  const { buyer, order, atBank, queued, read } = await cancelledSale('final');
   const params = (await queued())!;
   expect(params).toMatchObject({
     amount: order.total,
@@ -287,16 +324,32 @@ test('a refund that the gateway refuses waits for a moderator, and only one can 
   expect((await read()).refunds).toMatchObject([body]);
 });
 
+test('the gateway is never asked to return a payment of which only a part is owed', async () => {
+  const [buyer, seller] = [await server.signIn(), await server.signIn()];
+  const goods = await publishProduct(seller, moderator);
+  const params = await placeOrder(buyer, [goods, await publishProduct(seller, moderator, { digital: true })]);
+  const { choose, comeBack, atBank } = await goToBank(buyer, params);
+  await choose('pay');
+  await comeBack();
+  await seller.call(saleRoutes.cancel, { params });
+  await server.runDueTasks();
+  expect(await buyer.call(orderRoutes.get, { params })).toMatchObject({
+    status: 'paid',
+    refunds: [{ amount: goods.price, status: 'manual' }],
+  });
+  expect(atBank.state).toBe('verified');
+});
+
 test('a refund without an answer is tried again, and after five tries a moderator is warned that it may have gone', async () => {
   bank.beforeAnswer.refund = fail;
-  const unlucky = await payForCancelled('pay');
+  const unlucky = await cancelledSale('pay');
   for (let tries = 1; tries < 5; tries++) {
     expect(await unlucky.queued()).toBeUndefined();
     await pass(5 * MINUTE);
   }
   expect(await unlucky.queued()).toMatchObject({ maybeReturned: true });
 
-  const lucky = await payForCancelled('pay');
+  const lucky = await cancelledSale('pay');
   bank.beforeAnswer = {};
   await pass(5 * MINUTE);
   expect((await lucky.read()).refunds).toMatchObject([{ status: 'returned' }]);

@@ -1,6 +1,7 @@
 import {
   accountRoutes,
   chatRoutes,
+  moderationRoutes,
   serviceOrderRoutes as routes,
   type ServiceStatus,
   teamRoutes,
@@ -8,6 +9,7 @@ import {
 import { addDays, tehranDay } from '@pargar/persian';
 import { expect, test } from 'vitest';
 import type { Client } from '../../dev/apiClient';
+import { DAY } from '../../server/src/clock';
 import { uploadDrawing } from './support/content';
 import { serverForFile } from './support/serverForFile';
 import { createTeam, QUOTE, serviceOrderAt, translationBody } from './support/services';
@@ -98,7 +100,7 @@ test('a step out of order is refused and changes nothing', async () => {
   const allowed: Partial<Record<ServiceStatus, string[]>> = {
     submitted: ['quote', 'withdraw'],
     quoted: ['quote', 'accept', 'decline'],
-    accepted: ['start'],
+    accepted: ['start', 'withdraw'],
     in_progress: ['deliver'],
     delivered: ['deliver', 'close'],
     closed: [],
@@ -116,6 +118,43 @@ test('a step out of order is refused and changes nothing', async () => {
     }
     expect(await scene.owner.call(routes.get, { params })).toEqual(params);
   }
+});
+
+test('a customer withdraws before the work starts, and after that only once the deadline has passed', async () => {
+  const scene = await newScene();
+  const [accepted, begun] = [
+    await serviceOrderAt('accepted', scene),
+    await serviceOrderAt('in_progress', scene),
+  ];
+  expect((await scene.owner.call(routes.withdraw, { params: accepted })).status).toBe('closed');
+  server.clock.advanceTo(`${begun.deadline}T12:00:00+03:30`);
+  expect((await scene.owner.refusal(routes.withdraw, { params: begun })).code).toBe('wrong_status');
+  server.clock.advance(DAY);
+  expect((await scene.owner.call(routes.withdraw, { params: begun })).status).toBe('closed');
+});
+
+test('an order whose team has nobody left waits for a moderator again, who can also stop it', async () => {
+  const scene = await newScene();
+  const { owner, team, moderator } = scene;
+  const [left, suspended] = [
+    await serviceOrderAt('in_progress', scene),
+    await serviceOrderAt('quoted', scene),
+  ];
+  const waiting = async () => {
+    const { items } = await moderator.call(routes.queue, { query: { stage: 'waiting', limit: 50 } });
+    return items.filter(({ userId }) => userId === owner.id).map(({ id }) => id);
+  };
+  const body = { reason: 'تیمی برای این کار نداریم.' };
+  expect(await waiting()).toEqual([]);
+  await moderator.call(teamRoutes.removeMember, { params: { id: left.teamId!, userId: team.id } });
+  expect(await waiting()).toEqual([left.id]);
+  await moderator.call(moderationRoutes.suspend, { params: team, body });
+  expect(await waiting()).toEqual([left.id, suspended.id]);
+
+  expect((await moderator.call(routes.stop, { params: suspended, body })).status).toBe('closed');
+  expect((await moderator.refusal(routes.stop, { params: suspended, body })).code).toBe('wrong_status');
+  expect(await waiting()).toEqual([left.id]);
+  for (const party of [owner, team]) expect((await newsOf(party)).at(-1)).toBe('service_stopped');
 });
 
 test('the customer accepts only the amount that they saw, even as the team changes it', async () => {

@@ -3,7 +3,7 @@ import { RIALS_PER_TOMAN } from '@pargar/persian';
 import { type Press, withPress } from '../../files/press';
 import { upload } from '../../files/upload';
 import { testLogins } from '../../logins';
-import { visitBank } from '../../standIns/bank';
+import { type BankChoice, visitBank } from '../../standIns/bank';
 import { approve } from '../approve';
 import { axesDrawing, booklet, inkFor } from '../library/layouts';
 import { lessons } from '../library/lessons';
@@ -50,15 +50,18 @@ async function submitProduct(
   return seller.call(productRoutes.create, { body: { ...listing, digital: true, fileUrl: file.url } });
 }
 
-/** With `tooLate`, the order is cancelled first and the bank refuses the refund, which leaves it for a moderator. */
-async function buy(stage: Stage, buyer: Actor, products: Product[], tooLate = false): Promise<Order> {
+async function buy(
+  stage: Stage,
+  buyer: Actor,
+  products: Product[],
+  choice: BankChoice = 'pay',
+): Promise<Order> {
   const items = products.map(({ id, price }) => ({ productId: id, qty: 1, unitPrice: price }));
   const order = await buyer.call(orderRoutes.create, { body: { items, shippingAddress } });
   const { url } = await buyer.call(orderRoutes.pay, { params: order });
   const { pathname } = new URL(url ?? '');
   const bank = await visitBank(new URL(pathname, stage.url));
-  if (tooLate) await buyer.call(orderRoutes.cancel, { params: order });
-  await bank.choose(tooLate ? 'final' : 'pay');
+  await bank.choose(choice);
   await buyer.fetch(`${pathname}/callback`);
   return order;
 }
@@ -74,6 +77,7 @@ export async function loadStore(stage: Stage): Promise<void> {
 
   const shipped = await buy(stage, member, products.slice(4, 6));
   await seller.call(saleRoutes.ship, { params: shipped, body: { trackingCode: '190450021700123456' } });
-  await buy(stage, member, products.slice(1, 2), true);
+  // The bank refuses this refund, which leaves it for a moderator.
+  await seller.call(saleRoutes.cancel, { params: await buy(stage, member, products.slice(1, 2), 'final') });
   await buy(stage, member, products.slice(3, 4));
 }

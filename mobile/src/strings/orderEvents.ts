@@ -45,6 +45,12 @@ const saleMoves = {
     icon: 'checkmark-done-outline',
     hue: 'emerald',
   },
+  cancelled: {
+    title: 'لغو شد',
+    body: 'کالاها را نفرستید؛ مبلغشان به خریدار برمی‌گردد.',
+    icon: 'close-outline',
+    hue: 'red',
+  },
 } satisfies Record<string, Wording>;
 
 const serviceMoves = {
@@ -125,6 +131,12 @@ export const orderEventNotes = {
         icon: 'people-outline',
         hue: 'blue',
       },
+      `service-orders/${orderId}`,
+    ),
+  service_stopped: ({ number, orderId, reason }) =>
+    about(
+      number,
+      { ...serviceMoves.closed, body: `ناظر این سفارش را بست: ${reason}` },
       `service-orders/${orderId}`,
     ),
   service_reassigned: ({ number }) =>

@@ -1,5 +1,5 @@
 import { limits, type RefundReason, type RefundStatus } from '@pargar/contract';
-import { formatNumber, formatTime, formatToman, toPersianDigits } from '@pargar/persian';
+import { formatDate, formatNumber, formatTime, formatToman, toPersianDigits } from '@pargar/persian';
 
 export const orderName = (number: number): string => `سفارش ${toPersianDigits(String(number))}`;
 
@@ -26,10 +26,13 @@ export const checkoutStrings = {
   noBrowser: 'مرورگر باز نشد. مرورگر گوشی را بررسی کنید و دوباره تلاش کنید.',
 };
 
+const bankReturnsIt = 'اگر مبلغی از حسابتان کم شده است، بانک خودش آن را برمی‌گرداند.';
+
 export const paymentStrings = {
   title: 'نتیجهٔ پرداخت',
   reference: 'شمارهٔ پیگیری بانک',
   viewOrder: 'دیدن سفارش',
+  bankReturnsIt,
   outcomes: {
     waiting: {
       title: 'در انتظار پرداخت',
@@ -41,7 +44,7 @@ export const paymentStrings = {
     },
     declined: {
       title: 'پرداخت انجام نشد',
-      hint: 'بانک پرداختی را تأیید نکرد. می‌توانید دوباره پرداخت کنید.',
+      hint: `می‌توانید دوباره پرداخت کنید. ${bankReturnsIt}`,
     },
     paid: { title: 'پرداخت انجام شد', hint: 'سفارش شما ثبت شد و فروشنده از آن باخبر است.' },
     cancelled: { title: 'سفارش لغو شد', hint: 'اگر هنوز این کالاها را می‌خواهید، دوباره سفارش دهید.' },
@@ -64,6 +67,16 @@ export const orderStrings = {
   steps: { placed: 'ثبت سفارش', paid: 'پرداخت', shipped: 'ارسال', delivered: 'تحویل' },
   parcels: 'مرسوله‌ها',
   preparing: 'در حال آماده‌سازی',
+  unsent: 'ارسال نشده',
+  cancellableAfter: (day: string): string =>
+    `اگر تا ${formatDate(day)} ارسال نشود، می‌توانید آن را لغو کنید.`,
+  cancelParcel: {
+    label: 'لغو و بازگشت مبلغ',
+    title: 'این مرسوله لغو شود؟',
+    message: 'فروشنده دیگر آن را نمی‌فرستد و مبلغش به شما برمی‌گردد.',
+    confirmLabel: 'لغو مرسوله',
+    cancelLabel: 'بماند',
+  },
   trackingCode: 'کد رهگیری',
   erasedPerson: 'حساب حذف‌شده',
   cancel: {
@@ -92,6 +105,16 @@ export const saleStrings = {
   writeToBuyer: 'پیام به خریدار',
   ship: 'ثبت ارسال',
   shipHint: 'پس از تحویل بسته به پست یا پیک ثبت کنید.',
+  shipBy: (day: string): string =>
+    `ارسال را تا ${formatDate(day)} ثبت کنید؛ پس از آن خریدار می‌تواند لغو کند.`,
+  cancel: {
+    label: 'لغو',
+    title: 'این فروش لغو شود؟',
+    message:
+      'مبلغ کالاهای ارسال‌نشده به خریدار برمی‌گردد. اگر کالاها را هنوز دارید، موجودی را خودتان اصلاح کنید.',
+    confirmLabel: 'لغو فروش',
+    cancelLabel: 'بماند',
+  },
   confirmShip: 'ارسال کردم',
   shipped: 'ارسال ثبت شد و خریدار باخبر شد.',
 };
@@ -118,6 +141,8 @@ export const refundStrings = {
     paid_twice: 'سفارش دو بار پرداخت شد',
     unconfirmed: 'نتیجهٔ پرداخت روشن نیست',
     seller_gone: 'حساب فروشنده پیش از ارسال حذف شد',
+    seller_cancelled: 'فروشنده نتوانست کالا را بفرستد',
+    not_sent: 'کالا ارسال نشد',
   } satisfies Record<RefundReason, string>,
   checkFirst: 'نخست این تراکنش را در پنل درگاه ببینید: شاید مبلغ برداشت نشده یا برگشته باشد.',
   decisions: {

@@ -28,7 +28,7 @@ export const productStrings = {
   physical: 'فیزیکی',
   soldOut: 'ناموجود',
   inStock: (units: number | null): string => (units === null ? 'موجود' : `${formatNumber(units)} عدد موجود`),
-  shippingIncluded: 'با هزینهٔ ارسال',
+  shippingIncluded: 'ارسال رایگان',
   instantDownload: 'دانلود پس از پرداخت',
   seller: 'فروشنده',
   writeToSeller: 'پیام به فروشنده',

@@ -28,6 +28,8 @@ export const limits = {
   orderQty: 999,
   /** An unpaid order is cancelled after this. */
   paymentMinutes: 30,
+  /** A buyer may cancel goods that are still unsent after this. */
+  shippingDays: 7,
   streetLength: 300,
   serviceFiles: 10,
   /** Small enough that sums of many amounts stay exact in a JSON number. */

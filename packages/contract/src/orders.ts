@@ -8,7 +8,7 @@ import { fileFacts } from './products';
 import { queryFlag } from './query';
 import { defineRoute } from './route';
 import { defineTransitions } from './transitions';
-import { id, idParams, line, optionalLine, rials, text, timestamp } from './values';
+import { day, id, idParams, line, optionalLine, rials, text, timestamp } from './values';
 
 export const orderStatuses = [
   'pending_payment',
@@ -20,10 +20,10 @@ export const orderStatuses = [
 ] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
-/** An order of digital goods alone ends at `paid`. */
+/** An order of digital goods alone ends at `paid`. A paid one is cancelled when nothing of it will reach the buyer. */
 export const orderTransitions = defineTransitions<OrderStatus>({
   pending_payment: ['paid', 'cancelled', 'failed'],
-  paid: ['shipped'],
+  paid: ['shipped', 'cancelled'],
   shipped: ['delivered'],
   delivered: [],
   cancelled: [],
@@ -32,9 +32,18 @@ export const orderTransitions = defineTransitions<OrderStatus>({
 
 /**
  * One visit to the bank. `checking`: the bank has not answered us yet. `declined`: it says that nothing is paid so
- * far. `doubtful`: a moderator must look it up.
+ * far. `doubtful`: a moderator must look it up. `dropped`: its order has no use for it, so it is never verified, and
+ * the bank sends back whatever was paid.
  */
-export const paymentStatuses = ['created', 'opened', 'checking', 'declined', 'taken', 'doubtful'] as const;
+export const paymentStatuses = [
+  'created',
+  'opened',
+  'checking',
+  'declined',
+  'taken',
+  'doubtful',
+  'dropped',
+] as const;
 export type PaymentStatus = (typeof paymentStatuses)[number];
 
 /** `due` waits for the gateway and `manual` for a moderator. `dismissed`: no money had been taken. */
@@ -47,8 +56,13 @@ export const refundReasons = [
   'paid_twice',
   'unconfirmed',
   'seller_gone',
+  'seller_cancelled',
+  'not_sent',
 ] as const;
 export type RefundReason = (typeof refundReasons)[number];
+
+export const parcelStatuses = ['waiting', 'shipped', 'cancelled'] as const;
+export type ParcelStatus = (typeof parcelStatuses)[number];
 
 const postalCode = line(30)
   .overwrite((typed) => toLatinDigits(stripInvisible(typed)).replace(/[\s\u2010-\u2015-]/g, ''))
@@ -103,6 +117,19 @@ export const orderItem = soldItem.extend({
 });
 export type OrderItem = z.infer<typeof orderItem>;
 
+/** One seller's physical goods in a paid order. */
+export const parcel = z.object({
+  sellerId: id.nullable(),
+  sellerName: z.string().nullable(),
+  status: z.enum(parcelStatuses),
+  /** The seller's last day to send it. */
+  shipBy: day,
+  /** Whether the buyer may cancel it: it is late, or its seller is suspended. */
+  cancellable: z.boolean(),
+  trackingCode: z.string().nullable(),
+});
+export type Parcel = z.infer<typeof parcel>;
+
 const refund = z.object({ id, amount: rials, reason: z.enum(refundReasons) });
 
 export const order = z.object({
@@ -117,15 +144,7 @@ export const order = z.object({
   /** Of the latest visit to the bank. */
   paymentStatus: z.enum(paymentStatuses).nullable(),
   paymentRef: z.string().nullable(),
-  /** One for each seller of physical goods, once the order is paid. */
-  parcels: z.array(
-    z.object({
-      sellerId: id.nullable(),
-      sellerName: z.string().nullable(),
-      shipped: z.boolean(),
-      trackingCode: z.string().nullable(),
-    }),
-  ),
+  parcels: z.array(parcel),
   refunds: z.array(refund.extend({ status: z.enum(refundStatuses), note: z.string().nullable() })),
   createdAt: timestamp,
   /** When it is cancelled, unless it has been paid. */
@@ -145,10 +164,11 @@ export const sale = z.object({
   buyerName: z.string().nullable(),
   items: z.array(soldItem),
   total: rials,
-  /** Only for a seller who has something to send. */
+  /** Only while the seller has a parcel that is waiting or on its way. */
   shippingAddress: shippingAddress.nullable(),
-  status: z.enum(['paid', 'shipped', 'delivered']),
+  status: z.enum(['paid', 'shipped', 'delivered', 'cancelled']),
   toShip: z.boolean(),
+  shipBy: day,
   trackingCode: z.string().nullable(),
   paidAt: timestamp,
 });
@@ -192,6 +212,12 @@ export const orderRoutes = {
   /** `url` is the page to open in a browser, or `null` if an earlier visit to the bank proves to have paid. */
   pay: defineRoute({ ...step, path: '/orders/:id/pay', reply: z.object({ url: z.string().nullable() }) }),
   cancel: defineRoute({ ...step, path: '/orders/:id/cancel', reply: order }),
+  cancelParcel: defineRoute({
+    ...step,
+    path: '/orders/:id/parcels/:sellerId/cancel',
+    params: idParams.extend({ sellerId: id }),
+    reply: order,
+  }),
   confirmDelivery: defineRoute({ ...step, path: '/orders/:id/confirm-delivery', reply: order }),
 };
 
@@ -204,6 +230,8 @@ export const saleRoutes = {
     reply: pageOf(sale),
   }),
   ship: defineRoute({ ...step, path: '/sales/:id/ship', body: shipmentInput, reply: sale }),
+  /** The seller cannot send the goods, and the buyer gets their price back. */
+  cancel: defineRoute({ ...step, path: '/sales/:id/cancel', reply: sale }),
 };
 
 export const refundRoutes = {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { because } from './errors';
 import { limits } from './limits';
 import { mediaFile, uploadUrl } from './media';
+import { withReason } from './moderation';
 import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 import { defineTransitions } from './transitions';
@@ -24,13 +25,13 @@ export type ServiceStatus = (typeof serviceStatuses)[number];
 
 /**
  * A quote and a delivery can be replaced. An order that goes to another team is `submitted` again, and one that its
- * customer withdraws before any quote is `closed`.
+ * customer withdraws or a moderator stops is `closed`.
  */
 export const serviceTransitions = defineTransitions<ServiceStatus>({
   submitted: ['submitted', 'quoted', 'closed'],
-  quoted: ['submitted', 'quoted', 'accepted', 'declined'],
-  accepted: ['submitted', 'in_progress'],
-  in_progress: ['submitted', 'delivered'],
+  quoted: ['submitted', 'quoted', 'accepted', 'declined', 'closed'],
+  accepted: ['submitted', 'in_progress', 'closed'],
+  in_progress: ['submitted', 'delivered', 'closed'],
   delivered: ['delivered', 'closed'],
   closed: [],
   declined: [],
@@ -113,7 +114,15 @@ export const serviceOrder = serviceOrderSummary.extend({
 });
 export type ServiceOrder = z.infer<typeof serviceOrder>;
 
-/** `waiting` needs the caller: a moderator to assign it, or a team to quote. */
+/** A quote is declined instead, and work that has begun is left to the team until the deadline has passed. */
+export function mayWithdraw(
+  { status, deadline }: Pick<ServiceOrder, 'status' | 'deadline'>,
+  today: string,
+): boolean {
+  return status === 'submitted' || status === 'accepted' || (status === 'in_progress' && deadline < today);
+}
+
+/** `waiting` needs the caller: a moderator to find it a team, or a team to quote. */
 export const serviceStages = ['waiting', 'ongoing', 'finished'] as const;
 export type ServiceStage = (typeof serviceStages)[number];
 
@@ -161,5 +170,12 @@ export const serviceOrderRoutes = {
     path: '/moderation/service-orders/:id/assign',
     access: 'moderator',
     body: assignment,
+  }),
+  /** Closes an open order that no team can do, or that one side has left. */
+  stop: defineRoute({
+    ...step,
+    path: '/moderation/service-orders/:id/stop',
+    access: 'moderator',
+    body: withReason,
   }),
 };

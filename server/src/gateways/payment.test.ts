@@ -58,13 +58,33 @@ test('a gateway that counts in tomans, takes forms, gives no reference and canno
   expect(gateway.refund).toBeUndefined();
 });
 
+test('`pick` and `rejected` may be left out, for a gateway that knows a payment by our number', async () => {
+  const byNumber = { ...call, body: { no: '{paymentNumber}' } };
+  const gateway = await gatewayWith({
+    create: byNumber,
+    redirect: { url: `${url}/{paymentNumber}` },
+    verify: byNumber,
+  });
+  expect(await gateway.create({ ...charge, callbackUrl: '', description: '' })).toEqual({
+    outcome: 'ok',
+    token: '1001',
+  });
+  expect(gateway.bankPage(charge).url).toBe(`${url}/1001`);
+  expect((await gateway.verify(charge)).outcome).toBe('ok');
+});
+
 test('a bank that hangs has given no answer', async () => {
   const gateway = await gatewayWith({ verify: { ...verify, url: `${url}/hang`, timeoutSec: 0.1 } });
   expect((await gateway.verify(charge)).outcome).toBe('unknown');
 });
 
 test('a description that could not work stops the start, and says what it lacks', async () => {
-  await expect(gatewayWith({ create: call })).rejects.toThrow(/PAYMENT_GATEWAY.*"token"/s);
-  await expect(gatewayWith({ verify: call })).rejects.toThrow('not paid');
+  await expect(gatewayWith({ create: call })).rejects.toThrow(/PAYMENT_GATEWAY.*{token} has no value/s);
+  await expect(gatewayWith({ verify: { ...call, body: { id: '{authority}' } } })).rejects.toThrow(
+    /{authority} has no value here. Use .*{token};/,
+  );
+  await expect(gatewayWith({ refund: { ...call, body: { id: '{reference}' } } })).rejects.toThrow(
+    '{reference} has no value',
+  );
   await expect(gatewayWith({ unit: undefined })).rejects.toThrow('unit');
 });

@@ -32,23 +32,37 @@ export interface PaymentGateway {
   refund?(charge: Charge & { reference: string }): Promise<Answer>;
 }
 
-const gatewaySchema = z.strictObject({
-  unit: z.enum(['rial', 'toman']),
-  create: callSchema.refine((call) => 'token' in call.pick, {
-    path: ['pick'],
-    error: 'Say where the reply holds "token"',
-  }),
-  redirect: z.strictObject({
-    method: z.enum(['GET', 'POST']).default('GET'),
-    url: z.url({ protocol: /^https?$/ }),
-    fields: z.record(z.string(), z.string()).default({}),
-  }),
-  verify: callSchema.refine((call) => call.rejected !== undefined, {
-    path: ['rejected'],
-    error: 'List the replies that mean "not paid"',
-  }),
-  refund: callSchema.optional(),
-});
+const gatewaySchema = z
+  .strictObject({
+    unit: z.enum(['rial', 'toman']),
+    create: callSchema,
+    redirect: z.strictObject({
+      method: z.enum(['GET', 'POST']).default('GET'),
+      url: z.url({ protocol: /^https?$/ }),
+      fields: z.record(z.string(), z.string()).default({}),
+    }),
+    verify: callSchema,
+    refund: callSchema.optional(),
+  })
+  // A placeholder without a value would reach the bank as it is written, and fail only when someone pays.
+  .superRefine((gateway, ctx) => {
+    const always = ['amount', 'paymentId', 'paymentNumber'];
+    const afterCreate = 'token' in gateway.create.pick ? [...always, 'token'] : always;
+    const steps = [
+      ['create', [...always, 'callbackUrl', 'description']],
+      ['redirect', afterCreate],
+      ['verify', afterCreate],
+      ['refund', 'reference' in gateway.verify.pick ? [...afterCreate, 'reference'] : afterCreate],
+    ] as const;
+    for (const [step, names] of steps) {
+      const known = names.map((name) => `{${name}}`);
+      for (const used of new Set(JSON.stringify(gateway[step] ?? {}).match(/\{\w+\}/g))) {
+        if (known.includes(used)) continue;
+        const message = `${used} has no value here. Use ${known.join(', ')}; {token} comes from create.pick.token, and {reference} from verify.pick.reference`;
+        ctx.addIssue({ code: 'custom', path: [step], message });
+      }
+    }
+  });
 
 export function createPaymentGateway(file: string): PaymentGateway {
   const { unit, create, redirect, verify, refund } = readGatewayFile('PAYMENT_GATEWAY', file, gatewaySchema);
@@ -69,7 +83,8 @@ export function createPaymentGateway(file: string): PaymentGateway {
     async create({ callbackUrl, description, ...charge }) {
       const result = await makeCall(create, { ...valuesOf(charge), callbackUrl, description });
       if (result.outcome !== 'ok') return result;
-      const { token } = result.picked;
+      // A gateway that gives no token knows the payment by our own id or number.
+      const token = 'token' in create.pick ? result.picked.token : String(charge.number);
       return token ? { outcome: 'ok', token } : { outcome: 'unknown', cause: 'the reply has no token' };
     },
 

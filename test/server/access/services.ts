@@ -46,6 +46,10 @@ export const expectations = [
     ...(await ofAnotherTeam(scene)),
     body: { teamId: (await createTeam(scene.moderator, scene.team)).id },
   })),
+  expectAccess(routes.stop, onlyModerator, async (scene) => ({
+    params: await serviceOrderAt('submitted', scene),
+    body: { reason: 'تیمی برای این کار نداریم.' },
+  })),
 
   expectAccess(teamRoutes.list, onlyModerator),
   ...[

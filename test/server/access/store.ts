@@ -1,4 +1,4 @@
-import { orderRoutes, productRoutes, refundRoutes, saleRoutes } from '@pargar/contract';
+import { moderationRoutes, orderRoutes, productRoutes, refundRoutes, saleRoutes } from '@pargar/contract';
 import { everyone, expectAccess, members, onlyModerator, onlyOwner, type Scene } from '../support/access';
 import { buy, caliper, orderBody, paymentPath, placeOrder, publishProduct } from '../support/store';
 import { expectSubmissionAccess } from '../support/submissionAccess';
@@ -27,6 +27,14 @@ export const expectations = [
   expectAccess(orderRoutes.get, onlyOwner, unpaid),
   expectAccess(orderRoutes.pay, onlyOwner, unpaid),
   expectAccess(orderRoutes.cancel, onlyOwner, unpaid),
+  expectAccess(orderRoutes.cancelParcel, { ...onlyOwner, team: 'account_suspended' }, async (scene) => {
+    const { id } = await buy(scene.owner, await onSale(scene));
+    await scene.moderator.call(moderationRoutes.suspend, {
+      params: scene.team,
+      body: { reason: 'کالای تقلبی' },
+    });
+    return { params: { id, sellerId: scene.team.id } };
+  }),
   expectAccess(orderRoutes.confirmDelivery, onlyOwner, async (scene) => {
     const params = await buy(scene.owner, await onSale(scene));
     await scene.team.call(saleRoutes.ship, { params });
@@ -37,16 +45,16 @@ export const expectations = [
   expectAccess({ method: 'POST', path: '/payments/:id/callback' }, everyone, payment),
 
   expectAccess(saleRoutes.list, members),
-  expectAccess(saleRoutes.ship, onlyOwner, async ({ owner, moderator, team }) => ({
-    params: await buy(team, await publishProduct(owner, moderator)),
-  })),
+  ...[saleRoutes.ship, saleRoutes.cancel].map((route) =>
+    expectAccess(route, onlyOwner, async ({ owner, moderator, team }) => ({
+      params: await buy(team, await publishProduct(owner, moderator)),
+    })),
+  ),
 
   expectAccess(refundRoutes.queue, onlyModerator),
   expectAccess(refundRoutes.settle, onlyModerator, async (scene) => {
-    const { params: order } = await unpaid(scene);
-    const path = await paymentPath(scene.owner, order);
-    await scene.owner.call(orderRoutes.cancel, { params: order });
-    await scene.owner.fetch(`${path}/callback`);
+    const order = await buy(scene.owner, await onSale(scene));
+    await scene.team.call(saleRoutes.cancel, { params: order });
     const refund = scene.server.db.selectFrom('refunds').select('id').where('orderId', '=', order.id);
     return { params: await refund.executeTakeFirstOrThrow(), body: { status: 'returned', note: '۱۲۳' } };
   }),

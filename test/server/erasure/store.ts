@@ -9,15 +9,14 @@ export const footprint: Footprint = async ({ server, person, other, moderator, o
   const goods = await publishProduct(other, moderator);
   const body = { ...orderBody(goods), shippingAddress: { ...address, recipient, phone, street, postalCode } };
   const order = () => person.call(orderRoutes.create, { body });
-  const [paid, refunded] = [await order(), await order()];
+  const [paid, refunded, waiting] = [await order(), await order(), await order()];
   // This one stays unpaid, and must give its unit back.
   await order();
-  await person.fetch(`${await paymentPath(person, paid)}/callback`);
+  for (const each of [paid, refunded, waiting])
+    await person.fetch(`${await paymentPath(person, each)}/callback`);
   await other.call(saleRoutes.ship, { params: paid });
 
-  const late = await paymentPath(person, refunded);
-  await person.call(orderRoutes.cancel, { params: refunded });
-  await person.fetch(`${late}/callback`);
+  await other.call(saleRoutes.cancel, { params: refunded });
   const [refund] = (await person.call(orderRoutes.get, { params: refunded })).refunds;
   await moderator.call(refundRoutes.settle, {
     params: refund!,
@@ -38,7 +37,11 @@ export const footprint: Footprint = async ({ server, person, other, moderator, o
     expect((await other.call(saleRoutes.list)).items).toContainEqual(
       expect.objectContaining({ id: paid.id, total: goods.price, buyerId: null, shippingAddress: null }),
     );
-    expect(await stockOf(other, goods)).toBe(3);
+    expect((await other.call(saleRoutes.list, { query: { toShip: true } })).items).toEqual([]);
+    expect((await moderator.call(refundRoutes.queue)).items).toContainEqual(
+      expect.objectContaining({ orderNumber: waiting.number, amount: goods.price, reason: 'not_sent' }),
+    );
+    expect(await stockOf(other, goods)).toBe(1);
     expect((await customer.fetch(file.fileUrl!)).status).toBe(200);
     expect(await customer.call(orderRoutes.get, { params })).toMatchObject({
       status: 'shipped',

@@ -62,7 +62,8 @@ export async function shopForFile() {
   /** Each rial that the bank kept paid for one order or is before a moderator, and each reserved unit is in an unpaid order. */
   async function expectBooksToBalance() {
     const { rows } = await server.pool.query(`
-      select token, payments.amount, (reference = payment_ref) is true as bought,
+      select token, payments.amount, payments.status,
+        (reference = payment_ref and orders.status <> 'cancelled') is true as bought,
         array(select status = 'returned' and settled_by is null from refunds where payment_id = payments.id) as "sentBack"
       from payments join orders on orders.id = order_id`);
     for (const { token, amount, state } of bank.payments.values()) {
@@ -73,13 +74,15 @@ export async function shopForFile() {
       } = rows.find((row) => row.token === token) ?? { amount };
       const fate = [
         ...(bought ? ['bought'] : []),
+        ...(ours.status === 'dropped' ? ['dropped'] : []),
         ...sentBack.map((sent: boolean) => (sent ? 'returned' : 'moderated')),
       ].join();
       const fates = {
-        open: [''],
-        declined: [''],
-        paid: [],
-        verified: ['bought', 'moderated'],
+        open: ['', 'dropped'],
+        declined: ['', 'dropped'],
+        // Never verified, so the bank sends it back.
+        paid: ['dropped'],
+        verified: ['bought', 'moderated', 'bought,moderated'],
         refunded: ['returned', 'moderated'],
       };
       expect(fates[state], `A payment that is ${state} at the bank`).toContain(fate);

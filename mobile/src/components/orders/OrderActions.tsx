@@ -1,11 +1,11 @@
 import { type Order, orderRoutes, soldItem } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/useStore';
-import { useWrite } from '../../hooks/useWrite';
 import { useAppNavigation } from '../../navigation/routes';
 import { lineSet } from '../../store/slices/cart';
 import { checkoutStrings, orderStrings as words } from '../../strings/orders';
-import { Button, useConfirm } from '../common';
+import { Button } from '../common';
+import { StepButton } from './StepButton';
 import { outcomeOf } from './useOrder';
 import { usePay } from './usePay';
 
@@ -27,13 +27,13 @@ function PayButton({ order }: Props): ReactElement {
 }
 
 function ReceivedButton({ order: { id } }: Props): ReactElement {
-  const confirm = useConfirm();
-  const { send, button } = useWrite(orderRoutes.confirmDelivery);
-  async function ask(): Promise<void> {
-    if (await confirm({ ...words.received, icon: 'cube-outline' })) await send({ params: { id } });
-  }
   return (
-    <Button {...button} icon="checkmark-done-outline" label={words.received.confirmLabel} onPress={ask} />
+    <StepButton
+      route={orderRoutes.confirmDelivery}
+      input={{ params: { id } }}
+      words={words.received}
+      icon="checkmark-done-outline"
+    />
   );
 }
 
@@ -44,15 +44,6 @@ function BuyAgainButton({ order }: Props): ReactElement {
     navigation.popTo('Tabs', { screen: 'Store' });
   }
   return <Button icon="bag-add-outline" label={words.buyAgain} onPress={refill} />;
-}
-
-export function CancelOrderButton({ order: { id } }: Props): ReactElement {
-  const confirm = useConfirm();
-  const { send, button } = useWrite(orderRoutes.cancel);
-  async function ask(): Promise<void> {
-    if (await confirm({ ...words.cancel, destructive: true })) await send({ params: { id } });
-  }
-  return <Button {...button} variant="outline" hue="red" label={words.cancel.confirmLabel} onPress={ask} />;
 }
 
 /** The buyer's next step, where there is one. */

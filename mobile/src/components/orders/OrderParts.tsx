@@ -60,9 +60,12 @@ export function Receipt({ order }: { order: Order }): ReactElement {
 }
 
 export function RefundNotices({ order }: { order: Order }): ReactElement {
+  const { endedAt, paidAt, paymentStatus, refunds } = order;
+  const mayHavePaid = endedAt !== null && !paidAt && paymentStatus !== null && refunds.length === 0;
   return (
     <>
-      {order.refunds.map((refund) => (
+      {mayHavePaid && <Notice icon="cash-outline" hue="blue" message={paymentStrings.bankReturnsIt} />}
+      {refunds.map((refund) => (
         <Notice
           key={refund.id}
           icon="cash-outline"

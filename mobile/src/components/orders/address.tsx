@@ -57,7 +57,7 @@ export function AddressText({ address }: { address: ShippingAddress }): ReactEle
         {joinFacts([recipient, formatPhone(phone)])}
       </Text>
       <Text variant="secondary" selectable>
-        {[province, city, street].join('، ')}
+        {[`${words.province} ${province}`, city, street].join('، ')}
       </Text>
       <Text
         variant="secondary"

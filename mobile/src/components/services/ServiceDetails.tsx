@@ -28,9 +28,11 @@ import { serviceLooks } from './ServiceCard';
 const USUAL_WAY: ServiceStatus[] = ['submitted', 'quoted', 'accepted', 'in_progress', 'delivered', 'closed'];
 
 function stepsOf({ status, history }: ServiceOrder): TimelineStep[] {
-  const taken = history.map((step) =>
-    stepTaken(words.steps[step.status], step.at, step.status === 'declined' ? 'failed' : 'done'),
-  );
+  const wasDelivered = history.some((step) => step.status === 'delivered');
+  const taken = history.map((step) => {
+    const cutShort = step.status === 'declined' || (step.status === 'closed' && !wasDelivered);
+    return stepTaken(words.steps[step.status], step.at, cutShort ? 'failed' : 'done');
+  });
   const ahead = status === 'declined' ? [] : USUAL_WAY.slice(USUAL_WAY.indexOf(status) + 1);
   return [...taken, ...stepsAhead(ahead.map((each) => words.steps[each]))];
 }

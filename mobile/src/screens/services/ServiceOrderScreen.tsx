@@ -1,6 +1,7 @@
 import { type Me, type ServiceOrder, serviceOrderRoutes, serviceTransitions } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { Loaded, Screen } from '../../components/common';
+import { DecisionButton } from '../../components/moderation/DecisionButton';
 import { AssignButton } from '../../components/services/AssignButton';
 import { customerActions } from '../../components/services/CustomerActions';
 import { ServiceDetails } from '../../components/services/ServiceDetails';
@@ -9,6 +10,7 @@ import { useRead } from '../../hooks/useRead';
 import { useUser } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { orderName, orderStrings } from '../../strings/orders';
+import { assignmentStrings } from '../../strings/services';
 
 /** One person may be two parties, as a moderator who orders a translation is. */
 function actionsFor(user: Me, order: ServiceOrder): ReactElement | null {
@@ -37,6 +39,16 @@ export function ServiceOrderScreen({ route: { params } }: ScreenProps<'ServiceOr
       footer={user && data && actionsFor(user, data)}
     >
       <Loaded query={query}>{(order) => <ServiceDetails order={order} />}</Loaded>
+      {data && user?.role === 'moderator' && serviceTransitions.allows(data.status, 'closed') && (
+        <DecisionButton
+          destructive
+          variant="outline"
+          hue="red"
+          route={serviceOrderRoutes.stop}
+          id={data.id}
+          words={assignmentStrings.stop}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,38 +1,39 @@
-import type { Order } from '@pargar/contract';
+import { type Order, orderRoutes } from '@pargar/contract';
 import type { ReactElement } from 'react';
-import { WriteToButton } from '../../components/chat/WriteToButton';
 import {
   Card,
-  Column,
   Loaded,
   Notice,
-  Row,
   Screen,
   SectionTitle,
   StatusBadge,
   statusLooks,
-  Text,
   Timeline,
   type TimelineStep,
 } from '../../components/common';
 import { AddressText } from '../../components/orders/address';
-import { CancelOrderButton, nextStepOf } from '../../components/orders/OrderActions';
-import { CodeLine, OrderHeading, Receipt, RefundNotices } from '../../components/orders/OrderParts';
+import { nextStepOf } from '../../components/orders/OrderActions';
+import { OrderHeading, Receipt, RefundNotices } from '../../components/orders/OrderParts';
+import { ParcelCard } from '../../components/orders/ParcelCard';
+import { StepButton } from '../../components/orders/StepButton';
 import { stepsAhead, stepTaken } from '../../components/orders/timeline';
 import { outcomeOf, useOrder } from '../../components/orders/useOrder';
 import type { ScreenProps } from '../../navigation/routes';
 import { addressStrings, orderStrings as words, paymentStrings } from '../../strings/orders';
-import { productStrings } from '../../strings/store';
 
-function stepsOf({ status, items, createdAt, paidAt, shippedAt, endedAt }: Order): TimelineStep[] {
+function stepsOf({ status, items, parcels, createdAt, paidAt, shippedAt, endedAt }: Order): TimelineStep[] {
   const { placed, paid, shipped, delivered } = words.steps;
   if (endedAt && (status === 'cancelled' || status === 'failed')) {
     return [
       stepTaken(placed, createdAt),
+      ...(paidAt ? [stepTaken(paid, paidAt)] : []),
       stepTaken(paymentStrings.outcomes[status].title, endedAt, 'failed'),
     ];
   }
-  const labels = items.every((item) => item.digital) ? [placed, paid] : [placed, paid, shipped, delivered];
+  const travels = paidAt
+    ? parcels.some((parcel) => parcel.status !== 'cancelled')
+    : items.some((item) => !item.digital);
+  const labels = travels ? [placed, paid, shipped, delivered] : [placed, paid];
   const times = [createdAt, paidAt, shippedAt, endedAt];
   const taken = labels.flatMap((label, index) => {
     const at = times[index];
@@ -41,33 +42,15 @@ function stepsOf({ status, items, createdAt, paidAt, shippedAt, endedAt }: Order
   return [...taken, ...stepsAhead(labels.slice(taken.length))];
 }
 
-function Parcel({ sellerId, sellerName, shipped, trackingCode }: Order['parcels'][number]): ReactElement {
-  return (
-    <Card padY={10}>
-      <Row gap={8}>
-        <Column flex gap={4}>
-          <Text variant="label">{sellerName ?? words.erasedPerson}</Text>
-          <StatusBadge
-            small
-            status={shipped ? 'shipped' : 'pending'}
-            label={shipped ? undefined : words.preparing}
-          />
-        </Column>
-        <WriteToButton userId={sellerId} label={productStrings.writeToSeller} />
-      </Row>
-      {trackingCode ? <CodeLine label={words.trackingCode} code={trackingCode} /> : null}
-    </Card>
-  );
-}
-
 function OrderDetails({ order }: { order: Order }): ReactElement {
-  const { status, parcels, shippingAddress } = order;
+  const { id, status, parcels, shippingAddress } = order;
   const outcome = outcomeOf(order);
   return (
     <>
       <OrderHeading number={order.number} at={order.createdAt}>
         <StatusBadge status={status} />
       </OrderHeading>
+      <RefundNotices order={order} />
       {outcome !== 'paid' && (
         <Notice
           hue={statusLooks[status].hue}
@@ -75,11 +58,10 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
           message={paymentStrings.outcomes[outcome].hint}
         />
       )}
-      <RefundNotices order={order} />
       <Receipt order={order} />
       {parcels.length > 0 && <SectionTitle title={words.parcels} />}
       {parcels.map((parcel, index) => (
-        <Parcel key={index} {...parcel} />
+        <ParcelCard key={index} orderId={id} parcel={parcel} />
       ))}
       {shippingAddress && (
         <>
@@ -91,7 +73,9 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       )}
       <SectionTitle title={words.progress} />
       <Timeline steps={stepsOf(order)} />
-      {status === 'pending_payment' && <CancelOrderButton order={order} />}
+      {status === 'pending_payment' && (
+        <StepButton destructive route={orderRoutes.cancel} input={{ params: { id } }} words={words.cancel} />
+      )}
     </>
   );
 }

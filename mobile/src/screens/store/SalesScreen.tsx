@@ -17,6 +17,7 @@ import {
 } from '../../components/common';
 import { AddressText } from '../../components/orders/address';
 import { CodeLine, OrderHeading } from '../../components/orders/OrderParts';
+import { StepButton } from '../../components/orders/StepButton';
 import { GoodsRow, TotalRow } from '../../components/store/GoodsRow';
 import { useStartSubmission } from '../../components/submissions/useStartSubmission';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -82,7 +83,22 @@ function SaleCard({ sale, onShip }: { sale: Sale; onShip: () => void }): ReactEl
       </Row>
       {sale.shippingAddress && <AddressText address={sale.shippingAddress} />}
       {sale.trackingCode ? <CodeLine label={orderStrings.trackingCode} code={sale.trackingCode} /> : null}
-      {sale.toShip && <Button icon="cube-outline" label={words.ship} onPress={onShip} />}
+      {sale.toShip && (
+        <>
+          <Text variant="caption" tone="muted">
+            {words.shipBy(sale.shipBy)}
+          </Text>
+          <Row gap={8}>
+            <Button flex icon="cube-outline" label={words.ship} onPress={onShip} />
+            <StepButton
+              destructive
+              route={saleRoutes.cancel}
+              input={{ params: { id: sale.id } }}
+              words={words.cancel}
+            />
+          </Row>
+        </>
+      )}
     </Card>
   );
 }

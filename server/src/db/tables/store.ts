@@ -1,6 +1,7 @@
 import type {
   FileFacts,
   OrderStatus,
+  ParcelStatus,
   PaymentStatus,
   RefundReason,
   RefundStatus,
@@ -56,9 +57,10 @@ export interface StoreTables {
     seq: Generated<number>;
     orderId: string;
     sellerId: string | null;
-    physical: boolean;
     paidAt: string;
-    shipped: Generated<boolean>;
+    /** `null` for a seller of files alone. */
+    parcel: ParcelStatus | null;
+    shipBy: string;
     trackingCode: string | null;
   };
   payments: {
@@ -72,7 +74,9 @@ export interface StoreTables {
     reference: string | null;
     createdAt: string;
     checks: Generated<number>;
-    /** When to ask the bank next. It is set for as long as money could have moved without our knowing. */
+    /** Each of these may have completed the payment without our knowing. */
+    unansweredChecks: Generated<number>;
+    /** When to ask the bank next. It is set from the visit to the bank until the outcome is final. */
     checkAt: string | null;
   };
   refunds: {

@@ -92,7 +92,7 @@ export async function placeOrder(ctx: Context, buyerId: string, input: OrderInpu
   return getOrder(ctx, buyerId, orderId);
 }
 
-/** A payment that was under way is still watched, and goes back if it was made. */
+/** A payment that was under way goes back to the buyer. */
 export async function cancelOrder(ctx: Context, buyerId: string, id: string): Promise<Order> {
   await endUnpaid(ctx, await lockOrder(ctx, { id, buyerId }), 'cancelled');
   return getOrder(ctx, buyerId, id);

@@ -1,8 +1,6 @@
-import { totalOf } from '@pargar/contract';
 import type { Context } from '../../context';
-import { endUnpaid, itemsOf, lockOrder, purchasedFiles } from './lifecycle';
-import { oweRefund } from './refunds';
-import { shipIfComplete } from './sales';
+import { endUnpaid, lockOrder, purchasedFiles } from './lifecycle';
+import { refundParcel, sellersWith } from './parcels';
 
 async function eraseBuyer(ctx: Context, buyerId: string): Promise<void> {
   const orders = await ctx.db
@@ -11,8 +9,13 @@ async function eraseBuyer(ctx: Context, buyerId: string): Promise<void> {
     .where('buyerId', '=', buyerId)
     .returningAll()
     .execute();
-  for (const order of orders)
+  for (const order of orders) {
     if (order.status === 'pending_payment') await endUnpaid(ctx, order, 'cancelled');
+    // With the address gone, these can never be sent.
+    for (const sellerId of await sellersWith(ctx, order, 'waiting')) {
+      if (sellerId) await refundParcel(ctx, order, sellerId, 'not_sent');
+    }
+  }
   await purchasedFiles.release(
     ctx,
     orders.map((order) => order.id),
@@ -24,22 +27,14 @@ async function eraseBuyer(ctx: Context, buyerId: string): Promise<void> {
 /** Goods that were paid for and will now never be sent become a refund. */
 async function eraseSeller(ctx: Context, sellerId: string): Promise<void> {
   const unsent = await ctx.db
-    .deleteFrom('sales')
-    .where((eb) => eb.and({ sellerId, physical: true, shipped: false }))
-    .returning('orderId')
+    .selectFrom('sales')
+    .select('orderId')
+    .where((eb) => eb.and({ sellerId, parcel: 'waiting' }))
     .execute();
   for (const { orderId } of unsent) {
     const order = await lockOrder(ctx, { id: orderId });
-    const goods = (await itemsOf(ctx, order)).filter(
-      (item) => item.sellerId === sellerId && item.fileId === null,
-    );
-    const payment = await ctx.db
-      .selectFrom('payments')
-      .select('id')
-      .where('reference', '=', order.paymentRef)
-      .executeTakeFirstOrThrow();
-    await oweRefund(ctx, order, { paymentId: payment.id, amount: totalOf(goods), reason: 'seller_gone' });
-    await shipIfComplete(ctx, order);
+    const stillWaits = (await sellersWith(ctx, order, 'waiting')).includes(sellerId);
+    if (stillWaits) await refundParcel(ctx, order, sellerId, 'seller_gone');
   }
 }
 

@@ -1,9 +1,10 @@
-import { type OrderStatus, orderTransitions } from '@pargar/contract';
+import { limits, type OrderStatus, orderTransitions } from '@pargar/contract';
+import { addDays, tehranDay } from '@pargar/persian';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { changeStatus } from '../../db/changeStatus';
 import type { OrderItemRow, OrderRow } from '../../db/tables/store';
-import { found } from '../../http/errors';
+import { ApiError, found } from '../../http/errors';
 import { notify } from '../inbox/service';
 import { defineMediaHolder } from '../media/service';
 import { lockProducts, moveStock, type StockedProduct } from '../products/service';
@@ -54,12 +55,20 @@ export function itemsOf({ db }: Context, order: OrderRow): Promise<OrderItemRow[
     .execute();
 }
 
+export function refuseUnlessUnpaid({ status }: OrderRow): void {
+  if (status !== 'pending_payment') throw new ApiError('wrong_status', `The order is ${status}`);
+}
+
+export const parcelGoods = (items: OrderItemRow[], sellerId: string): OrderItemRow[] =>
+  items.filter((item) => item.sellerId === sellerId && item.fileId === null);
+
 /** Ends a locked, unpaid order and frees its units. */
 export async function endUnpaid(
   ctx: Context,
   order: OrderRow,
   status: 'cancelled' | 'failed',
 ): Promise<OrderRow> {
+  refuseUnlessUnpaid(order);
   const ended = await moveOrder(ctx, order, status, { endedAt: ctx.clock.iso() });
   const items = await itemsOf(ctx, order);
   await lockProducts(ctx, items);
@@ -97,7 +106,8 @@ export async function markPaid(ctx: Context, order: OrderRow, paymentRef: string
     orderId,
     sellerId,
     paidAt,
-    physical: items.some((item) => item.sellerId === sellerId && item.fileId === null),
+    parcel: parcelGoods(items, sellerId).length > 0 ? ('waiting' as const) : null,
+    shipBy: addDays(tehranDay(paidAt), limits.shippingDays),
   }));
   await ctx.db.insertInto('sales').values(sales).execute();
   await notify(ctx, sellerIds, { type: 'sale_moved', number, status: 'paid' });

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { idParams } from '@pargar/contract';
+import { idParams, type PaymentStatus } from '@pargar/contract';
 import { formatToman, toPersianDigits } from '@pargar/persian';
 import type { FastifyReply } from 'fastify';
 import { HOUR } from '../../clock';
@@ -10,9 +10,9 @@ import { html, htmlPage, outwardPageOptions } from '../../http/html';
 import { limitRate, type RateLimit } from '../../http/rateLimit';
 import { type ServedRoute, serveRaw } from '../../http/serve';
 import { openPayment } from './payments';
-import { verifyPayment } from './verification';
+import { orderIdOf, verifyPayment } from './verification';
 
-const CALLBACKS: RateLimit = { name: 'returns from one payment', max: 100, perMs: HOUR };
+const CALLBACKS: RateLimit = { name: 'returns to one order', max: 100, perMs: HOUR };
 const SUBMIT_FORM = 'document.querySelector("button").click()';
 
 const OUTCOMES = {
@@ -25,8 +25,23 @@ const OUTCOMES = {
     'در انتظار پاسخ بانک',
     'دوباره پرداخت نکنید. نتیجه را از بانک می‌پرسیم و در برنامه به شما خبر می‌دهیم.',
   ],
+  dropped: [
+    'این سفارش دیگر پرداختی نمی‌پذیرد',
+    'اگر مبلغی از حسابتان کم شده است، بانک خودش آن را برمی‌گرداند. وضعیت سفارش را در برنامه ببینید.',
+  ],
   unpaid: ['پرداخت انجام نشد', 'برای دیدن وضعیت سفارش یا پرداخت دوباره به برنامه برگردید.'],
 } as const;
+
+/** For a payment that has not paid for its order. */
+const OUTCOME_OF: Record<PaymentStatus, keyof typeof OUTCOMES> = {
+  created: 'unpaid',
+  opened: 'unpaid',
+  declined: 'unpaid',
+  checking: 'unknown',
+  doubtful: 'unknown',
+  dropped: 'dropped',
+  taken: 'refunded',
+};
 
 function forwardPage({ method, url, fields }: BankPage): string {
   // A form that is sent by GET drops the query of its own address.
@@ -53,9 +68,7 @@ async function resultPage({ db }: Context, id: string): Promise<string> {
     await query.executeTakeFirst(),
     'payment',
   );
-  const ifTaken = reference === paymentRef ? 'paid' : 'refunded';
-  const ifNotTaken = status === 'checking' || status === 'doubtful' ? 'unknown' : 'unpaid';
-  const [title, advice] = OUTCOMES[status === 'taken' ? ifTaken : ifNotTaken];
+  const [title, advice] = OUTCOMES[reference && reference === paymentRef ? 'paid' : OUTCOME_OF[status]];
   return htmlPage({
     title,
     body: html`<h1>${title}</h1>
@@ -87,11 +100,7 @@ const backFromTheBank = (method: 'GET' | 'POST'): ServedRoute =>
   serveRaw(
     { method, path: '/payments/:id/callback', access: 'guest', params: idParams },
     async (ctx, { params }, _request, reply) => {
-      found(
-        await ctx.db.selectFrom('payments').select('id').where('id', '=', params.id).executeTakeFirst(),
-        'payment',
-      );
-      await limitRate(ctx, CALLBACKS, params.id);
+      await limitRate(ctx, CALLBACKS, await orderIdOf(ctx, params.id));
       await verifyPayment(ctx, params.id);
       return sendPage(reply, await resultPage(ctx, params.id));
     },

@@ -5,7 +5,7 @@ import { type Context, transaction } from '../../context';
 import type { OrderRow } from '../../db/tables/store';
 import type { BankPage, Charge, PaymentGateway } from '../../gateways/payment';
 import { ApiError } from '../../http/errors';
-import { failIfShort, lockOrder } from './lifecycle';
+import { failIfShort, lockOrder, refuseUnlessUnpaid } from './lifecycle';
 import { CHECK_INTERVAL, verifyPaymentsOf } from './verification';
 
 /** Well within the life of a gateway's token. */
@@ -19,8 +19,14 @@ export function paymentGatewayOf({ gateways }: Context): PaymentGateway {
 const pageUrl = ({ settings }: Context, paymentId: string): string =>
   `${settings.publicUrl}/payments/${paymentId}`;
 
-function refuseUnlessPending({ status }: OrderRow): void {
-  if (status !== 'pending_payment') throw new ApiError('wrong_status', `The order is ${status}`);
+/** A double tap or a retry gets the first one's page, which the bank lets be paid once. */
+function unopenedPayment({ db, clock }: Context, orderId: string): Promise<{ id: string } | undefined> {
+  return db
+    .selectFrom('payments')
+    .select('id')
+    .where((eb) => eb.and({ orderId, status: 'created' }))
+    .where('createdAt', '>', clock.iso(-REUSE_WINDOW))
+    .executeTakeFirst();
 }
 
 async function createCharge(ctx: Context, order: OrderRow): Promise<Charge> {
@@ -45,7 +51,7 @@ export async function startPayment(
   buyerId: string,
   id: string,
 ): Promise<{ url: string | null }> {
-  refuseUnlessPending(await lockOrder(outer, { id, buyerId }));
+  refuseUnlessUnpaid(await lockOrder(outer, { id, buyerId }));
   const allAnswered = await verifyPaymentsOf(outer, [id]);
 
   const order = await transaction(outer, async (ctx) => failIfShort(ctx, await lockOrder(ctx, { id })));
@@ -55,17 +61,13 @@ export async function startPayment(
   if (!allAnswered) throw new ApiError('payment_unconfirmed', 'An earlier payment may have been made');
   if (order.expiresAt <= outer.clock.iso()) throw new ApiError('wrong_status', 'The time to pay is over');
 
+  const earlier = await unopenedPayment(outer, id);
+  if (earlier) return { url: pageUrl(outer, earlier.id) };
+
   const charge = await createCharge(outer, order);
   return transaction(outer, async (ctx) => {
-    refuseUnlessPending(await lockOrder(ctx, { id }));
-    // A double tap or a retry gets the first one's page, which the bank lets be paid once.
-    const unopened = await ctx.db
-      .selectFrom('payments')
-      .select('id')
-      .where('orderId', '=', id)
-      .where('status', '=', 'created')
-      .where('createdAt', '>', ctx.clock.iso(-REUSE_WINDOW))
-      .executeTakeFirst();
+    refuseUnlessUnpaid(await lockOrder(ctx, { id }));
+    const unopened = await unopenedPayment(ctx, id);
     if (!unopened) {
       await ctx.db
         .insertInto('payments')

@@ -96,7 +96,7 @@ export async function oweRefund(
   debt: Pick<RefundRow, 'paymentId' | 'amount' | 'reason'>,
 ): Promise<void> {
   // A gateway returns only the whole of a payment that it has confirmed.
-  const isWhole = debt.reason !== 'unconfirmed' && debt.reason !== 'seller_gone';
+  const isWhole = debt.reason !== 'unconfirmed' && debt.amount === order.total;
   const status = isWhole && ctx.gateways.payment?.refund ? 'due' : 'manual';
   const now = ctx.clock.iso();
   const refund = await ctx.db

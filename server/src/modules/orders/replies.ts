@@ -1,5 +1,6 @@
 import type { Order, Page, PageQuery, SoldItem } from '@pargar/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { tehranDay } from '@pargar/persian';
+import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
@@ -21,7 +22,9 @@ export function toSoldItem({ productId, qty, unitPrice, title, fileId, imageId }
 
 type FullRow = OrderRow & Pick<Order, 'paymentStatus' | 'parcels' | 'refunds'> & { items: OrderItemRow[] };
 
-function ordersOf({ db }: Context, buyerId: string): SelectQueryBuilder<Tables, 'orders', FullRow> {
+function ordersOf({ db, clock }: Context, buyerId: string): SelectQueryBuilder<Tables, 'orders', FullRow> {
+  const cancellable = sql<boolean>`sales.parcel = 'waiting'
+    and (sales.ship_by < ${tehranDay(clock.iso())} or users.suspended_at is not null)`;
   return db
     .selectFrom('orders')
     .selectAll('orders')
@@ -38,11 +41,14 @@ function ordersOf({ db }: Context, buyerId: string): SelectQueryBuilder<Tables, 
           .select([
             'sales.sellerId',
             'users.displayName as sellerName',
-            'sales.shipped',
+            'sales.parcel as status',
+            'sales.shipBy',
+            cancellable.as('cancellable'),
             'sales.trackingCode',
           ])
           .whereRef('sales.orderId', '=', 'orders.id')
-          .where('sales.physical', '=', true)
+          .where('sales.parcel', 'is not', null)
+          .$narrowType<{ status: NotNull }>()
           .orderBy('sales.seq'),
       ).as('parcels'),
       jsonArrayFrom(

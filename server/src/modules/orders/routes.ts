@@ -6,10 +6,11 @@ import { cancelOrder, placeOrder } from './checkout';
 import { eraseFromOrders } from './erasure';
 import { expireOrders } from './expiry';
 import { paymentPages } from './pages';
+import { cancelParcel, cancelSale, confirmDelivery, shipSale } from './parcels';
 import { startPayment } from './payments';
 import { countWaitingRefunds, listWaitingRefunds, sendRefunds, settleRefund } from './refunds';
 import { getOrder, listOrders } from './replies';
-import { confirmDelivery, listSales, shipSale } from './sales';
+import { listSales } from './sales';
 import { checkPayments } from './verification';
 
 export const ordersModule: Module = {
@@ -24,11 +25,13 @@ export const ordersModule: Module = {
       transaction: false,
     }),
     serve(orderRoutes.cancel, (ctx, { user, params }) => cancelOrder(ctx, user.id, params.id)),
+    serve(orderRoutes.cancelParcel, (ctx, { user, params }) => cancelParcel(ctx, user.id, params)),
     serve(orderRoutes.confirmDelivery, (ctx, { user, params }) => confirmDelivery(ctx, user.id, params.id)),
     ...paymentPages,
 
-    serve(saleRoutes.list, (ctx, { user, query }) => listSales(ctx, user.id, query)),
-    serve(saleRoutes.ship, (ctx, { user, params, body }) => shipSale(ctx, user.id, params.id, body)),
+    serve(saleRoutes.list, (ctx, { user, query }) => listSales(ctx, user, query)),
+    serve(saleRoutes.ship, (ctx, { user, params, body }) => shipSale(ctx, user, params.id, body)),
+    serve(saleRoutes.cancel, (ctx, { user, params }) => cancelSale(ctx, user, params.id)),
 
     serve(refundRoutes.queue, (ctx, { query }) => listWaitingRefunds(ctx, query)),
     serve(refundRoutes.settle, (ctx, { user, params, body }) => settleRefund(ctx, user.id, params.id, body)),

@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE } from '../../clock';
 import { type Context, transaction } from '../../context';
 import type { Tables } from '../../db/tables';
 import type { PaymentRow } from '../../db/tables/store';
+import { found } from '../../http/errors';
 import { defineTask } from '../../tasks/task';
 import { batchesOf } from './batches';
 import { failIfShort, lockOrder, markPaid } from './lifecycle';
@@ -28,7 +29,7 @@ function updateUnsettled(
   return db
     .updateTable('payments')
     .where('id', '=', id)
-    .where('status', 'not in', ['taken', 'doubtful'])
+    .where('status', 'not in', ['taken', 'doubtful', 'dropped'])
     .returningAll();
 }
 
@@ -69,16 +70,42 @@ function recordTaken(outer: Context, payment: PaymentRow, reference: string): Pr
   });
 }
 
+export async function orderIdOf({ db }: Context, paymentId: string): Promise<string> {
+  const payment = db.selectFrom('payments').select('orderId').where('id', '=', paymentId);
+  return found(await payment.executeTakeFirst(), 'payment').orderId;
+}
+
+/**
+ * Resolves to the payment if the bank should be asked about it. Verifying is what takes the money, so a payment that
+ * its order cannot use is left for the bank to send back, unless an unanswered check may have taken it already.
+ */
+function beginCheck(outer: Context, id: string): Promise<PaymentRow | undefined> {
+  return transaction(outer, async (ctx) => {
+    const order = await failIfShort(ctx, await lockOrder(ctx, { id: await orderIdOf(ctx, id) }));
+    if (order.status !== 'pending_payment') {
+      await updateUnsettled(ctx, id)
+        .set({ status: 'dropped', checkAt: null })
+        .where('unansweredChecks', '=', 0)
+        .execute();
+    }
+    // Counted as unanswered, with the next one booked, which is how it stays if this process dies.
+    return updateUnsettled(ctx, id)
+      .set({
+        checks: sql`checks + 1`,
+        unansweredChecks: sql`unanswered_checks + 1`,
+        checkAt: ctx.clock.iso(MINUTE),
+      })
+      .executeTakeFirst();
+  });
+}
+
 /**
  * Asks the bank about a payment and acts on the answer; nothing else can make an order paid. It is safe to repeat,
  * and to run twice at once. Resolves to false if the bank gave no clear answer.
  */
 export async function verifyPayment(ctx: Context, id: string): Promise<boolean> {
   const { clock } = ctx;
-  // The next check is booked first, in case this process dies between the bank's answer and our record of it.
-  const payment = await updateUnsettled(ctx, id)
-    .set({ checks: sql`checks + 1`, checkAt: clock.iso(MINUTE) })
-    .executeTakeFirst();
+  const payment = await beginCheck(ctx, id);
   if (!payment) return true;
 
   const age = clock.now().getTime() - Date.parse(payment.createdAt);
@@ -92,6 +119,9 @@ export async function verifyPayment(ctx: Context, id: string): Promise<boolean> 
   if (answer?.outcome === 'rejected') {
     const checkAt = age < PAYABLE_FOR ? clock.iso(CHECK_INTERVAL) : null;
     await unlessAskedAgain.set({ status: 'declined', checkAt }).execute();
+    await updateUnsettled(ctx, id)
+      .set({ unansweredChecks: sql`unanswered_checks - 1` })
+      .execute();
     return true;
   }
 

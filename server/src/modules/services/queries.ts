@@ -79,9 +79,14 @@ export async function waitingQuoteOf(ctx: Context, userId: string): Promise<Serv
   return (await quoted.orderBy('number', 'desc').limit(1).executeTakeFirst()) ?? null;
 }
 
+/** It has no team, or all of its team have left, been suspended or been erased. */
+const HAS_NOBODY = sql`status <> 'delivered' and not exists (
+  select from team_members join users on users.id = team_members.user_id
+  where team_members.team_id = service_orders.team_id and users.role = 'team' and users.suspended_at is null)`;
+
 function isInStage(staff: Staff, stage: ServiceStage): Expression<SqlBool> {
   if (stage === 'finished') return sql`not is_open`;
-  const needsThem = staff === 'moderator' ? sql`team_id is null` : sql`status = 'submitted'`;
+  const needsThem = staff === 'moderator' ? HAS_NOBODY : sql`status = 'submitted'`;
   return stage === 'waiting' ? sql`is_open and ${needsThem}` : sql`is_open and not (${needsThem})`;
 }
 

@@ -13,6 +13,8 @@ import {
   orderService,
   sendQuote,
   startWork,
+  stopOrder,
+  withdrawOrder,
 } from './steps';
 import { addTeamMember, createTeam, listTeams, removeTeam, removeTeamMember, renameTeam } from './teams';
 
@@ -25,8 +27,8 @@ export const servicesModule: Module = {
     }),
     serve(routes.accept, (ctx, { user, params, body }) => acceptQuote(ctx, user, params.id, body.quote)),
     serve(routes.decline, (ctx, { user, params }) => declineQuote(ctx, user, params.id)),
-    serve(routes.withdraw, (ctx, { user, params }) => closeOrder(ctx, user, params.id, 'submitted')),
-    serve(routes.close, (ctx, { user, params }) => closeOrder(ctx, user, params.id, 'delivered')),
+    serve(routes.withdraw, (ctx, { user, params }) => withdrawOrder(ctx, user, params.id)),
+    serve(routes.close, (ctx, { user, params }) => closeOrder(ctx, user, params.id)),
 
     serve(routes.teamQueue, (ctx, { user, query }) => listQueue(ctx, user, 'team', query)),
     serve(routes.teamCounts, (ctx, { user }) => countQueue(ctx, user, 'team')),
@@ -37,6 +39,7 @@ export const servicesModule: Module = {
     serve(routes.queue, (ctx, { user, query }) => listQueue(ctx, user, 'moderator', query)),
     serve(routes.counts, (ctx, { user }) => countQueue(ctx, user, 'moderator')),
     serve(routes.assign, (ctx, { user, params, body }) => assignTeam(ctx, user, params.id, body)),
+    serve(routes.stop, (ctx, { user, params, body }) => stopOrder(ctx, user, params.id, body.reason)),
 
     serve(teamRoutes.list, (ctx, { query }) => listTeams(ctx, query)),
     serve(teamRoutes.create, (ctx, { body }) => createTeam(ctx, body.name)),

@@ -1,6 +1,7 @@
 import {
   type Assignment,
   type DeliveryInput,
+  mayWithdraw,
   type QuoteInput,
   type ServiceOrder,
   type ServiceOrderInput,
@@ -25,6 +26,9 @@ const FILE_KINDS = ['pdf', 'document', 'image'] as const;
 const CHAT_TITLES = { translation: 'سفارش ترجمهٔ', project: 'سفارش پروژهٔ' };
 
 type Changes = Updateable<ServiceTables['serviceOrders']>;
+
+const outOfOrder = ({ status }: ServiceOrderRow): ApiError =>
+  new ApiError('wrong_status', `The order is ${status}`);
 
 async function lockAs(
   party: Party,
@@ -53,7 +57,7 @@ async function setStatus(
   await changeStatus(update, serviceTransitions, status);
 }
 
-/** Moves a locked order on, and tells the customer and the team, all but the one who moved it. */
+/** Moves a locked order on, and tells the other side. */
 async function move(
   ctx: Context,
   user: SignedInUser,
@@ -62,7 +66,7 @@ async function move(
   changes: Changes = {},
 ): Promise<ServiceOrder> {
   await setStatus(ctx, order, status, changes);
-  const others = [order.userId, ...(await memberIdsOf(ctx, order.teamId))].filter((id) => id !== user.id);
+  const others = user.id === order.userId ? await memberIdsOf(ctx, order.teamId) : order.userId;
   await notify(ctx, others, { type: 'service_moved', orderId: order.id, number: order.number, status });
   return getServiceOrder(ctx, user, order.id);
 }
@@ -177,14 +181,30 @@ export async function deliverWork(
   return move(ctx, user, order, 'delivered', { deliverableIds });
 }
 
-/** The customer withdraws an order that is `submitted`, or takes the work of one that is `delivered`. */
-export async function closeOrder(
+export async function withdrawOrder(ctx: Context, user: SignedInUser, id: string): Promise<ServiceOrder> {
+  const order = await lockAs('customer', ctx, user, id);
+  if (!mayWithdraw(order, tehranDay(ctx.clock.iso()))) throw outOfOrder(order);
+  return move(ctx, user, order, 'closed');
+}
+
+/** The customer takes the delivered work. */
+export async function closeOrder(ctx: Context, user: SignedInUser, id: string): Promise<ServiceOrder> {
+  const order = await lockAs('customer', ctx, user, id);
+  if (order.status !== 'delivered') throw outOfOrder(order);
+  return move(ctx, user, order, 'closed');
+}
+
+export async function stopOrder(
   ctx: Context,
   user: SignedInUser,
   id: string,
-  from: 'submitted' | 'delivered',
+  reason: string,
 ): Promise<ServiceOrder> {
-  const order = await lockAs('customer', ctx, user, id);
-  if (order.status !== from) throw new ApiError('wrong_status', `The order is ${order.status}`);
-  return move(ctx, user, order, 'closed');
+  const order = await lockAs('moderator', ctx, user, id);
+  await setStatus(ctx, order, 'closed', {});
+  const parties = new Set([order.userId, ...(await memberIdsOf(ctx, order.teamId))]);
+  const event = { type: 'service_stopped', orderId: id, number: order.number, reason } as const;
+  // The reason may speak of the customer, so it is erased with them.
+  await notify(ctx, [...parties], event, { actorId: order.userId });
+  return getServiceOrder(ctx, user, id);
 }

@@ -119,8 +119,8 @@ export async function addTeamMember(ctx: Context, teamId: string, contact: strin
     .onConflict((conflict) => conflict.doNothing())
     .returning('userId')
     .executeTakeFirst();
+  await updateRole(ctx, person.id);
   if (joined) {
-    await updateRole(ctx, person.id);
     for (const chatId of await lockChats(ctx, teamId, person.id, 'open'))
       await addMembers(ctx, chatId, [person.id]);
     await notify(ctx, person.id, { type: 'team_joined', teamName: name });
