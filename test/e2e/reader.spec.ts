@@ -74,8 +74,10 @@ test('a guest reads a Persian PDF, zooms, jumps, and finds the place again after
   });
   await expect.poll(() => widthOf(page, 25)).toBeGreaterThan(1000);
 
-  await page.reload();
-  await tap(page, 'خواندن آنلاین');
+  await page.goto(new URL('/', page.url()).href);
+  await expect(button(page, /ادامهٔ مطالعه/)).toBeVisible();
+  await inspect(page, 'home-continue-reading');
+  await tap(page, /ادامهٔ مطالعه/);
   await expect(text(page, 'صفحهٔ ۲۵ از ۴۰')).toBeVisible();
   await expect(reader(page).getByText('Lesson 25')).toBeInViewport();
 
