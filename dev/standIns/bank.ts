@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import formBody from '@fastify/formbody';
-import { formatRial, toPersianDigits } from '@pargar/persian';
+import { formatRial } from '@pargar/persian';
 import type { FastifyInstance } from 'fastify';
 import { html, htmlPage } from '../../server/src/http/html';
 
@@ -50,7 +50,7 @@ function paymentPage({ amount, description, state }: BankPayment): string {
       <p>اینجا هیچ پولی جابه‌جا نمی‌شود.</p>
       <article>
         <h2>${formatRial(amount)}</h2>
-        ${toPersianDigits(description)}
+        ${description}
       </article>
       ${state === 'open' ? html`<form method="post">${buttons}</form>` : html`<p>این تراکنش پایان یافته است.</p>`}`,
   });

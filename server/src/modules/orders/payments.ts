@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { toPersianDigits } from '@pargar/persian';
 import { sql } from 'kysely';
 import { MINUTE } from '../../clock';
 import { type Context, transaction } from '../../context';
@@ -38,7 +39,7 @@ async function createCharge(ctx: Context, order: OrderRow): Promise<Charge> {
   const answer = await paymentGatewayOf(ctx).create({
     ...charge,
     callbackUrl: `${pageUrl(ctx, id)}/callback`,
-    description: `سفارش ${order.number} فروشگاه پرگار`,
+    description: toPersianDigits(`سفارش ${order.number} فروشگاه پرگار`),
   });
   if (answer.outcome === 'ok') return { ...charge, token: answer.token };
   ctx.log.warn({ cause: answer.cause }, 'The payment gateway gave no token');
