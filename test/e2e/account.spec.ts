@@ -95,7 +95,7 @@ test('signing out warns of an unsent message and clears drafts, and About opens 
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await field(page, 'پیام').fill('پیام نرسیده');
   await setOnline(page, false);
-  await tap(page, 'فرستادن');
+  await tap(page, 'ارسال');
   await tap(page, 'بازگشت');
 
   await tap(page, 'حساب من');

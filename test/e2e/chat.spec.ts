@@ -12,7 +12,7 @@ const say = ({ ctx }: TestServer, sender: Person, conversationId: string, words:
 
 async function write(page: Page, words: string) {
   await field(page, 'پیام').fill(words);
-  await tap(page, 'فرستادن');
+  await tap(page, 'ارسال');
 }
 
 const people = (server: TestServer) =>
@@ -81,7 +81,7 @@ test('a message written offline is queued, outlives a restart and is sent on rec
   await (await choosing).setFiles({ name: 'پلان.jpg', mimeType: 'image/jpeg', buffer });
   await expect(text(seeker, 'بارگذاری شد')).toBeVisible();
   await inspect(seeker, 'chat-attaching');
-  await tap(seeker, 'فرستادن');
+  await tap(seeker, 'ارسال');
   await expect(button(employer, /عکس.*نمونهٔ کارم/)).toBeVisible();
   await inspect(employer, 'chat');
   expect(await tray(employer)).toEqual([]);
@@ -102,7 +102,7 @@ test('a message written offline is queued, outlives a restart and is sent on rec
   await expect(text(seeker, 'نمی‌توانید به این شخص پیام بدهید.')).toBeVisible();
   await inspect(seeker, 'chat-failed');
   await server.db.deleteFrom('blocks').execute();
-  await tap(seeker, 'فرستادن دوباره');
+  await tap(seeker, 'ارسال دوباره');
   await expect(button(seeker, /کی خدمت برسم.*فرستاده شد/)).toBeVisible();
 });
 

@@ -138,7 +138,7 @@ test('an employer writes an ad, a moderator approves it, and a guest finds, shar
   await tap(guest, 'گفت‌وگو با کارفرما');
   await signIn(guest, standIns, (await server.signIn()).user.email!);
   await field(guest, 'پیام').fill('سلام، این جایگاه هنوز خالی است؟');
-  await tap(guest, 'فرستادن');
+  await tap(guest, 'ارسال');
   await tapNotification(employer, 'نقشه‌کش سازه');
   await expect(text(employer, 'هنوز خالی است؟')).toBeVisible();
 

@@ -87,7 +87,7 @@ test('a translation is ordered, assigned, quoted, accepted, delivered and closed
 
   await tap(customer, 'گفت‌وگو با تیم');
   await field(customer, 'پیام').fill('چکیده را زودتر لازم دارم.');
-  await tap(customer, 'فرستادن');
+  await tap(customer, 'ارسال');
   await tap(customer, 'بازگشت');
   await tap(team, 'گفت‌وگو با سفارش‌دهنده');
   await expect(text(team, 'چکیده را زودتر لازم دارم.')).toBeVisible();

@@ -45,14 +45,17 @@ test('fields, signs, arrows and rails read as Persian does', async ({ openApp })
   await amount.press('Backspace');
   await amount.pressSequentially('٤');
   await expect(amount).toHaveValue('۱۴');
-  const fromTheLeft = await text(page, /−۱۰/).evaluate(({ firstChild: letters }) =>
-    [...letters!.textContent!]
-      .map((letter, index) => {
-        const range = new Range();
-        range.setStart(letters!, index);
-        range.setEnd(letters!, index + 1);
-        return { letter, x: range.getBoundingClientRect().x };
-      })
+  const fromTheLeft = await text(page, /−۱۰/).evaluate(({ childNodes }) =>
+    [...childNodes]
+      .filter((node) => node instanceof Text)
+      .flatMap((node) =>
+        [...node.data].map((letter, index) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + 1);
+          return { letter, x: range.getBoundingClientRect().x };
+        }),
+      )
       .sort((a, b) => a.x - b.x)
       .map(({ letter }) => letter)
       .join(''),

@@ -24,7 +24,7 @@ test('a new member signs in by phone in Persian digits, gives a name, and signs 
   await tap(page, 'تغییر شماره');
   await expect(field(page, 'شمارهٔ همراه')).toHaveValue('۰۹۱۲ ۰۰۰ ۰۰۰۱');
   await tap(page, 'دریافت کد ورود');
-  await expect(text(page, /ارسال دوباره تا .+ ثانیه/)).toBeVisible();
+  await expect(text(page, /ارسال دوباره پس از .+ ثانیه/)).toBeVisible();
 
   const code = await caughtCode(standIns, '09120000001');
   await field(page, 'کد ورود').fill(code === '000000' ? '111111' : '000000');

@@ -96,7 +96,7 @@ test("two photos reach the top of a follower's feed, past a failed upload and ev
   await expect(reader).toHaveTitle('Photo');
 
   await tap(author, 'حساب من');
-  await tap(author, /صفحهٔ من/);
+  await tap(author, /پروفایل من/);
   await tap(author, 'پست تازه');
   await expect(field(author, 'متن پست')).toHaveValue('');
   await openTab(author, 'ویدئو');
@@ -140,7 +140,7 @@ test('a private group cannot be found or joined, and shows with its messages aft
   await tap(owner, 'ذخیره');
   await tap(owner, 'گفت‌وگوی گروه');
   await field(owner, 'پیام').fill('دهانه یک متر است.');
-  await tap(owner, 'فرستادن');
+  await tap(owner, 'ارسال');
   await tap(owner, 'بازگشت');
   await expect(text(owner, 'تیم دانشکده')).toBeVisible();
 
@@ -205,13 +205,13 @@ test('a guest looks around, and a newcomer follows, joins, writes, blocks and un
   await tap(page, 'معمار نمونه');
   await expect(button(page, /۲.*دنبال‌کننده$/)).toBeVisible();
   await inspect(page, 'social-profile');
-  await tap(page, 'فرستادن پیام');
+  await tap(page, 'ارسال پیام');
   await expect(field(page, 'پیام')).toBeVisible();
   await choose(page, 'گزینه‌های معمار نمونه', 'مسدود کردن', 'مسدود شود؟');
   await expect(text(page, 'نمی‌توانید به این شخص پیام بدهید')).toBeVisible();
   await expect(button(page, 'رفع مسدودی معمار نمونه')).toBeVisible();
   await inspect(page, 'chat-blocked');
-  await tap(page, 'نمایهٔ معمار نمونه');
+  await tap(page, 'پروفایل معمار نمونه');
   await expect(text(page, 'شما این شخص را مسدود کرده‌اید')).toBeVisible();
   await inspect(page, 'social-profile-blocked');
 

@@ -41,7 +41,7 @@ test('a guest with no network finds, reads and compares steel sections', async (
   await expect.poll(() => page.evaluate(() => String(window.phone.shared))).toContain('Wx = ۱۹۴٫۳ cm³');
   await inspect(page, 'steel-section-end');
 
-  await tap(page, 'مقایسهٔ مقطع‌ها');
+  await tap(page, 'مقایسهٔ مقاطع');
   await expect(text(page, '+۴۳٪')).toBeVisible();
   await tap(page, 'افزودن مقطع');
   await expect(button(page, /IPBl 160/)).toBeVisible();

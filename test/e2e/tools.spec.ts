@@ -125,7 +125,7 @@ test('the quadratic, the loan and the converter, with history across a restart',
     await expect(field(page, 'b')).toHaveValue('−۲');
     await back(page);
     await tap(page, 'تاریخچه');
-    await tap(page, 'کارهای قسط وام');
+    await tap(page, 'گزینه‌های قسط وام');
     await open(page, 'نام‌گذاری');
     await field(page, 'نام محاسبه').fill('وام خودرو');
     await tap(page, 'ذخیرهٔ نام');

@@ -42,7 +42,7 @@ test.each([
   ['Latin punctuation, or a space before a mark', /[آ-ی][,;?]|[آ-ی] [.،؛؟:](\s|$)/],
   [
     'a second word for one thing',
-    /بارگیری|جستجو|گفتگو|ویدیو|آدرس|(?<!ت)جدید|تایید|آپلود|حساب کاربری|مجدد|لطفا/,
+    /نمایه|بارگیری|جستجو|گفتگو|ویدیو|آدرس|(?<!ت)جدید|تایید|آپلود|حساب کاربری|مجدد|لطفا/,
   ],
 ])('has no text with %s', (_, fault) => {
   expect(texts.filter((text) => fault.test(text))).toEqual([]);

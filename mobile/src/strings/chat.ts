@@ -4,7 +4,7 @@ import { formatNumber } from '@pargar/persian';
 export const chatStrings = {
   chats: 'گفت‌وگوها',
   chat: 'گفت‌وگو',
-  noChats: { title: 'هنوز گفت‌وگویی ندارید', hint: 'از صفحهٔ یک آگهی یا نمایهٔ یک نفر به او پیام بدهید.' },
+  noChats: { title: 'هنوز گفت‌وگویی ندارید', hint: 'از صفحهٔ یک آگهی یا پروفایل یک نفر به او پیام بدهید.' },
   seeJobs: 'دیدن آگهی‌ها',
   guest: {
     title: 'برای گفت‌وگو وارد شوید',
@@ -16,7 +16,7 @@ export const chatStrings = {
   unnamed: 'کاربر پرگار',
   erased: 'حساب حذف‌شده',
   photo: 'عکس',
-  photoFailed: 'عکس باز نشد. به صفحهٔ قبل برگردید و دوباره تلاش کنید.',
+  photoFailed: 'عکس باز نشد. دوباره تلاش کنید.',
   about: { job: 'دربارهٔ آگهی', group: 'گروه', service: 'سفارش' },
   openSubject: { group: 'دربارهٔ گروه', service: 'دیدن سفارش' },
   neverPay: 'برای استخدام به کسی پول یا رمز کارت ندهید.',
@@ -31,16 +31,16 @@ export const chatStrings = {
 
   message: 'پیام',
   placeholder: 'پیام خود را بنویسید',
-  send: 'فرستادن',
+  send: 'ارسال',
   addPhoto: 'افزودن عکس',
-  photosDenied: 'برای فرستادن عکس، دسترسی را در تنظیمات روشن کنید.',
+  photosDenied: 'برای ارسال عکس، دسترسی را در تنظیمات روشن کنید.',
   photoNeedsNetwork: 'عکس را پس از اتصال بفرستید.',
   tooLong: (length: number): string =>
     `پیام ${formatNumber(length - limits.messageLength)} نویسه بلندتر از اندازه است. آن را در چند بخش بفرستید.`,
 
   copy: 'کپی متن',
   copied: 'متن کپی شد.',
-  resend: 'فرستادن دوباره',
+  resend: 'ارسال دوباره',
   discard: 'حذف پیام',
   unsentAtSignOut: (count: number): string =>
     `${formatNumber(count)} پیام هنوز فرستاده نشده است و با خروج از بین می‌رود.`,

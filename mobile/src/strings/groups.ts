@@ -38,7 +38,7 @@ export const groupStrings = {
   owner: 'مدیر گروه',
 
   invitePeople: 'دعوت به گروه',
-  inviteHint: 'هر که را دعوت کنید همان دم عضو می‌شود و پیام‌های پیشین را هم می‌بیند.',
+  inviteHint: 'هر که را دعوت کنید بی‌درنگ عضو می‌شود و پیام‌های پیشین را هم می‌بیند.',
   invite: 'دعوت',
   inviteOf: (name: string): string => `دعوت ${name}`,
   isMember: 'عضو است',

@@ -44,5 +44,5 @@ export const homeStrings = {
   all: 'همه',
   emptyTitle: 'هنوز چیزی منتشر نشده است',
   emptyHint: 'نخستین جزوه، ویدئو یا آگهی را شما بفرستید.',
-  emptyAction: 'فرستادن نخستین محتوا',
+  emptyAction: 'ارسال نخستین محتوا',
 };

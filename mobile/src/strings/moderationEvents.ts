@@ -19,7 +19,7 @@ export const moderationEventNotes = {
     hue: 'emerald',
   }),
   item_taken_down: ({ itemType, reason }) => ({
-    title: itemType === 'person' ? 'ناظر نمایهٔ شما را پاک کرد' : `${itemNames[itemType]} شما برداشته شد`,
+    title: itemType === 'person' ? 'ناظر پروفایل شما را پاک کرد' : `${itemNames[itemType]} شما برداشته شد`,
     body: `دلیل: ${reason}`,
     link: itemType === 'person' ? 'pargar://account' : INBOX,
     icon: 'eye-off-outline',

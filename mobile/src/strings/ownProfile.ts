@@ -4,17 +4,17 @@ import { formatDate, formatDateTime, formatNumber } from '@pargar/persian';
 const days = formatNumber(limits.deletionDays);
 
 export const editProfileStrings = {
-  title: 'ویرایش نمایه',
+  title: 'ویرایش پروفایل',
   addPhoto: 'افزودن عکس',
   changePhoto: 'تغییر عکس',
   removePhoto: 'حذف عکس',
-  removeQuestion: { title: 'عکس نمایه حذف شود؟', confirmLabel: 'حذف' },
+  removeQuestion: { title: 'عکس پروفایل حذف شود؟', confirmLabel: 'حذف' },
   sendingPhoto: 'بارگذاری عکس',
-  photoSaved: 'عکس نمایه ذخیره شد.',
+  photoSaved: 'عکس پروفایل ذخیره شد.',
   bio: 'دربارهٔ من',
   bioHint: 'مثلاً رشته، دانشگاه یا زمینهٔ کارتان. همه آن را می‌بینند.',
   save: 'ذخیره',
-  saved: 'نمایه ذخیره شد.',
+  saved: 'پروفایل ذخیره شد.',
 };
 
 export const contactStrings = {
@@ -29,7 +29,7 @@ export const contactStrings = {
 export const deletionStrings = {
   label: 'درخواست حذف اطلاعات',
   title: 'اطلاعاتتان حذف شود؟',
-  consequence: `پس از ${days} روز، نمایه، شماره و ایمیل، پست‌ها، پیام‌ها، ارسال‌ها، درخواست‌های همکاری و فایل‌هایتان برای همیشه پاک می‌شود.`,
+  consequence: `پس از ${days} روز، پروفایل، شماره و ایمیل، پست‌ها، پیام‌ها، ارسال‌ها، درخواست‌های همکاری و فایل‌هایتان برای همیشه پاک می‌شود.`,
   details:
     'تا آن روز می‌توانید پشیمان شوید. پس از حذف، خریدهایتان دیگر دانلود نمی‌شوند و سفارش‌های پرداخت‌شده بدون مشخصات شما می‌مانند.',
   confirmLabel: 'ثبت درخواست',

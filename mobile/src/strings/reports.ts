@@ -8,7 +8,7 @@ export const itemNames: Record<ItemType, string> = {
   product: 'کالا',
   job: 'آگهی',
   post: 'پست',
-  person: 'نمایه',
+  person: 'پروفایل',
   group: 'گروه',
   message: 'پیام',
 };

@@ -40,7 +40,7 @@ export const signInStrings = {
   },
   code: {
     resend: 'ارسال دوبارهٔ کد',
-    resendIn: (seconds: number): string => `ارسال دوباره تا ${formatNumber(seconds)} ثانیه`,
+    resendIn: (seconds: number): string => `ارسال دوباره پس از ${formatNumber(seconds)} ثانیه`,
     resent: 'کد تازه فرستاده شد.',
     notKept: 'ورود روی گوشی ذخیره نشد. کد تازه بگیرید و دوباره تلاش کنید.',
   },

@@ -66,26 +66,26 @@ export const peopleStrings = {
   nobody: {
     followers: {
       title: 'هنوز دنبال‌کننده‌ای نیست',
-      hint: 'هر که این نمایه را دنبال کند، اینجا دیده می‌شود.',
+      hint: 'هر که این پروفایل را دنبال کند، اینجا دیده می‌شود.',
     },
     following: { title: 'هنوز کسی دنبال نشده است', hint: 'افراد را با نامشان پیدا کنید.' },
   },
 };
 
 export const profileStrings = {
-  title: 'نمایه',
-  of: (name: string): string => `نمایهٔ ${name}`,
-  own: { title: 'صفحهٔ من', subtitle: 'پست‌ها و دنبال‌کننده‌های شما' },
+  title: 'پروفایل',
+  of: (name: string): string => `پروفایل ${name}`,
+  own: { title: 'پروفایل من', subtitle: 'پست‌ها و دنبال‌کننده‌های شما' },
   since: (date: string): string => `عضو از ${date}`,
   counts: { posts: 'پست', followers: 'دنبال‌کننده', following: 'دنبال‌شده' },
-  write: 'فرستادن پیام',
-  edit: 'ویرایش نمایه',
+  write: 'ارسال پیام',
+  edit: 'ویرایش پروفایل',
   suspended: 'تعلیق‌شده',
   noPosts: 'هنوز پستی نیست',
   noPostsHint: 'با دنبال کردن، پست‌های بعدی را در بخش پست‌ها می‌بینید.',
   hidden: 'پست‌ها نمایش داده نمی‌شوند',
   blockedHint: 'شما این شخص را مسدود کرده‌اید.',
-  unreachableHint: 'این نمایه برای شما در دسترس نیست.',
+  unreachableHint: 'این پروفایل برای شما در دسترس نیست.',
 };
 
 export const blockStrings = {
@@ -93,7 +93,7 @@ export const blockStrings = {
   subtitle: 'کسانی که پست و پیامشان به شما نمی‌رسد',
   empty: {
     title: 'کسی را مسدود نکرده‌اید',
-    hint: 'اگر کسی مزاحم شد، از نمایه یا گفت‌وگویش او را مسدود کنید.',
+    hint: 'اگر کسی مزاحم شد، از پروفایل یا گفت‌وگویش او را مسدود کنید.',
   },
   block: 'مسدود کردن',
   question: (name: string): string => `${name} مسدود شود؟`,

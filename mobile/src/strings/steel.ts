@@ -6,8 +6,8 @@ export const steelStrings = {
   familyLine: (title: string, european?: string) => (european ? `${title}، همان ${ltr(european)}` : title),
   found: (count: number) => `${formatNumber(count)} مقطع`,
   noMatch: 'مقطعی با این نام در جدول نیست',
-  noMatchHint: 'جدول، تیرآهن، هاش و ناودانی استاندارد را دارد. نام و نمره را بنویسید، مثل «ناودانی ۱۰».',
-  showAll: 'نمایش همهٔ مقطع‌ها',
+  noMatchHint: 'این جدول تیرآهن، هاش و ناودانی استاندارد را دارد. نام و نمره را بنویسید، مثل «ناودانی ۱۰».',
+  showAll: 'نمایش همهٔ مقاطع',
   lightest: 'انتخاب مقطع',
   weigh: 'محاسبهٔ وزن',
 
@@ -21,7 +21,7 @@ export const steelStrings = {
   axes: 'محور قوی x و محور ضعیف y است. وزن‌ها اسمی‌اند و محصول هر کارخانه ممکن است چند درصد فرق کند.',
   share: 'ارسال',
 
-  compare: 'مقایسهٔ مقطع‌ها',
+  compare: 'مقایسهٔ مقاطع',
   sameScale: 'شکل‌ها هم‌مقیاس‌اند',
   against: (name: string) => `درصدها نسبت به ${ltr(name)}`,
   add: 'افزودن مقطع',

@@ -1,5 +1,5 @@
 import { type Home, jobsWithin } from '@pargar/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { usePreferences } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
 import type { LibrarySegment } from '../../navigation/routes/shell';
@@ -22,8 +22,7 @@ interface ShelfProps {
   cards: ReactElement[];
 }
 
-function Shelf({ title, onAll, rail, cards }: ShelfProps): ReactNode {
-  if (cards.length === 0) return null;
+function Shelf({ title, onAll, rail, cards }: ShelfProps): ReactElement {
   return (
     <>
       <SectionTitle title={title} action={{ label: words.all, onPress: onAll }} />
@@ -40,10 +39,12 @@ const cardOf = (item: Listed): ReactElement =>
 const publishedMs = (item: Listed): number => Date.parse(item.publishedAt ?? '');
 
 /** What is new in the user's field, then in every section. */
-export function HomeShelves({ home }: { home: Home }): ReactElement {
+export const HomeShelves = memo(function HomeShelves({ home }: { home: Home }): ReactElement {
   const navigation = useAppNavigation();
   const openJobs = useOpenJobs();
   const { field } = usePreferences();
+  // Only the first shelf is in sight at start-up, so the first frame does not wait for the others.
+  const shown = useDeferredValue(Infinity, 1);
   const library = (segment: LibrarySegment) => () =>
     navigation.navigate('Tabs', { screen: 'Library', params: { segment } });
   const { fieldJobs, fieldMaterials, videos, magazines, products } = home;
@@ -55,38 +56,36 @@ export function HomeShelves({ home }: { home: Home }): ReactElement {
       <EmptyState icon="sparkles-outline" title={words.emptyTitle} hint={words.emptyHint} action={action} />
     );
   }
+  const shelves: ShelfProps[] = [
+    { title: words.fieldJobs, onAll: () => openJobs(jobsWithin({ field })), cards: fieldJobs.map(cardOf) },
+    { title: words.fieldMaterials, onAll: library('materials'), cards: fieldMaterials.map(cardOf) },
+    { title: words.newest, onAll: library('materials'), cards: newest.map(cardOf) },
+    {
+      rail: true,
+      title: words.magazines,
+      onAll: library('magazines'),
+      cards: magazines.map((issue) => <MagazineCard key={issue.id} issue={issue} width={COVER_WIDTH} />),
+    },
+    {
+      title: words.videos,
+      onAll: library('videos'),
+      cards: videos.map((video) => <VideoCard key={video.id} video={video} />),
+    },
+    {
+      rail: true,
+      title: words.products,
+      onAll: () => navigation.navigate('Tabs', { screen: 'Store' }),
+      cards: products.map((product) => (
+        <ProductCard key={product.id} product={product} width={PRODUCT_WIDTH} />
+      )),
+    },
+  ];
+  const filled = shelves.filter(({ cards }) => cards.length > 0);
   return (
     <>
-      <Shelf
-        title={words.fieldJobs}
-        onAll={() => openJobs(jobsWithin({ field }))}
-        cards={fieldJobs.map(cardOf)}
-      />
-      <Shelf title={words.fieldMaterials} onAll={library('materials')} cards={fieldMaterials.map(cardOf)} />
-      <Shelf title={words.newest} onAll={library('materials')} cards={newest.map(cardOf)} />
-      <Shelf
-        rail
-        title={words.magazines}
-        onAll={library('magazines')}
-        cards={magazines.map((issue) => (
-          <MagazineCard key={issue.id} issue={issue} width={COVER_WIDTH} />
-        ))}
-      />
-      <Shelf
-        title={words.videos}
-        onAll={library('videos')}
-        cards={videos.map((video) => (
-          <VideoCard key={video.id} video={video} />
-        ))}
-      />
-      <Shelf
-        rail
-        title={words.products}
-        onAll={() => navigation.navigate('Tabs', { screen: 'Store' })}
-        cards={products.map((product) => (
-          <ProductCard key={product.id} product={product} width={PRODUCT_WIDTH} />
-        ))}
-      />
+      {filled.slice(0, shown).map((shelf) => (
+        <Shelf key={shelf.title} {...shelf} />
+      ))}
     </>
   );
-}
+});
