@@ -106,7 +106,7 @@ test('with the microphone denied, a tap shows the hint and text search still wor
   await expect(text(page, 'در حال شنیدن')).toBeVisible();
   await inspect(page, 'search-listening');
   await tap(page, 'انصراف');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('dialog', { name: MICROPHONE })).toBeHidden();
   await expect(box(page)).toHaveValue('تکنیسین');
 
   await steer(page, { hears: '' });
@@ -117,9 +117,11 @@ test('with the microphone denied, a tap shows the hint and text search still wor
   await tap(page, 'تلاش دوباره');
   await expect(box(page)).toHaveValue('مهندس عمران');
   await expect(button(page, /مهندس عمران/)).toBeVisible();
+  await expect(page.getByText(MICROPHONE, { exact: true })).toBeHidden();
 
   await steer(page, { speechAvailable: false });
-  await tap(page, 'بازگشت');
+  await page.mouse.click(180, page.viewportSize()!.height - 20);
+  await expect(box(page)).toBeHidden();
   await tap(page, 'جست‌وجو');
   await expect(button(page, 'مهندس عمران')).toBeVisible();
   await expect(button(page, MICROPHONE)).toBeHidden();

@@ -14,6 +14,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY } from '../../server/src/clock';
+import { jobSearch } from '../../server/src/modules/jobs/search';
 import { approve, submitMaterial, submitVideo, uploadPdf } from './support/content';
 import { searchStage, unnamed } from './support/search';
 import { serverForFile } from './support/serverForFile';
@@ -69,6 +70,17 @@ test('a query that names a category finds what is filed under it, after the titl
   for (const q of ['مهندسي عمران', 'جزوه‌های عمران', 'بتن', 'جزوه ستون'])
     expect(await titles(q, 'material'), q).toEqual(['تیر و ستون']);
   for (const q of ['کتاب بتن', 'مکان', 'فنی بال']) expect(await titles(q, 'material'), q).toEqual([]);
+});
+
+test.each([
+  ['عمران', true],
+  ['استخدام عمران', true],
+  ['استخدام مهندس ناظر در یزد', true],
+  ['نقشه', false],
+])('search and a saved search agree on %j for a civil ad', async (q, finds) => {
+  const ad = await publish('مهندس ناظر', { categoryId: 'job-civil-3', city: 'یزد' });
+  expect(await titles(q)).toEqual(finds ? ['مهندس ناظر'] : []);
+  expect((await jobSearch.matcherOf(server.ctx, ad))(q)).toBe(finds);
 });
 
 test('an item is found only while it is published, even as a suggestion', async () => {

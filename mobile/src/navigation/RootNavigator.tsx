@@ -13,9 +13,9 @@ import { actionForLink } from './linking';
 import type { Routes } from './routes';
 import { screens } from './stacks';
 import { ScreenStack } from './stacks/ScreenStack';
-import { MainTabs } from './tabs/MainTabs';
+import { TabsWithSearch } from './tabs/TabsWithSearch';
 
-const rootScreens = { Tabs: { component: MainTabs }, ...screens };
+const rootScreens = { Tabs: { component: TabsWithSearch }, ...screens };
 const banner = <AppBanner />;
 
 export function RootNavigator(): ReactElement {

@@ -18,7 +18,7 @@ const tabPaths = {
 const screenPaths = Object.entries(screens).flatMap(([name, { link }]) =>
   link ? [[name, link] as const] : [],
 );
-const config = { screens: { ...tabPaths, ...Object.fromEntries(screenPaths) } };
+const config = { screens: { ...tabPaths, Search: 'search', ...Object.fromEntries(screenPaths) } };
 
 function routeOf(link: string): { name: string; params?: object } | undefined {
   try {
@@ -36,6 +36,7 @@ export function actionForLink(link: string): NavigationAction | undefined {
   const route = routeOf(link);
   if (!route) return undefined;
   const { name, params } = route;
+  if (name === 'Search') return StackActions.popTo('Tabs', { search: params ?? {} });
   return name in tabPaths
     ? StackActions.popTo('Tabs', { screen: name, params })
     : CommonActions.navigate(name, params);

@@ -6,7 +6,7 @@ import type { TestServer } from './testServer';
 /** A member who has a name would be found too. */
 export const unnamed = { displayName: '' };
 
-/** Ads whose only words are the ones that a test gives them. */
+/** Ads whose only words, beside «استخدام», are the ones that a test gives them. */
 export async function searchStage(server: TestServer) {
   const moderator = await server.signIn('moderator', unnamed);
 
@@ -14,7 +14,7 @@ export async function searchStage(server: TestServer) {
     const poster = await server.signIn('member', unnamed);
     const expiresAt = addDays(tehranDay(server.clock.now()), 30);
     const body = {
-      categoryId: 'job-civil',
+      categoryId: 'job-related',
       employer: '…',
       city: '…',
       kind: 'full',

@@ -24,7 +24,7 @@ export const AppHeader = memo(function AppHeader({ pill }: { pill?: Action }): R
             <IconButton
               icon="search-outline"
               label={searchStrings.title}
-              onPress={() => navigation.navigate('Search')}
+              onPress={() => navigation.navigate('Tabs', { search: {} })}
             />
             <InboxBell />
           </>

@@ -7,7 +7,6 @@ import type { FileRoutes } from './files';
 import type { JobRoutes } from './jobs';
 import type { LibraryRoutes } from './library';
 import type { ModerationRoutes } from './moderation';
-import type { SearchRoutes } from './search';
 import type { ServiceRoutes } from './services';
 import type { ShellRoutes, TabRoutes } from './shell';
 import type { SocialRoutes } from './social';
@@ -24,7 +23,6 @@ export type Routes =
   & JobRoutes
   & LibraryRoutes
   & ModerationRoutes
-  & SearchRoutes
   & ServiceRoutes
   & ShellRoutes
   & SocialRoutes

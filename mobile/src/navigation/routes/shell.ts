@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { SearchRequest } from './search';
 
 export type LibrarySegment = 'materials' | 'videos' | 'magazines' | 'jobs';
 export type SocialSegment = 'feed' | 'chats' | 'groups';
@@ -11,4 +12,4 @@ export type TabRoutes = {
   ToolsTab: undefined;
 };
 
-export type ShellRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+export type ShellRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | { search: SearchRequest } | undefined };

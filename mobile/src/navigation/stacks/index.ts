@@ -5,7 +5,6 @@ import { fileScreens } from './files';
 import { jobScreens } from './jobs';
 import { libraryScreens } from './library';
 import { moderationScreens } from './moderation';
-import { searchScreens } from './search';
 import { serviceScreens } from './services';
 import { socialScreens } from './social';
 import { steelScreens } from './steel';
@@ -27,7 +26,6 @@ export const screens: Screens<Omit<Routes, 'Tabs'>> = {
   ...jobScreens,
   ...libraryScreens,
   ...moderationScreens,
-  ...searchScreens,
   ...serviceScreens,
   ...socialScreens,
   ...storeScreens,

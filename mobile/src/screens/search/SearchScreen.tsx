@@ -1,35 +1,40 @@
 import { limits } from '@pargar/contract';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
-import { Column, IconButton, Screen } from '../../components/common';
+import { Column, IconButton } from '../../components/common';
 import { AllResults } from '../../components/search/AllResults';
 import { ScopeChips, SCOPES } from '../../components/search/ScopeChips';
 import { SearchBar } from '../../components/search/SearchBar';
+import { SearchPanel } from '../../components/search/SearchPanel';
 import { SearchStart } from '../../components/search/SearchStart';
 import { SectionResults } from '../../components/search/SectionResults';
 import { useSettledQuery } from '../../components/search/useSettledQuery';
 import { ToolSearchResults } from '../../components/tools/ToolSearchResults';
 import { useAppDispatch } from '../../hooks/useStore';
-import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
-import type { SearchScope } from '../../navigation/routes/search';
+import type { SearchRequest } from '../../navigation/routes/search';
 import { searched } from '../../store/slices/recentSearches';
 import { kitStrings } from '../../strings/kit';
 import { searchStrings } from '../../strings/search';
 import { layout } from '../../theme';
 
-export function SearchScreen({ route: { params } }: ScreenProps<'Search'>): ReactElement {
-  // These may come from a link, and a new link starts the screen afresh.
-  const text = String(params?.q ?? '').slice(0, limits.searchLength);
-  const scope = SCOPES.find((each) => each === params?.scope);
-  return <Search key={`${scope}:${text}`} firstText={text} firstScope={scope} />;
+interface SearchProps {
+  request: SearchRequest;
+  onClose: () => void;
 }
 
-function Search({ firstText, firstScope }: { firstText: string; firstScope?: SearchScope }): ReactElement {
-  const navigation = useAppNavigation();
+export function SearchScreen({ request, onClose }: SearchProps): ReactElement {
+  // These may come from a link, and a new link starts the screen afresh.
+  const q = String(request.q ?? '').slice(0, limits.searchLength);
+  const scope = SCOPES.find((each) => each === request.scope);
+  return <Search key={`${scope}:${q}`} request={{ q, scope }} onClose={onClose} />;
+}
+
+function Search({ request: { q: firstText = '', scope: firstScope }, onClose }: SearchProps): ReactElement {
   const dispatch = useAppDispatch();
   const [{ text, final }, setTyped] = useState({ text: firstText, final: true });
   const [scope, setScope] = useState(firstScope);
   const query = useSettledQuery(text, final || scope === 'tool');
+  const section = query && scope !== 'tool' ? scope : undefined;
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
@@ -55,7 +60,7 @@ function Search({ firstText, firstScope }: { firstText: string; firstScope?: Sea
         onSubmit={submit}
         start={
           <Column style={{ marginInlineStart: -12 }}>
-            <IconButton icon="chevron-back" tone="text" label={kitStrings.back} onPress={navigation.goBack} />
+            <IconButton icon="chevron-back" tone="text" label={kitStrings.back} onPress={onClose} />
           </Column>
         }
       />
@@ -64,9 +69,10 @@ function Search({ firstText, firstScope }: { firstText: string; firstScope?: Sea
   );
 
   return (
-    <Screen header={header}>
-      {query && scope && scope !== 'tool' ? (
-        <SectionResults key={scope} section={scope} query={query} onScope={setScope} onOpen={remember} />
+    <SearchPanel tall={section !== undefined} onClose={onClose}>
+      {header}
+      {section ? (
+        <SectionResults key={section} section={section} query={query} onScope={setScope} onOpen={remember} />
       ) : (
         <ScrollView
           ref={scroller}
@@ -83,6 +89,6 @@ function Search({ firstText, firstScope }: { firstText: string; firstScope?: Sea
           )}
         </ScrollView>
       )}
-    </Screen>
+    </SearchPanel>
   );
 }

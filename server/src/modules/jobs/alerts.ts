@@ -1,5 +1,4 @@
 import { idParams, type JobAlert, type JobAlertInput, jobLimits, tidyCriteria } from '@pargar/contract';
-import { parseQuery, textMatcher } from '@pargar/persian';
 import { sql } from 'kysely';
 import { type Context, transaction } from '../../context';
 import { ApiError, found } from '../../http/errors';
@@ -72,10 +71,8 @@ async function alertsMatching(
     .where(withinAlertBounds)
     .orderBy('userId')
     .execute();
-  const matches = textMatcher(await jobSearch.textOf(ctx, { id }));
-  const satisfied = new Set(
-    [...new Set(alerts.map(({ q }) => q))].filter((q) => !q || matches(parseQuery(q))),
-  );
+  const matches = await jobSearch.matcherOf(ctx, { id });
+  const satisfied = new Set([...new Set(alerts.map(({ q }) => q))].filter((q) => !q || matches(q)));
   return alerts.filter(({ q }) => satisfied.has(q));
 }
 

@@ -1,12 +1,28 @@
 import type { WrittenAd } from '../../db/tables/jobs';
+import { type CategoryTrees, categoryTrees } from '../categories/service';
 import { mediaUrl } from '../media/service';
-import { defineSearch } from '../search/service';
+import { defineSearch, type SearchText } from '../search/service';
 import { isOpen } from './filters';
 
-const NAMED = ['employer', 'city', 'skills', 'kind', 'otherKinds', 'internship', 'amrieh'] as const;
+const HIRING = 'استخدام';
+const SEARCHED = [
+  'title',
+  'body',
+  'categoryId',
+  'employer',
+  'city',
+  'skills',
+  'kind',
+  'otherKinds',
+  'internship',
+  'amrieh',
+] as const;
 
-/** What finds an ad beside its title and description. Terms that people search for count as if written out. */
-export function keywordsOf(ad: Pick<WrittenAd, (typeof NAMED)[number]>): string[] {
+/** What finds an ad. Terms that people search for count as if written out. */
+export function searchTextOf(
+  ad: Pick<WrittenAd, (typeof SEARCHED)[number]>,
+  categories: CategoryTrees,
+): SearchText {
   const kinds = [ad.kind, ...ad.otherKinds];
   const terms = [
     ad.internship && 'کارآموزی',
@@ -14,7 +30,12 @@ export function keywordsOf(ad: Pick<WrittenAd, (typeof NAMED)[number]>): string[
     kinds.includes('part') && 'پاره‌وقت',
     kinds.includes('remote') && 'دورکاری',
   ];
-  return [ad.employer, ad.city, ...ad.skills, ...terms.filter((term) => term !== false)];
+  return {
+    title: ad.title,
+    keywords: [ad.employer, ad.city, ...ad.skills, ...terms.filter((term) => term !== false), HIRING],
+    body: ad.body,
+    subjects: categories.subjectsOf(ad.categoryId, HIRING),
+  };
 }
 
 export const jobSearch = defineSearch({
@@ -23,12 +44,10 @@ export const jobSearch = defineSearch({
   visible: (ctx) =>
     ctx.db
       .selectFrom('jobs')
-      .select(['id', 'title', 'body', 'logoId', 'publishedAt', ...NAMED])
+      .select(['id', 'logoId', 'publishedAt', ...SEARCHED])
       .where(isOpen(ctx)),
-  describe: (_ctx, ad) => ({
-    title: ad.title,
-    keywords: keywordsOf(ad),
-    body: ad.body,
+  describe: async (ctx, ad) => ({
+    ...searchTextOf(ad, await categoryTrees(ctx)),
     facts: [ad.employer, ad.city],
     imageUrl: ad.logoId && mediaUrl(ad.logoId, 'thumb'),
     publishedAt: ad.publishedAt,

@@ -14,6 +14,7 @@ export const productSearch = defineSearch({
   describe: async (ctx, { imageIds: [imageId], ...row }) => ({
     title: row.title,
     body: row.description,
+    subjects: (await categoryTrees(ctx)).subjectsOf(row.categoryId, 'خرید'),
     facts: [(await categoryTrees(ctx)).nameOf(row.categoryId), formatToman(row.price)],
     imageUrl: imageId ? mediaUrl(imageId, 'thumb') : null,
     publishedAt: row.publishedAt,

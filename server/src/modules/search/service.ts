@@ -7,6 +7,7 @@ import {
   type SearchSection,
   searchSections,
 } from '@pargar/contract';
+import { parseQuery, textMatcher } from '@pargar/persian';
 import { type Expression, type SelectQueryBuilder, type Simplify, sql, type StringReference } from 'kysely';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
@@ -18,8 +19,9 @@ import { tiersOf } from './conditions';
 import { type Described, toHit } from './hits';
 import { beyondTitle, searchVector } from './lexemes';
 import { type Leading, type Listing, pageOfMatches } from './queries';
+import { subjectKey } from './subjects';
 
-export { searchVector } from './lexemes';
+export { type SearchText, searchVector } from './lexemes';
 export type { Leading } from './queries';
 
 type Keys<DB, Table extends keyof DB> = (StringReference<DB, Table> | Expression<unknown>)[];
@@ -40,8 +42,8 @@ export interface SectionSearch {
   add(ctx: Context, row: { id: string }): Promise<void>;
   /** Takes rows out of the index. A deleted row needs no call. */
   remove(ctx: Context, rows: { id: string } | { id: string }[]): Promise<void>;
-  /** All the text that finds the row, to test stored queries against with `textMatcher`. */
-  textOf(ctx: Context, row: { id: string }): Promise<string>;
+  /** Tells, of any number of stored queries, whether each finds the row. */
+  matcherOf(ctx: Context, row: { id: string }): Promise<(q: string) => boolean>;
   /** `keysetPage` for a list that takes `q`. Title matches come first, unless `ranked` is false. */
   page<DB, Table extends keyof DB, Row>(
     ctx: Context,
@@ -115,9 +117,11 @@ export function defineSearch<DB, Table extends keyof DB, Row extends { id: strin
         ctx.db,
       );
     },
-    async textOf(ctx, { id }) {
+    async matcherOf(ctx, { id }) {
       const item = await described(ctx, id);
-      return `${item.title}\n${beyondTitle(item)}`;
+      const inText = textMatcher(`${item.title}\n${beyondTitle(item)}`);
+      const subjects = new Set(item.subjects?.map(subjectKey));
+      return (q) => subjects.has(subjectKey(q)) || inText(parseQuery(q));
     },
     async page(ctx, list, { q, cursor, limit }, keys, { ranked, leading } = { ranked: true }) {
       if (!q) return keysetPage(list, { cursor, limit }, keys);
