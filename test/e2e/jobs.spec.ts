@@ -254,7 +254,7 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
   standIns,
   openApp,
 }) => {
-  const { publish, poster } = await jobBoard(server);
+  const { publish, poster, moderator } = await jobBoard(server);
   const ad = await publish({ skills: ['AutoCAD', 'Excel'], expiresAt: inDays(server, 2) });
   const [sara, reza] = [
     await server.signIn('member', { displayName: 'سارا نمونه‌پور' }),
@@ -309,6 +309,13 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
   await expect(text(seeker, 'شنبه ساعت ۱۰ در دفتر')).toBeVisible();
   await inspect(seeker, 'application');
 
+  const edited = await poster.call(jobRoutes.update, { params: ad.params, body: { body: 'شرح تازه' } });
+  await seeker.reload();
+  await expect(text(seeker, 'متن پیشین را می‌بینید')).toBeVisible();
+  await expect(text(seeker, ad.body)).toBeVisible();
+  await inspect(seeker, 'job-paused');
+  await approve(moderator, edited);
+
   await tap(employer, 'بازگشت');
   await card(employer, 'رضا').click();
   await tap(employer, 'پاسخ به درخواست');
@@ -339,6 +346,7 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
   await expect(card(employer, 'سارا')).toContainText('انصراف');
   await card(seeker, ad.title).click();
   await expect(text(seeker, 'این آگهی بسته شده است')).toBeVisible();
+  await expect(button(seeker, 'گزارش آگهی')).toBeVisible();
 
   await tap(employer, 'تمدید');
   await inspect(employer, 'job-renew');

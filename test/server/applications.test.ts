@@ -4,15 +4,17 @@ import {
   applicationRoutes,
   careerRoutes,
   jobRoutes,
+  reportRoutes,
   submissionRoutes,
 } from '@pargar/contract';
 import { expect, test } from 'vitest';
 import type { Client } from '../../dev/apiClient';
+import { DAY } from '../../server/src/clock';
 import { limitRate } from '../../server/src/http/rateLimit';
 import { APPLYING } from '../../server/src/modules/jobs/applications';
 import { latestMovedApplication } from '../../server/src/modules/jobs/service';
-import { uploadDrawing, uploadPdf } from './support/content';
-import { applyTo, codeOf, eventsOf, jobBoard } from './support/jobs';
+import { approve, uploadDrawing, uploadPdf } from './support/content';
+import { applyTo, codeOf, eventsOf, inDays, jobBoard } from './support/jobs';
 import { serverForFile } from './support/serverForFile';
 
 const server = await serverForFile();
@@ -153,6 +155,9 @@ test('a CV opens only for its owner and for an employer who holds an application
     body: { reason: 'کلاهبرداری' },
   });
   expect(await readers()).toEqual(['seeker', 'kept']);
+  // Nor may a harmless rewording that gets approved bring them back.
+  await approve(takenDown.moderator, await takenDown.poster.call(jobRoutes.update, { params: fraud.params }));
+  expect(await readers()).toEqual(['seeker', 'kept']);
   expect(await withdrawnFrom.poster.call(applicantRoutes.get, { params: first })).toMatchObject({
     status: 'withdrawn',
     note: null,
@@ -164,7 +169,7 @@ test('a CV opens only for its owner and for an employer who holds an application
 
 test('closing tells everyone still waiting, who can still read the ad and be answered', async () => {
   const { poster, publish } = await jobBoard(server);
-  const { params } = await publish();
+  const { params, body } = await publish();
   const seekers = await Promise.all([1, 2, 3].map(() => server.signIn()));
   const [unread, invited, refused] = await Promise.all(seekers.map((seeker) => applyTo(seeker, params)));
   await move(poster, invited!, { status: 'interview' });
@@ -190,15 +195,68 @@ test('closing tells everyone still waiting, who can still read the ad and be ans
   await seekers[1]!.call(applicationRoutes.withdraw, { params: invited! });
   expect(await eventsOf(poster, 'application_withdrawn')).toHaveLength(1);
   await poster.call(jobRoutes.update, { params, body: { body: 'بررسی‌نشده' } });
-  expect((await seekers[0]!.refusal(jobRoutes.get, { params })).status).toBe(404);
+  expect(await seekers[0]!.call(jobRoutes.get, { params })).toMatchObject({ state: 'closed', body });
 });
 
-test('an application outlives its deleted ad', async () => {
+test('applicants keep the approved words through edits and a rejection, and never get the others', async () => {
+  const { poster, moderator, publish } = await jobBoard(server);
+  const [{ params, title, body }, seeker] = [await publish({ internship: true }), await server.signIn()];
+  await applyTo(seeker, params);
+  const unreviewed = { title: 'بررسی‌نشده', body: 'بررسی‌نشده', skills: ['بررسی‌نشده'], internship: false };
+  await poster.call(jobRoutes.update, { params, body: unreviewed });
+  const { version } = await poster.call(jobRoutes.update, { params, body: { city: 'بررسی‌نشده' } });
+  await moderator.call(submissionRoutes.reject, { params, body: { version, reason: 'بررسی‌نشده' } });
+
+  const kept = await seeker.call(jobRoutes.get, { params });
+  expect(kept).toMatchObject({ state: 'paused', title, body, forStudents: true });
+  expect(JSON.stringify(kept)).not.toContain('بررسی‌نشده');
+  expect(await poster.call(jobRoutes.get, { params })).toMatchObject({ ...unreviewed, state: 'rejected' });
+
+  await approve(moderator, await poster.call(jobRoutes.update, { params, body: { title, body: 'تازه' } }));
+  await poster.call(jobRoutes.update, { params, body: unreviewed });
+  await poster.call(submissionRoutes.withdraw, { params });
+  expect(await seeker.call(jobRoutes.get, { params })).toMatchObject({ state: 'closed', body: 'تازه' });
+  expect(await eventsOf(seeker, 'job_ended')).toMatchObject([{ title, ending: 'closed' }]);
+});
+
+test('an applicant can report an ad that has closed, and its takedown warns those who were hired', async () => {
+  const { poster, moderator, publish } = await jobBoard(server);
+  const [{ params }, seeker] = [await publish(), await server.signIn()];
+  const application = await applyTo(seeker, params);
+  await move(poster, application, { status: 'hired' });
+  await poster.call(jobRoutes.close, { params });
+
+  const body = { targetType: 'job', targetId: params.id, concern: 'fraud' } as const;
+  expect((await (await server.signIn()).refusal(reportRoutes.create, { body })).status).toBe(404);
+  const { caseId } = await seeker.call(reportRoutes.create, { body });
+  await moderator.call(reportRoutes.takeDown, { params: { id: caseId }, body: { reason: 'کلاهبرداری' } });
+  expect(await eventsOf(seeker, 'job_ended')).toMatchObject([{ ending: 'taken_down' }]);
+  expect((await poster.refusal(applicantRoutes.get, { params: application })).status).toBe(404);
+});
+
+test('an application outlives its deleted ad, and awaits no interview result that cannot come', async () => {
   const { poster, publish } = await jobBoard(server);
   const [{ params, title }, seeker] = [await publish(), await server.signIn()];
-  await applyTo(seeker, params);
+  await move(poster, await applyTo(seeker, params), { status: 'interview' });
   await poster.call(jobRoutes.remove, { params });
   expect((await seeker.call(applicationRoutes.mine)).items).toMatchObject([
     { jobId: null, jobTitle: title, status: 'closed' },
   ]);
+  expect(await eventsOf(seeker, 'job_ended')).toMatchObject([{ ending: 'deleted' }]);
+});
+
+test('a renewal in review keeps its applicants waiting past the old last day, and a refused one does not', async () => {
+  const { poster, moderator, publish } = await jobBoard(server);
+  const [{ params }, seeker] = [await publish({ expiresAt: inDays(server, 1) }), await server.signIn()];
+  await applyTo(seeker, params);
+  const { version } = await poster.call(jobRoutes.renew, { params, body: { expiresAt: inDays(server, 60) } });
+  async function endingsLater() {
+    server.clock.advance(2 * DAY);
+    await server.runDueTasks();
+    return eventsOf(seeker, 'job_ended');
+  }
+  expect(await endingsLater()).toEqual([]);
+  await moderator.call(submissionRoutes.reject, { params, body: { version, reason: 'تکراری' } });
+  expect(await endingsLater()).toMatchObject([{ ending: 'expired' }]);
+  expect((await seeker.call(jobRoutes.get, { params })).state).toBe('expired');
 });

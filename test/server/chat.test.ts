@@ -48,6 +48,13 @@ const block = (blocker: Person, blocked: Person) =>
     .execute();
 
 describe('a direct chat', () => {
+  test("works for a client on Socket.IO's defaults, which begin with long polling", async () => {
+    const { sara, reza, id } = await pair();
+    const plain = await connectSocket(server, sara, {});
+    await plain.say(id, 'سلام');
+    expect((await reza.waitFor('message:new')).text).toBe('سلام');
+  });
+
   test('is one per pair, and is listed from its first message with what is unread', async () => {
     const { sara, reza, id, params } = await pair();
     expect((await reza.call(chatRoutes.open, { body: { userId: sara.id } })).id).toBe(id);

@@ -117,6 +117,7 @@ test.each(['Pacific/Kiritimati', 'America/Los_Angeles'])(
   'in %s too, an ad leaves lists, search and alerts when its last day ends in Tehran',
   async (zone) => {
     vi.stubEnv('TZ', zone);
+    expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(zone);
     const abroad = await startTestServer();
     try {
       const database = new URL(abroad.environment.DATABASE_URL).pathname.slice(1);

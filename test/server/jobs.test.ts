@@ -144,15 +144,20 @@ test('contact opens one chat about the ad', async () => {
   expect((await (await server.signIn()).refusal(jobRoutes.contact, { params })).code).toBe('job_closed');
 });
 
-test('a saved ad shows as closed, and never with words that await review', async () => {
+test('a saved ad shows as paused and then as closed, and never with words that await review', async () => {
   const { publish, poster } = await jobBoard(server);
   const [{ params, title }, seeker] = [await publish(), await server.signIn()];
   await seeker.call(savedJobRoutes.save, { params });
   await seeker.call(savedJobRoutes.save, { params });
   expect((await seeker.call(savedJobRoutes.list)).items).toMatchObject([{ title, version: 1 }]);
   await poster.call(jobRoutes.update, { params, body: { title: 'بررسی‌نشده' } });
-  expect((await seeker.call(savedJobRoutes.list)).items).toMatchObject([{ title, version: null }]);
-  expect((await seeker.refusal(savedJobRoutes.save, { params })).code).toBe('not_found');
+  expect((await seeker.call(savedJobRoutes.list)).items).toMatchObject([
+    { title, version: null, paused: true },
+  ]);
+  expect((await seeker.refusal(jobRoutes.get, { params })).code).toBe('not_found');
+  await expect(applyTo(seeker, params)).rejects.toThrow('job_paused');
+  await poster.call(jobRoutes.close, { params });
+  expect((await seeker.call(savedJobRoutes.list)).items).toMatchObject([{ version: null, paused: false }]);
   await seeker.call(savedJobRoutes.remove, { params });
   expect((await seeker.call(savedJobRoutes.list)).items).toEqual([]);
 });
@@ -199,11 +204,37 @@ test('an employer profile reaches its ads only as a moderator approved it', asyn
     ad.id,
   ]);
 
-  const renamed = await poster.call(employerRoutes.update, { params, body: { title: 'نوآوران' } });
-  expect(await seen()).toMatchObject({ employer: 'پایاسازه', logoUrl: null, employerProfile: null });
+  const changes = { title: 'نوآوران', description: 'بررسی‌نشده', logoUrl: (await uploadImage(poster)).url };
+  const renamed = await poster.call(employerRoutes.update, { params, body: changes });
+  const meanwhile = await publish({ employer: 'پایاسازه' });
+  const publicLogos = () =>
+    Promise.all([logo.url, changes.logoUrl].map(async (url) => (await guest.fetch(url.split('?')[0]!)).ok));
+  expect(await seen()).toMatchObject({
+    employer: 'پایاسازه',
+    employerProfile: { description: 'طراحی سازه' },
+  });
+  expect(await guest.call(employerRoutes.get, { params })).toMatchObject({
+    title: 'پایاسازه',
+    description: 'طراحی سازه',
+    logoUrl: meanwhile.logoUrl,
+  });
+  expect(await publicLogos()).toEqual([true, false]);
+
   await approve(moderator, renamed);
-  expect(await listed({ q: 'نوآوران' })).toEqual([later.id, ad.id]);
+  expect(await publicLogos()).toEqual([false, true]);
+  expect(await listed({ q: 'نوآوران' })).toEqual([meanwhile.id, later.id, ad.id]);
   expect((await guest.call(jobRoutes.get, { params: forAnother.params })).employer).toBe('کارفرمای دیگر');
+
+  const { version } = await poster.call(employerRoutes.update, { params });
+  await moderator.call(submissionRoutes.reject, { params, body: { version, reason: 'ناقص' } });
+  expect(await guest.call(employerRoutes.get, { params })).toMatchObject({
+    title: 'نوآوران',
+    rejectReason: null,
+  });
+  await moderator.call(submissionRoutes.takeDown, { params, body: { reason: 'جعلی' } });
+  expect(await seen()).toMatchObject({ logoUrl: null, employerProfile: null });
+  expect((await guest.refusal(employerRoutes.get, { params })).status).toBe(404);
+  expect(await publicLogos()).toEqual([false, false]);
 });
 
 test('the review queue flags duplicates, card numbers and phrases', async () => {

@@ -13,6 +13,7 @@ const moves: Record<ApplicationStage, Pick<EventNote, 'title' | 'icon' | 'hue'>>
 const endings: Record<JobEnding, (title: string) => string> = {
   closed: (title) => `کارفرما آگهی «${title}» را بست. اگر پاسخ تازه‌ای بدهد، خبرتان می‌کنیم.`,
   expired: (title) => `مهلت آگهی «${title}» تمام شد. اگر کارفرما پاسخ تازه‌ای بدهد، خبرتان می‌کنیم.`,
+  deleted: (title) => `کارفرما آگهی «${title}» را حذف کرد و دیگر درخواست شما را نمی‌بیند.`,
   taken_down: (title) => `ناظر آگهی «${title}» را برداشت. برای آن به کسی پول یا مدرک ندهید.`,
 };
 

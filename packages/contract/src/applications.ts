@@ -21,7 +21,7 @@ export type ApplicationStatus = (typeof applicationStatuses)[number];
 export const applicationTransitions = defineTransitions<ApplicationStatus>({
   sent: ['seen', 'interview', 'hired', 'rejected', 'withdrawn', 'closed'],
   seen: ['interview', 'hired', 'rejected', 'withdrawn', 'closed'],
-  interview: ['hired', 'rejected', 'withdrawn'],
+  interview: ['hired', 'rejected', 'withdrawn', 'closed'],
   closed: ['interview', 'hired', 'rejected', 'withdrawn'],
   rejected: ['interview'],
   hired: [],
@@ -38,7 +38,7 @@ const status = z.enum(applicationStatuses);
 
 export const applicationSummary = z.object({
   id,
-  /** `null` once the ad has been deleted. */
+  /** `null` once the ad has been deleted or taken down. */
   jobId: id.nullable(),
   jobTitle: z.string(),
   employer: z.string(),

@@ -54,6 +54,7 @@ export const errorStatus = {
 
   // Jobs
   job_closed: 409,
+  job_paused: 409,
   own_job: 400,
   already_applied: 409,
   too_many_saved_jobs: 409,

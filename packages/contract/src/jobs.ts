@@ -108,18 +108,20 @@ export const jobSummary = submitted.extend({
 });
 export type JobSummary = z.infer<typeof jobSummary>;
 
-export const jobEndings = ['closed', 'expired', 'taken_down'] as const;
+export const jobEndings = ['closed', 'expired', 'deleted', 'taken_down'] as const;
 export type JobEnding = (typeof jobEndings)[number];
 
-/** The submission's status, with the last day taken into account. Only a `published` ad takes applications. */
-const jobState = z.enum(['pending', 'rejected', 'published', 'closed', 'expired']);
-export type JobState = z.infer<typeof jobState>;
+/**
+ * The submission's status, with the last day taken into account. Only a `published` ad takes applications.
+ * `paused` is how its applicants see a running ad whose edit has not been approved.
+ */
+const jobState = z.enum(['pending', 'rejected', 'published', 'paused', 'closed', 'expired']);
 
 export const job = jobSummary.extend({
   ...terms.shape,
   body: z.string(),
   state: jobState,
-  /** While the poster has a published profile by the employer's name. */
+  /** While the poster has an approved profile by the employer's name. */
   employerProfile: z.object({ id, description: z.string() }).nullable(),
 });
 export type Job = z.infer<typeof job>;
@@ -135,7 +137,7 @@ export type JobPage = z.infer<typeof jobPage>;
 
 /** An ad as its poster follows it. */
 export const ownJob = jobSummary.extend({
-  state: jobState,
+  state: jobState.exclude(['paused']),
   /** Members, and guests' network addresses, each counted once. */
   views: z.int(),
   applicants: z.partialRecord(z.enum(applicationStatuses), z.int()),
@@ -148,6 +150,8 @@ export const savedJob = z.object({
   title: z.string(),
   employer: z.string(),
   version: z.int().nullable(),
+  /** It has not ended, but is hidden until an edit is approved. */
+  paused: z.boolean(),
 });
 export type SavedJob = z.infer<typeof savedJob>;
 

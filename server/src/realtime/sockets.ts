@@ -89,8 +89,7 @@ export function attachSockets(
   const checkSessions = (): void => void closeEndedSessions(ctx, io);
   const checking = setInterval(checkSessions, MINUTE).unref();
   relayThroughDatabase(io, pool, ctx.log, checkSessions);
-  // WebSocket only: long polling would need each client pinned to one process.
-  io.attach(app.server, { transports: ['websocket'], maxHttpBufferSize: limits.jsonBytes });
+  io.attach(app.server, { maxHttpBufferSize: limits.jsonBytes });
   io.use((socket, next) => void admit(ctx, socket, next));
   io.on('connection', (socket) => listen(ctx, socket, events));
   app.addHook('preClose', () => {

@@ -19,8 +19,12 @@ export const validEvents: Record<ClientEventName, (owner: Person, peer: Person) 
 };
 
 /** A connected socket that keeps every event it gets. It ends with its server. Rejects if it is refused. */
-export async function connectSocket({ url }: { url: string }, { token }: { token?: unknown }) {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
+export async function connectSocket(
+  { url }: { url: string },
+  { token }: { token?: unknown },
+  options: object = { transports: ['websocket'] },
+) {
+  const socket = io(url, { auth: { token }, ...options, reconnection: false, forceNew: true });
   const events: [string, unknown][] = [];
   socket.onAny((name, payload) => events.push([name, payload]));
   const closed = new Promise<string>((resolve) => socket.once('disconnect', resolve));

@@ -1,4 +1,4 @@
-import type { Job, Submitted } from '@pargar/contract';
+import { type Job, jobLimits, type Submitted } from '@pargar/contract';
 import { daysBetween, formatRelative, tehranDay } from '@pargar/persian';
 import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
@@ -28,6 +28,7 @@ import {
 } from '../common';
 import { JobLogo } from './JobLogo';
 import { PayCard } from './PayCard';
+import { useCategoryName } from './useCategoryName';
 
 /** An ad's content, which a preview has before the server does. */
 export type ShownJob = Omit<Job, Exclude<keyof Submitted, 'title' | 'publishedAt'> | 'posterId'>;
@@ -41,6 +42,8 @@ function Heading({ job }: { job: ShownJob }): ReactElement {
     job.internship && offerNames.internship,
     job.amrieh && offerNames.amrieh,
   ].filter((offer) => offer !== false);
+  const daysLeft = daysLeftOf(job);
+  const isRunning = daysLeft >= 0 && (job.state === 'published' || job.state === 'pending');
   return (
     <Row gap={12} align="start">
       <JobLogo job={job} size={52} />
@@ -51,11 +54,18 @@ function Heading({ job }: { job: ShownJob }): ReactElement {
         <Text variant="secondary" tone="muted">
           {joinFacts([job.employer, job.city])}
         </Text>
-        {offers.length > 0 && (
+        {(isRunning || offers.length > 0) && (
           <Row gap={6} padY={2} wrap>
             {offers.map((offer) => (
               <Tag key={offer} label={offer} hue="emerald" />
             ))}
+            {isRunning && (
+              <Tag
+                icon="time-outline"
+                label={words.daysLeft(daysLeft)}
+                hue={daysLeft <= jobLimits.reminderDays ? 'amber' : 'grey'}
+              />
+            )}
           </Row>
         )}
       </Column>
@@ -65,9 +75,11 @@ function Heading({ job }: { job: ShownJob }): ReactElement {
 
 function Terms({ job }: { job: ShownJob }): ReactElement {
   const { minExperience: years, minDegree, licence } = job;
+  const category = useCategoryName(job.categoryId);
   return (
     <FactTiles
       facts={[
+        { label: termLabels.field, value: category },
         {
           label: termLabels.kind,
           value: [job.kind, ...job.otherKinds].map((kind) => kindNames[kind]).join(words.or),
@@ -96,7 +108,6 @@ interface Props {
 export const JobDetails = memo(function JobDetails({ job, heldSkills = [] }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { skills, benefits, employerProfile, publishedAt } = job;
-  const daysLeft = daysLeftOf(job);
   return (
     <>
       <Heading job={job} />
@@ -143,7 +154,6 @@ export const JobDetails = memo(function JobDetails({ job, heldSkills = [] }: Pro
       <Text variant="caption" tone="muted">
         {joinFacts([
           words.deadline(job.expiresAt),
-          daysLeft >= 0 && job.state !== 'closed' && words.daysLeft(daysLeft),
           publishedAt && words.published(formatRelative(publishedAt, Date.now())),
         ])}
       </Text>

@@ -13,8 +13,10 @@ export function OwnJobMenu({ job, onRemoved }: { job: OwnJob; onRemoved?: () => 
   const [sheet, setSheet] = useState<'menu' | 'renew'>();
   const closing = useWrite(jobRoutes.close, { done: words.closed });
   const removal = useWrite(jobRoutes.remove, { done: submissionStrings.removed });
-  const { id, title, state } = job;
+  const { id, title, state, applicants } = job;
   const hasEnded = state === 'closed' || state === 'expired';
+  // After a rejected edit, its applicants are still waiting.
+  const canClose = state === 'rejected' ? Boolean(applicants.sent ?? applicants.seen) : !hasEnded;
   const dismiss = (): void => setSheet(undefined);
 
   async function edit(): Promise<void> {
@@ -66,7 +68,7 @@ export function OwnJobMenu({ job, onRemoved }: { job: OwnJob; onRemoved?: () => 
             icon: 'copy-outline',
             onPress: () => navigation.navigate('JobForm', { id, copy: true }),
           },
-          (state === 'published' || state === 'pending') && {
+          canClose && {
             label: words.close,
             icon: 'lock-closed-outline',
             onPress: close,

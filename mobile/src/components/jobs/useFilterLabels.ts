@@ -1,9 +1,8 @@
-import { activeFilters, jobCategoryOf, type JobCriteria, type JobFilter } from '@pargar/contract';
-import { placeByCode, provinceById, shortFieldName } from '@pargar/persian';
+import { activeFilters, type JobCriteria, type JobFilter } from '@pargar/contract';
+import { placeByCode, provinceById } from '@pargar/persian';
 import { jobFilterStrings as words, jobStrings } from '../../strings/jobs';
 import { degreeNames, experienceOf, kindNames, militaryNames, offerNames } from '../../strings/jobTerms';
-import { useCategories } from '../categories/useCategories';
-import { fieldOfCategory } from './looks';
+import { useCategoryName } from './useCategoryName';
 
 export interface FilterLabel {
   filter: JobFilter;
@@ -31,12 +30,10 @@ export function useFilterLabels(criteria: JobCriteria): FilterLabel[] {
     military,
     days = 0,
   } = criteria;
-  const field = fieldOfCategory(categoryId);
-  const category = useCategories('job').data?.find(categoryId);
   const labels: Record<JobFilter, string> = {
     ...offerNames,
     q,
-    category: category && categoryId !== jobCategoryOf(field) ? category.name : shortFieldName(field),
+    category: useCategoryName(categoryId),
     place: describePlaces(criteria),
     kind: kind.map((each) => kindNames[each]).join(jobStrings.or),
     pay: words.payFrom(minPay),

@@ -30,6 +30,8 @@ interface Props<Values extends FieldValues, Body> {
   send: (body: Body) => Promise<{ ok: boolean }>;
   button: Pick<ButtonProps, 'loading' | 'disabledReason'>;
   listedIn?: OwnList;
+  /** What editing does to a published item, unless it hides it. */
+  editWarning?: string;
   /** In the header. */
   actions?: ReactNode;
   children: ReactNode;
@@ -58,7 +60,9 @@ export function SubmissionFormFrame<Values extends FieldValues, Body>(
       gap={14}
       footer={<Button {...button} icon="send-outline" label={words.form.send} onPress={submit} />}
     >
-      {item?.status === 'published' && <Notice message={words.form.hidesWhileReviewed} />}
+      {item?.status === 'published' && (
+        <Notice message={props.editWarning ?? words.form.hidesWhileReviewed} />
+      )}
       {item?.status === 'rejected' && <StandingNotice item={item} />}
       {children}
     </Screen>

@@ -22,8 +22,8 @@ export function SubmissionMenu({
   const isPublished = status === 'published';
 
   async function edit(): Promise<void> {
-    if (isPublished && !(await confirm({ ...words.editPublished, icon: 'warning-outline', hue: 'amber' })))
-      return;
+    const hides = isPublished && kind !== 'employer';
+    if (hides && !(await confirm({ ...words.editPublished, icon: 'warning-outline', hue: 'amber' }))) return;
     kindRowOf(kind)?.openForm(navigation, id);
   }
 

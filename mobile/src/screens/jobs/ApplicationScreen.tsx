@@ -5,6 +5,7 @@ import {
   Collapsible,
   joinFacts,
   Loaded,
+  Notice,
   Screen,
   SettingsRow,
   Text,
@@ -22,7 +23,7 @@ import { jobStrings } from '../../strings/jobs';
 function Progress({ application }: { application: Application }): ReactElement {
   const [navigation, confirm] = [useAppNavigation(), useConfirm()];
   const withdrawal = useWrite(applicationRoutes.withdraw);
-  const { id, jobId, note, cv, profile } = application;
+  const { id, jobId, status, note, cv, profile } = application;
   const sentAnything = [note, cv, ...Object.values(profile)].flat().some((part) => part !== null);
 
   async function withdraw(): Promise<void> {
@@ -39,6 +40,9 @@ function Progress({ application }: { application: Application }): ReactElement {
         onPress={jobId ? () => navigation.navigate('Job', { id: jobId }, { pop: true }) : undefined}
       />
       <ApplicationTimeline application={application} />
+      {(status === 'interview' || status === 'hired') && (
+        <Notice icon="shield-outline" message={jobStrings.neverPay} />
+      )}
       {sentAnything && (
         <Collapsible icon="document-text-outline" title={words.whatWasSent}>
           {note ? <Text selectable>{note}</Text> : null}
@@ -46,7 +50,7 @@ function Progress({ application }: { application: Application }): ReactElement {
           <CareerSummary profile={profile} />
         </Collapsible>
       )}
-      {applicationTransitions.allows(application.status, 'withdrawn') && (
+      {applicationTransitions.allows(status, 'withdrawn') && (
         <Button {...withdrawal.button} variant="link" hue="red" label={words.withdraw} onPress={withdraw} />
       )}
     </>

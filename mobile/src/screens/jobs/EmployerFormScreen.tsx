@@ -57,6 +57,7 @@ function EmployerForm({ employer }: { employer?: Employer }): ReactElement {
       item={employer}
       draft={draft}
       listedIn="MyJobs"
+      editWarning={words.editWarning}
       button={(employer ? update : create).button}
       send={(body) => (employer ? update.send({ params: { id: employer.id }, body }) : create.send({ body }))}
     >

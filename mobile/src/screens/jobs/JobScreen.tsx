@@ -72,6 +72,7 @@ export function JobScreen({ route: { params } }: ScreenProps<'Job'>): ReactEleme
   const query = useRead(jobRoutes.get, { params });
   const copy = useSavedCopy(params.id);
   const data = query.data ?? copy;
+  const isOpen = data?.state === 'published';
 
   if (query.failure && isGone(query.failure)) {
     return (
@@ -92,7 +93,15 @@ export function JobScreen({ route: { params } }: ScreenProps<'Job'>): ReactEleme
       scroll
       refresh={query}
       actions={
-        <ItemActions type="job" item={data && { ...data, status: data.state }} ownerId={data?.posterId} />
+        // An applicant can still report an ad that has ended.
+        (isOpen || data?.application) && (
+          <ItemActions
+            type="job"
+            item={{ id: data.id, title: data.title }}
+            ownerId={data.posterId}
+            unshared={!isOpen}
+          />
+        )
       }
       footer={data && <Actions job={data} />}
     >

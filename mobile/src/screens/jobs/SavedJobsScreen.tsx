@@ -22,7 +22,7 @@ function renderKept(kept: KeptJob): ReactElement {
       facts={[kept.employer]}
       action={<SaveJobButton key={kept.id} job={kept} />}
     >
-      <StatusBadge status="closed" />
+      <StatusBadge status={kept.paused ? 'pending' : 'closed'} />
     </ListCard>
   );
 }

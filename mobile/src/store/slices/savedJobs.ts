@@ -18,7 +18,7 @@ export const savedJobsSlice = createSlice({
   reducers: {
     jobSaved(state, { payload: copy }: PayloadAction<Job>) {
       const { id, title, employer, version } = copy;
-      return [{ id, title, employer, version, copy }, ...without(state, id)];
+      return [{ id, title, employer, version, paused: false, copy }, ...without(state, id)];
     },
     jobUnsaved: (state, { payload: id }: PayloadAction<string>) => without(state, id),
     savedJobsFetched: (_, { payload }: PayloadAction<KeptJob[]>) => payload,

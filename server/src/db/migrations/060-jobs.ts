@@ -10,6 +10,7 @@ const employers = submissionTable(
   place_code integer,
   size text,
   website text,
+  approved jsonb,
   unique (owner_id)`,
 );
 
@@ -43,6 +44,7 @@ const ads = submissionTable(
   heading_hash uuid not null,
   body_hash uuid,
   approved_version integer,
+  approved_ad jsonb,
   running boolean not null default false,
   past_views integer not null default 0,
   body text not null`,
@@ -74,6 +76,7 @@ ${listIndex('traits', 'category_id')}
 ${listIndex('traits', 'pay_key', 'seq')}
 create index on jobs (employer_id, seq) where employer_id is not null;
 create index on jobs (expires_at) where running;
+create index on jobs (expires_at) where running and status = 'rejected';
 create index on jobs (heading_hash) where status <> 'withdrawn';
 create index on jobs (body_hash) where status <> 'withdrawn';
 -- An index answers alone only for the pages that a vacuum has seen since they last changed.

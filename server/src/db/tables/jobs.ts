@@ -49,20 +49,27 @@ export interface Bounds {
   militaryBit: number | null;
 }
 
+interface WrittenProfile extends Pick<Employer, 'title' | 'description' | 'placeCode' | 'size' | 'website'> {
+  nameKey: string;
+  logoId: string | null;
+}
+
 export interface JobTables {
   employers: SubmissionColumns &
-    Pick<Employer, 'description' | 'placeCode' | 'size' | 'website'> & {
-      nameKey: string;
-      logoId: string | null;
+    WrittenProfile & {
+      /** What the public sees, also while an edit is being reviewed. `null` while it sees nothing. */
+      approved: WrittenProfile | null;
     };
   jobs: SubmissionColumns &
     WrittenAd &
     DerivedAd & {
       employerId: string | null;
-      /** The profile's, while that is published. */
+      /** The approved profile's. */
       logoId: string | null;
       /** The last version that a moderator published. A takedown clears it. */
       approvedVersion: number | null;
+      /** That version's words, kept for its applicants once an edit has replaced them. */
+      approvedAd: (WrittenAd & { publishedAt: string | null }) | null;
       /** From publication until it ends, also while an edit is being reviewed. */
       running: Generated<boolean>;
       /** The views of publications that have ended. */
@@ -78,6 +85,7 @@ export interface JobTables {
   applications: {
     id: Generated<string>;
     seq: Generated<number>;
+    /** `null` once the ad is deleted or taken down, which closes the application to its poster. */
     jobId: string | null;
     applicantId: string;
     posterId: string;

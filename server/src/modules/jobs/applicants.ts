@@ -36,9 +36,6 @@ export async function listApplicants(
   { status, ...page }: RoutePart<typeof jobRoutes.applicants, 'query'>,
 ): Promise<RouteReply<typeof jobRoutes.applicants>> {
   const job = await getOwnJob(ctx, posterId, jobId);
-  const about = { job, wantedSkills: job.skills.length };
-  if (job.approvedVersion === null) return { ...about, items: [], nextCursor: null };
-
   let query = ctx.db
     .selectFrom('applications')
     .innerJoin('users', 'users.id', 'applicantId')
@@ -61,7 +58,7 @@ export async function listApplicants(
       sharedSkills: sharedSkills(job.skills, seen.profile.skills).length,
     };
   });
-  return { ...about, ...applicants };
+  return { ...applicants, job, wantedSkills: job.skills.length };
 }
 
 export async function getApplicant(ctx: Context, posterId: string, id: string): Promise<Applicant> {

@@ -37,8 +37,7 @@ const SUMMARY = [
 ] as const;
 
 /** For a query on `applications`: whom it went to. A takedown or deletion of the ad leaves nobody. */
-export const recipientId = sql<string | null>`(
-  select owner_id from jobs where jobs.id = applications.job_id and approved_version is not null)`;
+export const recipientId = sql<string | null>`case when job_id is not null then poster_id end`;
 
 const sentCvs = defineMediaHolder({
   type: 'application',
@@ -171,11 +170,11 @@ export async function withdrawApplication(
 export async function contactOtherSide(ctx: Context, userId: string, id: string): Promise<Conversation> {
   const query = ctx.db
     .selectFrom('applications')
-    .select(['applicantId', 'jobId', 'jobTitle', recipientId.as('posterId')])
+    .select(['applicantId', 'jobId', 'jobTitle', 'posterId'])
     .where('id', '=', id)
     .where((eb) => eb('applicantId', '=', userId).or(recipientId, '=', userId));
   const { applicantId, posterId, jobId, jobTitle } = found(await query.executeTakeFirst(), 'application');
-  if (!posterId || !jobId) throw new ApiError('job_closed', 'The ad is gone');
+  if (!jobId) throw new ApiError('job_closed', 'The ad is gone');
   const peerId = userId === applicantId ? posterId : applicantId;
   return openPairConversation(ctx, userId, peerId, { kind: 'job', subjectId: jobId, title: jobTitle });
 }

@@ -4,23 +4,20 @@ import { type Selectable, sql } from 'kysely';
 import type { Context } from '../../context';
 import type { JobRow, JobTables } from '../../db/tables/jobs';
 import { ApiError } from '../../http/errors';
-import { addressOf, ownImageId } from '../media/service';
-import { addressingOf, defineSubmissionKind, type Viewer } from '../submissions/service';
+import { addressOf, defineMediaHolder, ownImageId } from '../media/service';
+import { addressingOf, defineSubmissionKind, seesUnpublished, type Viewer } from '../submissions/service';
 import { flagEmployers } from './flags';
 import { jobSearch } from './search';
 
 type EmployerRow = Selectable<JobTables['employers']>;
 
+const approvedLogos = defineMediaHolder({ type: 'employer_logo' });
+
 const profileOf = ({ db }: Context, ownerId: string): Promise<EmployerRow | undefined> =>
   db.selectFrom('employers').selectAll().where('ownerId', '=', ownerId).executeTakeFirst();
 
 /** Lists show an ad without a join, so each of the profile's ads takes its approved name and logo. */
-async function adoptAds(ctx: Context, { id }: { id: string }): Promise<void> {
-  const { ownerId, title, nameKey, logoId } = await ctx.db
-    .selectFrom('employers')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+async function adoptAds(ctx: Context, { id, ownerId, title, nameKey, logoId }: EmployerRow): Promise<void> {
   const owned = ctx.db
     .selectFrom('jobs')
     .select(['id', 'employer', 'employerId'])
@@ -38,11 +35,27 @@ async function adoptAds(ctx: Context, { id }: { id: string }): Promise<void> {
   for (const ad of adopted) if (ad.status === 'published' && renamed.has(ad.id)) await jobSearch.add(ctx, ad);
 }
 
+async function showProfile(ctx: Context, { id }: { id: string }): Promise<void> {
+  const row = await ctx.db.selectFrom('employers').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const { title, nameKey, description, logoId, placeCode, size, website } = row;
+  const approved = { title, nameKey, description, logoId, placeCode, size, website };
+  await ctx.db.updateTable('employers').set({ approved }).where('id', '=', id).execute();
+  await approvedLogos.hold(ctx, id, [logoId], 'public');
+  await adoptAds(ctx, row);
+}
+
+async function hideProfile(ctx: Context, { id }: { id: string }): Promise<void> {
+  await ctx.db.updateTable('employers').set({ approved: null }).where('id', '=', id).execute();
+  await ctx.db.updateTable('jobs').set({ logoId: null }).where('employerId', '=', id).execute();
+  await approvedLogos.release(ctx, [id]);
+}
+
+/** Every open ad shows the profile, so an edit leaves the approved one in sight until it is approved in turn. */
 const lifecycle = defineSubmissionKind('employer', {
-  onPublished: adoptAds,
-  async onUnpublished({ db }, { id }) {
-    await db.updateTable('jobs').set({ logoId: null }).where('employerId', '=', id).execute();
-  },
+  onPublished: showProfile,
+  onWithdrawn: hideProfile,
+  onTakenDown: hideProfile,
+  beforeDelete: hideProfile,
   flags: flagEmployers,
 });
 
@@ -53,8 +66,9 @@ export async function profileLink(
   employer: string,
 ): Promise<Pick<JobRow, 'employerId' | 'logoId'>> {
   const profile = await profileOf(ctx, posterId);
-  if (profile?.nameKey !== foldKey(employer)) return { employerId: null, logoId: null };
-  return { employerId: profile.id, logoId: profile.status === 'published' ? profile.logoId : null };
+  if (!profile || ![profile.nameKey, profile.approved?.nameKey].includes(foldKey(employer)))
+    return { employerId: null, logoId: null };
+  return { employerId: profile.id, logoId: profile.approved?.logoId ?? null };
 }
 
 const toEmployer = (ctx: Context, row: EmployerRow): Employer => ({
@@ -64,6 +78,8 @@ const toEmployer = (ctx: Context, row: EmployerRow): Employer => ({
 
 export async function getEmployer(ctx: Context, viewer: Viewer, id: string): Promise<Employer> {
   const row = await ctx.db.selectFrom('employers').selectAll().where('id', '=', id).executeTakeFirst();
+  if (row?.approved && !seesUnpublished(viewer, row))
+    return toEmployer(ctx, { ...row, ...row.approved, status: 'published', rejectReason: null });
   return toEmployer(ctx, lifecycle.visible(row, viewer));
 }
 

@@ -5,24 +5,24 @@ import { type Context, transaction } from '../../context';
 import { defineTask } from '../../tasks/task';
 import { notify } from '../inbox/service';
 import { withdrawSubmission } from '../submissions/service';
-import { endJob } from './ending';
-import { isOpen, today } from './filters';
+import { approvedLastDay, endJob } from './ending';
+import { type Condition, isOpen, today } from './filters';
 
 const isRunning = sql<boolean>`running`;
 
-async function endOneExpired(ctx: Context): Promise<boolean> {
+async function endOneExpired(ctx: Context, isDue: Condition): Promise<boolean> {
   const job = await ctx.db
     .selectFrom('jobs')
     .select(['id', 'ownerId', 'title', 'status'])
     .where(isRunning)
-    .where('expiresAt', '<', today(ctx))
+    .where(isDue)
     .orderBy('expiresAt')
     .limit(1)
     .forNoKeyUpdate()
     .skipLocked()
     .executeTakeFirst();
   if (!job) return false;
-  await (job.status === 'published' ? withdrawSubmission(ctx, job.ownerId, job.id) : endJob(ctx, job.id));
+  await (job.status === 'published' ? withdrawSubmission(ctx, job.ownerId, job.id) : endJob(ctx, job));
   await notify(ctx, job.ownerId, { type: 'job_expired', jobId: job.id, title: job.title });
   return true;
 }
@@ -32,7 +32,12 @@ export const endExpiredJobs = defineTask({
   name: 'endExpiredJobs',
   every: 'minute',
   async run(ctx) {
-    while (await transaction(ctx, endOneExpired));
+    const due: Condition[] = [
+      sql`expires_at < ${today(ctx)}`,
+      // A renewal that was refused does not prolong the applicants' wait.
+      sql`status = 'rejected' and ${approvedLastDay} < ${today(ctx)}`,
+    ];
+    for (const isDue of due) while (await transaction(ctx, (inner) => endOneExpired(inner, isDue)));
   },
 });
 

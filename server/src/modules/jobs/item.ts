@@ -1,18 +1,16 @@
 import { describePay } from '@pargar/contract';
 import type { ItemKind } from '../../itemKind';
 import { takeDown } from '../submissions/service';
-import { isOpen } from './filters';
+import { findShownJob } from './reading';
 
 export const jobItem: ItemKind = {
   type: 'job',
-  async find(ctx, id) {
-    const ad = await ctx.db
-      .selectFrom('jobs')
-      .select(['ownerId', 'title', 'body as text', 'employer', 'city', 'pay', 'salaryText', 'logoId'])
-      .where('id', '=', id)
-      .where(isOpen(ctx))
-      .executeTakeFirst();
-    return ad && { ...ad, facts: [ad.employer, ad.city, describePay(ad)], fileIds: [ad.logoId] };
+  // Fraud mostly shows after applying, so closing or editing the ad must not put it beyond a report.
+  async find(ctx, id, viewer) {
+    const ad = await findShownJob(ctx, viewer, id);
+    return (
+      ad && { ...ad, text: ad.body, facts: [ad.employer, ad.city, describePay(ad)], fileIds: [ad.logoId] }
+    );
   },
   takeDown,
 };

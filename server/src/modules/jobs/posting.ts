@@ -11,7 +11,7 @@ import { categoryTrees } from '../categories/service';
 import { defineSubmissionKind, withdrawSubmission } from '../submissions/service';
 import { sendJobAlerts } from './alerts';
 import { profileLink } from './employers';
-import { endJob } from './ending';
+import { endJob, revokeJob } from './ending';
 import { derivedColumns, today } from './filters';
 import { flagJobs } from './flags';
 import { getJob } from './reading';
@@ -23,21 +23,16 @@ const lifecycle = defineSubmissionKind('job', {
   async onPublished(ctx, { id, version }) {
     await ctx.db
       .updateTable('jobs')
-      .set({ running: true, approvedVersion: version })
+      .set({ running: true, approvedVersion: version, approvedAd: null })
       .where('id', '=', id)
       .execute();
     await jobSearch.add(ctx, { id });
     await enqueue(ctx, sendJobAlerts, { id });
   },
-  async onUnpublished(ctx, item, cause) {
-    await jobSearch.remove(ctx, item);
-    if (cause === 'withdrawn') await endJob(ctx, item.id);
-  },
-  async onTakenDown(ctx, { id }) {
-    await ctx.db.updateTable('jobs').set({ approvedVersion: null }).where('id', '=', id).execute();
-    await endJob(ctx, id, 'taken_down');
-  },
-  beforeDelete: (ctx, { id }) => endJob(ctx, id),
+  onUnpublished: (ctx, item) => jobSearch.remove(ctx, item),
+  onWithdrawn: endJob,
+  onTakenDown: (ctx, { id }) => revokeJob(ctx, id, 'taken_down'),
+  beforeDelete: (ctx, { id }) => revokeJob(ctx, id, 'deleted'),
   flags: flagJobs,
 });
 
@@ -77,10 +72,10 @@ export async function editJob(
   changes: Partial<JobInput>,
   { renew } = { renew: false },
 ): Promise<Job> {
-  await lifecycle.lockOwn(ctx, poster.id, id);
-  const { running, ...written } = await ctx.db
+  const { version, publishedAt } = await lifecycle.lockOwn(ctx, poster.id, id);
+  const { running, approvedVersion, ...written } = await ctx.db
     .selectFrom('jobs')
-    .select([...jobInput.keyof().options, 'running'])
+    .select([...jobInput.keyof().options, 'running', 'approvedVersion'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   await lifecycle.beginEdit(ctx, poster.id, id, { renew: renew || !running });
@@ -93,6 +88,7 @@ export async function editJob(
     .set({
       ...(await checkedColumns(ctx, ad)),
       ...(isReworded('employer') && (await profileLink(ctx, poster.id, ad.employer))),
+      ...(version === approvedVersion && { approvedAd: { ...written, publishedAt } }),
     })
     .where('id', '=', id)
     .execute();
@@ -102,7 +98,7 @@ export async function editJob(
 export async function closeJob(ctx: Context, poster: SignedInUser, id: string): Promise<Job> {
   const { status } = await lifecycle.lockOwn(ctx, poster.id, id);
   if (status === 'published' || status === 'pending') await withdrawSubmission(ctx, poster.id, id);
-  await endJob(ctx, id);
+  else await endJob(ctx, { id });
   return getJob(ctx, poster, id);
 }
 

@@ -17,28 +17,26 @@ import { keysetPage, mapPage } from '../../http/paging';
 import { keyedHash } from '../../keyedHash';
 import { openPairConversation } from '../chat/service';
 import { seesUnpublished, type Viewer } from '../submissions/service';
+import { derivedColumns, today } from './filters';
 import { similarJobs } from './lists';
 import { LISTED, type ListedRow, stateOf, toSummary } from './replies';
 
 export type ViewedJob = Omit<JobPage, 'similar'> &
-  Pick<JobRow, 'ownerId' | 'placeKey' | 'employerId' | 'running'>;
+  Pick<JobRow, 'ownerId' | 'placeKey' | 'logoId'> & { isReviewed: boolean };
 
-/** The ad in any state, with what it means to this member. */
-async function loadJob(
-  ctx: Context,
-  id: string,
-  userId: string | null,
-): Promise<ViewedJob & { isReviewed: boolean }> {
+/** The ad in any state, with what it means to this viewer. Only its poster and moderators get an edit's words. */
+async function loadJob(ctx: Context, viewer: Viewer, id: string): Promise<ViewedJob | undefined> {
+  const userId = viewer?.id ?? null;
   const query = ctx.db
     .selectFrom('jobs')
     .select([...LISTED, 'body', 'placeCode', 'military', 'minDegree', 'skills', 'benefits'])
-    .select(['placeKey', 'employerId', 'running', 'approvedVersion'])
+    .select(['placeKey', 'running', 'approvedVersion', 'approvedAd'])
     .select(({ selectFrom }) => [
       jsonObjectFrom(
         selectFrom('employers')
-          .select(['employers.id', 'description'])
+          .select(['employers.id', sql<string>`approved ->> 'description'`.as('description')])
           .whereRef('employers.id', '=', 'jobs.employerId')
-          .where('employers.status', '=', 'published'),
+          .where('approved', 'is not', null),
       ).as('employerProfile'),
     ])
     .$if(userId !== null, (ad) =>
@@ -53,29 +51,47 @@ async function loadJob(
       ]),
     )
     .where('id', '=', id);
-  const row = found(await query.executeTakeFirst(), 'job');
+  const stored = await query.executeTakeFirst();
+  if (!stored) return undefined;
+  const approved = !seesUnpublished(viewer, stored) && stored.approvedAd;
+  const row = approved
+    ? {
+        ...stored,
+        ...approved,
+        ...derivedColumns(approved, today(ctx)),
+        status: 'withdrawn' as const,
+        rejectReason: null,
+      }
+    : stored;
   return {
     ...toSummary(row),
-    state: stateOf(ctx, row),
+    state: approved && row.running ? 'paused' : stateOf(ctx, row),
     application: row.application ?? null,
     heldSkills: sharedSkills(row.skills, row.ownSkills ?? []),
-    isReviewed: row.version === row.approvedVersion,
+    isReviewed: Boolean(approved) || row.version === row.approvedVersion,
   };
 }
 
-/** An open ad is anyone's to read. Its applicants keep it after it ends, but never words that no moderator passed. */
+/** An open ad is anyone's to read. Its applicants keep it afterwards, as a moderator last approved it. */
+const isShown = (job: ViewedJob): boolean =>
+  job.state === 'published' || (job.application !== null && job.isReviewed);
+
+export async function findShownJob(ctx: Context, viewer: Viewer, id: string): Promise<ViewedJob | undefined> {
+  const job = await loadJob(ctx, viewer, id);
+  return job && isShown(job) ? job : undefined;
+}
+
 export async function getJob(ctx: Context, viewer: Viewer, id: string): Promise<ViewedJob> {
-  const job = await loadJob(ctx, id, viewer?.id ?? null);
-  const isReadable =
-    job.state === 'published' || seesUnpublished(viewer, job) || (job.application && job.isReviewed);
-  return found(isReadable ? job : null, 'job');
+  const job = await loadJob(ctx, viewer, id);
+  return found(job && (isShown(job) || seesUnpublished(viewer, job)) ? job : null, 'job');
 }
 
 /** The ad, held open until the transaction ends, so that nothing is added to it just after it has closed. */
 export async function lockOpenJob(ctx: Context, id: string): Promise<Job> {
   await ctx.db.selectFrom('jobs').select('id').where('id', '=', id).forShare().execute();
-  const job = await loadJob(ctx, id, null);
+  const job = found(await loadJob(ctx, null, id), 'job');
   if (job.state === 'published') return job;
+  if (job.state === 'paused') throw new ApiError('job_paused', 'An edit of this ad awaits approval');
   throw job.isReviewed
     ? new ApiError('job_closed', 'This ad has ended')
     : new ApiError('not_found', 'No such job');
@@ -98,18 +114,19 @@ export async function contactPoster(ctx: Context, userId: string, id: string): P
   return openPairConversation(ctx, userId, posterId, { kind: 'job', subjectId: id, title });
 }
 
-type OwnRow = ListedRow & Pick<OwnJob, 'views' | 'applicants'> & Pick<JobRow, 'skills' | 'approvedVersion'>;
+type OwnRow = ListedRow & Pick<OwnJob, 'views' | 'applicants'> & Pick<JobRow, 'skills'>;
 
 function ownJobs({ db }: Context, posterId: string): SelectQueryBuilder<Tables, 'jobs', OwnRow> {
   return db
     .selectFrom('jobs')
-    .select([...LISTED, 'skills', 'approvedVersion'])
+    .select([...LISTED, 'skills'])
     .select([
       sql<number>`past_views + (select count(*) from job_views where job_id = jobs.id)`.as('views'),
       sql<OwnJob['applicants']>`(
         select coalesce(jsonb_object_agg(status, count), '{}')
-        from (select status, count(*) from applications where job_id = jobs.id group by 1) as stages
-        where approved_version is not null)`.as('applicants'),
+        from (select status, count(*) from applications where job_id = jobs.id group by 1) as stages)`.as(
+        'applicants',
+      ),
     ])
     .where('ownerId', '=', posterId);
 }

@@ -1,4 +1,4 @@
-import type { JobState, JobSummary } from '@pargar/contract';
+import type { JobSummary, OwnJob } from '@pargar/contract';
 import type { Context } from '../../context';
 import type { JobRow } from '../../db/tables/jobs';
 import { mediaUrl } from '../media/service';
@@ -22,7 +22,10 @@ export function toSummary<Row extends ListedRow>(row: Row): Row & JobSummary {
   });
 }
 
-export function stateOf(ctx: Context, { status, expiresAt }: Pick<JobRow, 'status' | 'expiresAt'>): JobState {
+export function stateOf(
+  ctx: Context,
+  { status, expiresAt }: Pick<JobRow, 'status' | 'expiresAt'>,
+): OwnJob['state'] {
   if (status === 'pending' || status === 'rejected') return status;
   if (expiresAt < today(ctx)) return 'expired';
   return status === 'withdrawn' ? 'closed' : 'published';

@@ -11,6 +11,7 @@ export async function listSavedJobs(ctx: Context, userId: string): Promise<{ ite
     .innerJoin('jobs', 'jobs.id', 'jobId')
     .select(['id', 'savedJobs.title', 'savedJobs.employer'])
     .select(sql<number | null>`case when ${isOpen(ctx)} then version end`.as('version'))
+    .select(sql<boolean>`running and status <> 'published'`.as('paused'))
     .where('userId', '=', userId)
     .orderBy('savedJobs.seq', 'desc')
     .execute();

@@ -10,6 +10,8 @@ export interface SubmissionHooks {
   onPublished?(ctx: Context, item: SubmissionRow, isNew: boolean): Promise<void>;
   /** A published item has left public sight. */
   onUnpublished?(ctx: Context, item: SubmissionRow, cause: UnpublishCause): Promise<void>;
+  /** Its owner withdrew it, whether it was published or pending. */
+  onWithdrawn?(ctx: Context, item: SubmissionRow): Promise<void>;
   /** A moderator took it down, in whatever status it was. */
   onTakenDown?(ctx: Context, item: SubmissionRow): Promise<void>;
   /** In any status, while the row is still there. */

@@ -41,6 +41,7 @@ export async function move(
     await shownFiles.setVisibility(ctx, item.id, 'private');
     await hooks.onUnpublished?.(ctx, item, CAUSES[to]);
   }
+  if (to === 'withdrawn') await hooks.onWithdrawn?.(ctx, item);
   return item;
 }
 

@@ -83,7 +83,9 @@ export async function takeDown(
   reason: string,
 ): Promise<Submission> {
   const item = await lockSubmission(ctx, id);
-  const decided = await decide(ctx, moderatorId, item, reason);
+  // After a rejected edit, only what an earlier approval gave is left to take, such as an ad's applicants.
+  const decided =
+    item.status === 'rejected' ? toSubmission(item) : await decide(ctx, moderatorId, item, reason);
   await hooksOf(item.submissionKind).onTakenDown?.(ctx, item);
   return decided;
 }
