@@ -1,6 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
-import type { Runner } from 'graphile-worker';
 import type pg from 'pg';
 import { buildApp } from './app';
 import { type Clock, createClock, SECOND } from './clock';
@@ -11,7 +10,7 @@ import { createGateways, type Gateways } from './gateways';
 import type { Module } from './module';
 import { modules as allModules } from './modules';
 import { type Settings, SetupError } from './settings';
-import { startWorker } from './tasks/worker';
+import { startWorker, type Worker } from './tasks/worker';
 
 export interface ServerParts {
   settings: Settings;
@@ -43,7 +42,7 @@ export async function startServer({
 }: ServerParts): Promise<RunningServer> {
   const database = openDatabase(settings);
   let app: FastifyInstance | undefined;
-  let runner: Runner | undefined;
+  let runner: Worker | undefined;
   let stopped: Promise<void> | undefined;
 
   async function stop(): Promise<void> {

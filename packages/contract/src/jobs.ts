@@ -28,6 +28,7 @@ function someOf<const Values extends readonly string[]>(
 ): z.ZodArray<z.ZodEnum<z.util.ToEnum<Values[number]>>> {
   return z
     .array(z.enum(values))
+    .max(limits.queryValues)
     .overwrite((chosen) => [...new Set(chosen)].sort((a, b) => values.indexOf(a) - values.indexOf(b)));
 }
 

@@ -12,7 +12,7 @@ export type ClientEvent<Name extends ClientEventName, Part extends 'body' | 'rep
   (typeof clientEvents)[Name][Part]
 >;
 
-/** What the server sends. An event can be lost or overtaken, so whatever it tells can also be fetched. */
+/** What the server sends. An event can be lost, repeated or overtaken, so what it tells can also be fetched. */
 export const serverEvents = {
   'message:new': chatMessage.extend({ conversationTitle: z.string().nullable() }),
   'inbox:new': inboxItem,

@@ -26,11 +26,10 @@ const sessionSettings = [
   'idle_in_transaction_session_timeout=60s',
 ];
 
-export function openDatabase({ databaseUrl, databaseConnections }: Settings): Database {
+export function openPool({ databaseUrl }: Settings, config: Pick<pg.PoolConfig, 'max' | 'types'>): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    types,
-    max: databaseConnections,
+    ...config,
     connectionTimeoutMillis: 15 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
@@ -38,7 +37,11 @@ export function openDatabase({ databaseUrl, databaseConnections }: Settings): Da
   });
   // A cut connection fails its own query and leaves the pool. Unheard, it would also end the process.
   const ignore = (): void => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+}
+
+export function openDatabase(settings: Settings): Database {
+  const pool = openPool(settings, { types, max: settings.databaseConnections });
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
   return { db, pool };

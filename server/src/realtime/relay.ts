@@ -37,8 +37,9 @@ export function relayThroughDatabase(
     });
   }
 
+  const query = (text: string, values?: unknown[]): Promise<pg.QueryResult> => pool.query(text, values);
   io.adapter(
-    createAdapter({ query: pool.query.bind(pool), connect: lendListener } as pg.Pool, {
+    createAdapter({ query, connect: lendListener } as pg.Pool, {
       payloadThreshold: 7000,
       errorHandler(err) {
         eventDropped = true;

@@ -1,6 +1,7 @@
-import { type CronItem, Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { type CronItem, Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
 import { DAY, HOUR } from '../clock';
 import type { Context } from '../context';
+import { openPool } from '../db/connection';
 import type { AnyTask } from './task';
 
 const TASKS_AT_ONCE = 3;
@@ -25,11 +26,16 @@ export function taskListOf(ctx: Context, tasks: AnyTask[]): TaskList {
   );
 }
 
-export function startWorker(ctx: Context, tasks: AnyTask[]): Promise<Runner> {
-  return run({
-    // A pool of its own: ours gives instants as text, with which it would never see that a run was missed.
-    connectionString: ctx.settings.databaseUrl,
-    maxPoolSize: TASKS_AT_ONCE,
+export interface Worker {
+  /** Lets running tasks finish. */
+  stop(): Promise<void>;
+}
+
+export async function startWorker(ctx: Context, tasks: AnyTask[]): Promise<Worker> {
+  // A pool of its own: the server's gives instants as text, with which the queue never sees that a run was missed.
+  const pgPool = openPool(ctx.settings, { max: TASKS_AT_ONCE });
+  const runner = await run({
+    pgPool,
     concurrency: TASKS_AT_ONCE,
     noHandleSignals: true,
     taskList: taskListOf(ctx, tasks),
@@ -39,4 +45,5 @@ export function startWorker(ctx: Context, tasks: AnyTask[]): Promise<Runner> {
       ctx.log[write]({ task: taskIdentifier }, message);
     }),
   });
+  return { stop: () => runner.stop().finally(() => pgPool.end()) };
 }

@@ -123,6 +123,15 @@ test.each(servedRoutes.map((route) => [nameOf(route), route] as const))('%s', as
   expect([...faults, ...built.takeErrors()]).toEqual([]);
 });
 
+test('an overlong list is refused by its length, without a look at each item', () => {
+  const examined = servedRoutes.flatMap(({ path, body }) =>
+    (body ? floodsOf(body, {}) : [])
+      .filter(({ value }) => body!.safeParse(value).error!.issues.length > 1000)
+      .map(({ label }) => `${path} ${label}`),
+  );
+  expect(examined).toEqual([]);
+});
+
 test.each(Object.entries(validEvents))('the socket event %s', async (name, arrange) => {
   const { body, reply } = clientEvents[name as keyof typeof clientEvents];
   const owner = await server.signIn();
