@@ -105,9 +105,11 @@ test("two photos reach the top of a follower's feed, past a failed upload and ev
     mimeType: 'video/mp4',
     buffer: await turningGears(),
   });
-  await expect(text(author, /^بارگذاری شد$/)).toBeVisible({ timeout: 60_000 });
+  await pickFiles(author, /عکس روی ویدئو/, await photos('gears'));
+  await expect(author.getByText(/^بارگذاری شد$/)).toHaveCount(2, { timeout: 60_000 });
+  await inspect(author, 'social-new-video');
   await tap(author, 'انتشار پست');
-  await expect(button(author, /پخش/)).toBeVisible();
+  await expect(button(author, /پخش/).locator('img')).toHaveCount(1);
   await inspect(author, 'social-own-profile');
   await tap(author, /دنبال‌کننده$/);
   await expect(button(author, 'دنبال کردن سارا نیک‌نام')).toBeVisible();

@@ -21,10 +21,14 @@ async function outcomesOf(route: Route, expectation: Expectation, inOrder: Calle
     if (!scene?.suitsAnyCaller) scene = await setScene(server, route, expectation, who);
     const { people, input } = scene;
     if (who === 'suspended') await setSuspendedAt(people.suspended, server.clock.iso());
+    const block = { blockerId: people.owner.id, blockedId: people.blocked.id, createdAt: server.clock.iso() };
+    if (who === 'blocked') await server.db.insertInto('blocks').values(block).execute();
     const response = await (people[who] ?? server.guest).send(route, input);
     const text = await response.text();
     outcomes[who] = response.status < 400 ? 'ok' : JSON.parse(text).code;
     if (who === 'suspended') await setSuspendedAt(people.suspended, null);
+    if (who === 'blocked')
+      await server.db.deleteFrom('blocks').where('blockerId', '=', block.blockerId).execute();
     if (outcomes[who] === 'ok' && route.method !== 'GET') scene = undefined;
   }
   return outcomes;
@@ -37,7 +41,11 @@ test.each(servedRoutes.map((route) => [nameOf(route), route] as const))(
     for (const expectation of expectationsOf(route)) {
       const { outcomes } = expectation;
       const staysOpen = route.access === 'guest' || (route.access === 'member' && route.method === 'GET');
-      const expected = { suspended: staysOpen ? outcomes.owner : 'account_suspended', ...outcomes };
+      const expected = {
+        suspended: staysOpen ? outcomes.owner : 'account_suspended',
+        blocked: outcomes.stranger,
+        ...outcomes,
+      };
       const refusedFirst = callers.toSorted((a, b) => +(expected[a] === 'ok') - +(expected[b] === 'ok'));
       expect(await outcomesOf(route, expectation, refusedFirst)).toEqual(expected);
     }

@@ -5,6 +5,8 @@ import { DAY, MINUTE } from '../../server/src/clock';
 import { uploadImage, uploadPdf } from './support/content';
 import { columnsWithTraces, type Footprint, onDisk, personal } from './support/erasure';
 import { serverForFile } from './support/serverForFile';
+import { publishPost } from './support/social';
+import { buy, publishProduct } from './support/store';
 import type { Person } from './support/testServer';
 
 // Each area tells what the person did there, in erasure/<area>.ts.
@@ -118,6 +120,18 @@ test('an erasure that fails part of the way changes nothing, and is tried again'
   await pass(MINUTE);
   expect(await exists(person)).toBe(false);
   expect(await onDisk(server, [picture.id])).toEqual([]);
+});
+
+test('a sold picture that was also posted stays open to its buyer alone', async () => {
+  const [seller, buyer] = [await server.signIn(), await server.signIn()];
+  const { url } = await uploadImage(seller);
+  await buy(buyer, [
+    await publishProduct(seller, await server.signIn('moderator'), { digital: true, fileUrl: url }),
+  ]);
+  await publishPost(seller, '', [url]);
+  await seller.call(accountRoutes.requestDeletion);
+  await pass(15 * DAY);
+  expect([(await buyer.fetch(url)).status, (await server.guest.fetch(url)).status]).toEqual([200, 404]);
 });
 
 test("a moderator's decisions and magazines outlive them, and a suspension ends with its subject", async () => {

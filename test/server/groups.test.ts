@@ -1,4 +1,12 @@
-import { chatRoutes, groupRoutes, limits, reportRoutes, searchRoutes, sharePath } from '@pargar/contract';
+import {
+  chatRoutes,
+  groupRoutes,
+  limits,
+  moderationRoutes,
+  reportRoutes,
+  searchRoutes,
+  sharePath,
+} from '@pargar/contract';
 import { expect, test } from 'vitest';
 import { SECOND } from '../../server/src/clock';
 import { eventsOf } from './support/jobs';
@@ -123,7 +131,7 @@ test('the 501st member is refused, when several join and are invited at once', a
   expect((await owner.call(groupRoutes.get, { params })).memberIds).toHaveLength(limits.groupMembers);
 });
 
-test('a group passes to its oldest member, and ends when the rest leave at once', async () => {
+test('a group passes to its oldest member who is not suspended, and ends when the rest leave at once', async () => {
   const [owner, ...others] = await Promise.all(Array.from({ length: 4 }, () => server.signIn()));
   const group = await foundGroup(owner!, { isPublic: true });
   const { params } = group;
@@ -131,8 +139,10 @@ test('a group passes to its oldest member, and ends when the rest leave at once'
     server.clock.advance(SECOND);
     await invite(owner!, group, person);
   }
+  const moderator = await server.signIn('moderator');
+  await moderator.call(moderationRoutes.suspend, { params: others[0]!, body: { reason: 'تبلیغ' } });
   await owner!.call(groupRoutes.leave, { params });
-  const heir = others[0]!;
+  const heir = others[1]!;
   expect((await heir.call(groupRoutes.get, { params })).ownerId).toBe(heir.id);
   expect(idsOf(await heir.call(groupRoutes.members, { params }))).toEqual(idsOf({ items: others }));
   expect(await eventsOf(heir, 'group_inherited')).toHaveLength(1);

@@ -56,6 +56,11 @@ test('a reported item stays visible until a moderator takes it down, and both si
   ]);
   const next = await moderator.call(reportRoutes.get, { params: await report(await publish()) });
   expect(next.otherTakedowns).toBe(1);
+  expect((await reporter.call(reportRoutes.mine)).items).toMatchObject([
+    { targetId: next.targetId, status: 'open' },
+    { targetId: material.id, status: 'taken_down' },
+  ]);
+  expect((await owner.call(reportRoutes.mine)).items).toEqual([]);
 });
 
 test('a dismissal leaves the item, and a later report opens a new case', async () => {

@@ -61,6 +61,22 @@ describe('a post', () => {
     expect((await publishPost(author, 'آ'.repeat(2000), photos.slice(1))).thumbUrls).toHaveLength(10);
     expect(await publishPost(author, '', [video])).toMatchObject({ mediaType: 'video', thumbUrls: [] });
   });
+
+  test("shows a video's cover to guests for as long as the video", async () => {
+    const author = await server.signIn();
+    const mediaUrls = [(await uploadVideo(author)).url];
+    const foreign = { mediaUrls, coverUrl: (await uploadImage(await server.signIn())).url };
+    expect((await author.refusal(postRoutes.create, { body: foreign })).fields).toEqual({
+      coverUrl: 'upload_missing',
+    });
+
+    const coverUrl = (await uploadImage(author)).url;
+    const post = await author.call(postRoutes.create, { body: { mediaUrls, coverUrl } });
+    expect(post).toMatchObject({ mediaUrls, thumbUrls: [`${coverUrl}/thumb`] });
+    expect((await guest.fetch(post.thumbUrls[0]!)).ok).toBe(true);
+    await author.call(postRoutes.remove, { params: post });
+    expect((await guest.fetch(post.thumbUrls[0]!)).ok).toBe(false);
+  });
 });
 
 describe('the feed', () => {
@@ -116,6 +132,8 @@ describe('following', () => {
     const post = await publishPost(reza);
     const [first, second] = await Promise.all([follow(sara, reza), follow(sara, reza)]);
     expect(first).toEqual(second);
+    expect((await sara.call(peopleRoutes.follows)).items).toEqual([first]);
+    expect((await reza.call(peopleRoutes.follows)).items).toEqual([]);
     expect(idsOf(await sara.call(postRoutes.feed))).toEqual([post.id]);
     expect(await sara.call(peopleRoutes.get, { params: reza })).toMatchObject({
       following: true,

@@ -8,7 +8,7 @@ import { connectSocket, validEvents } from './support/socket';
 const server = await serverForFile();
 
 /** `blocked` is the owner after `peer` has blocked them, and `blocker` the owner after blocking `peer`. */
-const socketCallers = [...callers, 'blocked', 'blocker'] as const;
+const socketCallers = [...callers, 'blocker'] as const;
 
 const expectations: Record<ClientEventName, Record<(typeof socketCallers)[number], string>> = {
   'message:send': {

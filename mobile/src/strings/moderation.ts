@@ -12,7 +12,6 @@ export const moderationStrings = {
   waitingTab: 'در انتظار',
   decidedTab: 'رسیدگی‌شده',
   erased: 'حساب حذف‌شده',
-  unnamed: 'کاربر پرگار',
 };
 
 export const suspensionStrings = {

@@ -54,6 +54,14 @@ export const peopleRoutes = {
   followers: defineRoute({ ...listOfOne, path: '/users/:id/followers' }),
   following: defineRoute({ ...listOfOne, path: '/users/:id/following' }),
 
+  /** The caller's own. */
+  follows: defineRoute({
+    method: 'GET',
+    path: '/follows',
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(follow),
+  }),
   follow: defineRoute({
     method: 'POST',
     path: '/follows',

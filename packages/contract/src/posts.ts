@@ -13,6 +13,8 @@ export const postInput = z.object({
   caption: optionalText(limits.captionLength),
   /** The author's uploads: photos, or one video. */
   mediaUrls: z.array(uploadUrl).min(1).max(limits.postPhotos),
+  /** A picture that stands for a video until it plays. Photos have no use for it. */
+  coverUrl: uploadUrl.nullish(),
 });
 export type PostInput = z.infer<typeof postInput>;
 
@@ -23,7 +25,7 @@ export const post = z.object({
   caption: z.string(),
   mediaType: z.enum(postMediaTypes),
   mediaUrls: z.array(z.string()),
-  /** One for each photo, and none for a video. */
+  /** One for each photo, or a video's cover if it has one. */
   thumbUrls: z.array(z.string()),
   /** These three describe the first file. */
   width: z.int().nullable(),

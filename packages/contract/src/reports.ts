@@ -79,6 +79,13 @@ export const reportRoutes = {
     body: reportInput,
     reply: report,
   }),
+  mine: defineRoute({
+    method: 'GET',
+    path: '/reports',
+    access: 'member',
+    query: pageQuery,
+    reply: pageOf(report),
+  }),
   /** Open cases, suspected fraud first and then the oldest; or `decided` ones, newest first. */
   queue: defineRoute({
     method: 'GET',

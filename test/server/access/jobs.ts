@@ -68,7 +68,7 @@ export const expectations = [
   expectAccess(careerRoutes.get, members),
   expectAccess(careerRoutes.update, members),
 
-  expectAccess(applicationRoutes.create, { ...members, owner: 'own_job' }, ownAd),
+  expectAccess(applicationRoutes.create, { ...members, owner: 'own_job', blocked: 'chat_closed' }, ownAd),
   expectAccess(applicationRoutes.mine, members),
   expectAccess(applicationRoutes.get, onlyOwner, sentApplication),
   expectAccess(applicationRoutes.withdraw, onlyOwner, sentApplication),

@@ -19,6 +19,7 @@ const idea = { body: { text: 'جدول میلگرد را هم اضافه کنی�
 
 export const expectations = [
   expectAccess(reportRoutes.create, members, complaint),
+  expectAccess(reportRoutes.mine, members),
   expectAccess(reportRoutes.queue, onlyModerator),
   expectAccess(reportRoutes.get, onlyModerator, openCase),
   expectAccess(reportRoutes.takeDown, onlyModerator, decision),

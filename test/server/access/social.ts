@@ -38,9 +38,12 @@ export const expectations = [
   expectAccess(peopleRoutes.get, everyone, ofOwner),
   expectAccess(peopleRoutes.followers, everyone, ofOwner),
   expectAccess(peopleRoutes.following, everyone, ofOwner),
-  expectAccess(peopleRoutes.follow, members, async (scene) => ({
-    body: { followeeId: await someone(scene) },
-  })),
+  expectAccess(peopleRoutes.follows, members),
+  expectAccess(
+    peopleRoutes.follow,
+    { ...members, owner: 'follow_self', blocked: 'person_unreachable' },
+    ({ owner }) => ({ body: { followeeId: owner.id } }),
+  ),
   expectAccess(peopleRoutes.unfollow, evenSuspended, ofSomeone),
   expectAccess(peopleRoutes.blocked, members),
   expectAccess(peopleRoutes.block, evenSuspended, async (scene) => ({
@@ -50,7 +53,7 @@ export const expectations = [
 
   expectAccess(postRoutes.feed, members),
   expectAccess(postRoutes.list, everyone),
-  expectAccess(postRoutes.get, everyone, ownPost),
+  expectAccess(postRoutes.get, { ...everyone, blocked: 'not_found' }, ownPost),
   expectAccess(postRoutes.create, members, async ({ caller, owner }) => ({
     body: { mediaUrls: [(await uploadImage(caller ?? owner)).url] },
   })),

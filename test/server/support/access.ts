@@ -4,14 +4,18 @@ import type { Person, TestServer } from './testServer';
 
 /**
  * `owner` is the member whom the item belongs to. `suspended` is that same owner after a suspension or, on a
- * route for teams or moderators, the one who has that role.
+ * route for teams or moderators, the one who has that role. `blocked` is the stranger, once the owner has blocked them.
  */
-export const callers = ['guest', 'stranger', 'owner', 'team', 'moderator', 'suspended'] as const;
+export const callers = ['guest', 'stranger', 'owner', 'team', 'moderator', 'suspended', 'blocked'] as const;
 export type Caller = (typeof callers)[number];
 
 type Outcome = 'ok' | ErrorCode;
-/** Unless it is given, `suspended` reads as the owner does and is refused every write and all staff work. */
-export type Outcomes = Record<Exclude<Caller, 'suspended'>, Outcome> & { suspended?: Outcome };
+type Restricted = 'suspended' | 'blocked';
+/**
+ * Unless they are given, `suspended` reads as the owner does and is refused every write and all staff work, and
+ * `blocked` fares as the stranger does.
+ */
+export type Outcomes = Record<Exclude<Caller, Restricted>, Outcome> & Partial<Record<Restricted, Outcome>>;
 
 /** New people for each call. `caller` is one of them, or undefined for the guest. */
 export interface Scene {

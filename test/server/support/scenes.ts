@@ -25,7 +25,7 @@ export async function setScene(server: TestServer, route: Route, { arrange }: Ex
     server.signIn('moderator'),
   ]);
   const suspended = { guest: owner, member: owner, team, moderator }[route.access];
-  const people = { guest: undefined, stranger, owner, team, moderator, suspended };
+  const people = { guest: undefined, stranger, owner, team, moderator, suspended, blocked: stranger };
   let suitsAnyCaller = true;
   const input = await arrange?.({
     server,

@@ -1,10 +1,11 @@
 import type { Decision } from '@pargar/contract';
 import { formatDateTime } from '@pargar/persian';
+import { nameOrUnnamed } from '../../strings/chat';
 import { moderationStrings as words } from '../../strings/moderation';
 import { joinFacts } from '../common';
 
 /** A new member's name is empty, and an erased one has none. */
-export const shownName = (name: string | null | undefined): string => (name ?? words.erased) || words.unnamed;
+export const shownName = (name: string | null | undefined): string => nameOrUnnamed(name ?? words.erased);
 
 export const whoAndWhen = ({ by, at }: Decision): string =>
   joinFacts([shownName(by?.displayName), formatDateTime(at)]);

@@ -2,19 +2,21 @@ import type { UserSummary } from '@pargar/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { nameOrUnnamed } from '../../strings/chat';
+import type { Tone } from '../../theme';
 import { Card, Column, Row, Tap, Text } from '../common';
 import { PersonAvatar } from './PersonAvatar';
 
 interface Props {
   person: UserSummary;
-  /** A grey line under the name. */
+  /** A line under the name, and its colour. */
   note?: string | null;
+  tone?: Tone;
   /** A control at the end. */
   children?: ReactNode;
 }
 
 /** A face and a name that open the person's profile. */
-export function PersonLine({ person, note, children }: Props): ReactElement {
+export function PersonLine({ person, note, tone = 'muted', children }: Props): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Row gap={8}>
@@ -26,7 +28,7 @@ export function PersonLine({ person, note, children }: Props): ReactElement {
               {nameOrUnnamed(person.displayName)}
             </Text>
             {note ? (
-              <Text variant="caption" tone="muted" numberOfLines={1}>
+              <Text variant="caption" tone={tone} numberOfLines={1}>
                 {note}
               </Text>
             ) : null}

@@ -59,7 +59,13 @@ export function PostCard({ post, whole, onDeleted }: Props): ReactElement {
         />
       </PersonLine>
       {videoUrl ? (
-        <VideoPlayer key={id} url={videoUrl} title={title} ratio={shapeOf(post)} />
+        <VideoPlayer
+          key={id}
+          url={videoUrl}
+          posterUrl={post.thumbUrls[0]}
+          title={title}
+          ratio={shapeOf(post)}
+        />
       ) : (
         <PostPhotos post={post} whole={whole} />
       )}

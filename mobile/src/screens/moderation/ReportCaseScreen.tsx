@@ -2,9 +2,7 @@ import { type ReportCase, reportRoutes } from '@pargar/contract';
 import { formatRelative } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import {
-  Avatar,
   Card,
-  Column,
   joinFacts,
   Loaded,
   Notice,
@@ -20,6 +18,7 @@ import { shownName, whoAndWhen } from '../../components/moderation/people';
 import { SuspensionButton } from '../../components/moderation/SuspensionButton';
 import { concernTag, outcomeTags } from '../../components/reports/caseLooks';
 import { Evidence } from '../../components/reports/Evidence';
+import { PersonLine } from '../../components/social/PersonRow';
 import { useRead } from '../../hooks/useRead';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { suspensionStrings } from '../../strings/moderation';
@@ -58,16 +57,13 @@ function Owner({ reported: { owner, otherTakedowns } }: Props): ReactElement | n
     <>
       <SectionTitle title={words.owner} />
       <Card gap={12}>
-        <Row gap={12}>
-          <Avatar name={owner.displayName} size={44} />
-          <Column flex>
-            <Text variant="row">{shownName(owner.displayName)}</Text>
-            <Text variant="caption" tone={otherTakedowns > 0 ? 'red' : 'muted'}>
-              {words.record(otherTakedowns)}
-            </Text>
-          </Column>
+        <PersonLine
+          person={owner}
+          note={words.record(otherTakedowns)}
+          tone={otherTakedowns > 0 ? 'red' : 'muted'}
+        >
           {owner.suspended && <Tag label={suspensionStrings.suspended} hue="red" />}
-        </Row>
+        </PersonLine>
         {!owner.isModerator && <SuspensionButton userId={owner.id} suspended={owner.suspended} />}
       </Card>
     </>

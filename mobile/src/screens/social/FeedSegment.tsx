@@ -29,9 +29,15 @@ export function FeedSegment(): ReactElement {
   const source = user ? (chosen ?? (isNewcomer ? 'everyone' : 'followed')) : 'everyone';
   const recent = useList(postRoutes.list, {}, { skip: source !== 'everyone' });
 
+  // The feed too: a newcomer leaves everyone's posts once someone whom they follow has posted.
+  function refreshBoth(): void {
+    recent.refresh();
+    feed.refresh();
+  }
+
   return (
     <PagedList
-      list={source === 'followed' ? feed : recent}
+      list={source === 'followed' ? feed : { ...recent, refresh: refreshBoth }}
       renderItem={(post) => <PostCard post={post} />}
       empty={
         source === 'followed'

@@ -22,6 +22,7 @@ create table posts (
   caption text not null,
   media_type text not null,
   media_ids uuid[] not null,
+  cover_id uuid,
   width integer,
   height integer,
   bytes bigint not null,
@@ -35,6 +36,7 @@ create table groups (
   conversation_id uuid not null unique references conversations on delete cascade,
   owner_id uuid not null references users,
   name text not null,
+  named_by uuid references users on delete set null,
   description text,
   described_by uuid references users on delete set null,
   is_public boolean not null,
@@ -42,6 +44,7 @@ create table groups (
 );
 create index on groups (seq) where is_public;
 create index on groups (owner_id);
+create index on groups (named_by);
 create index on groups (described_by);
 ${searchable('groups', 'group')}
 

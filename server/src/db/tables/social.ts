@@ -10,6 +10,7 @@ export interface SocialTables {
     caption: string;
     mediaType: PostMediaType;
     mediaIds: string[];
+    coverId: string | null;
     width: number | null;
     height: number | null;
     bytes: number;
@@ -23,7 +24,8 @@ export interface SocialTables {
     ownerId: string;
     name: string;
     description: string | null;
-    /** The description is erased with its writer, who may own the group no longer. */
+    /** These two are for erasing a writer's words, since they may own the group no longer. */
+    namedBy: string | null;
     describedBy: string | null;
     isPublic: boolean;
     createdAt: string;

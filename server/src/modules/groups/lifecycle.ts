@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Group, GroupChanges, GroupInput } from '@pargar/contract';
+import type { Group, GroupChanges, GroupInput, InboxEvent } from '@pargar/contract';
 import type { Context } from '../../context';
 import { ApiError, found } from '../../http/errors';
 import { createConversation, deleteConversation, renameConversation } from '../chat/service';
@@ -26,7 +26,15 @@ export async function createGroup(ctx: Context, ownerId: string, input: GroupInp
   ]);
   await ctx.db
     .insertInto('groups')
-    .values({ ...input, id, conversationId, ownerId, describedBy: ownerId, createdAt: ctx.clock.iso() })
+    .values({
+      ...input,
+      id,
+      conversationId,
+      ownerId,
+      namedBy: ownerId,
+      describedBy: ownerId,
+      createdAt: ctx.clock.iso(),
+    })
     .execute();
   if (input.isPublic) await groupSearch.add(ctx, { id });
   return getGroup(ctx, ownerId, id);
@@ -40,19 +48,36 @@ export async function editGroup(
 ): Promise<Group> {
   const group = await lockOwnGroup(ctx, id, ownerId);
   const { name = group.name, description = group.description } = changes;
+  const namedBy = name === group.name ? undefined : ownerId;
   const describedBy = description === group.description ? undefined : ownerId;
-  await ctx.db.updateTable('groups').set({ name, description, describedBy }).where('id', '=', id).execute();
+  await ctx.db
+    .updateTable('groups')
+    .set({ name, namedBy, description, describedBy })
+    .where('id', '=', id)
+    .execute();
   await renameConversation(ctx, group.conversationId, name);
   if (group.isPublic) await groupSearch.add(ctx, group);
   return { ...group, name, description };
 }
 
+/** For an event that quotes the group's name, and so is erased with whoever wrote that. */
+export async function notifyAboutGroup(
+  ctx: Context,
+  groupId: string,
+  to: string | string[],
+  event: InboxEvent,
+): Promise<void> {
+  const group = ctx.db.selectFrom('groups').select('namedBy').where('id', '=', groupId);
+  const { namedBy } = await group.executeTakeFirstOrThrow();
+  await notify(ctx, to, event, { actorId: namedBy ?? undefined });
+}
+
 /** Deletes a locked group with its messages, and tells everyone but its owner. */
 export async function closeGroup(
   ctx: Context,
-  { conversationId, memberIds, ownerId, name }: Group,
+  { id, conversationId, memberIds, ownerId, name }: Group,
 ): Promise<void> {
+  const others = memberIds.filter((memberId) => memberId !== ownerId);
+  await notifyAboutGroup(ctx, id, others, { type: 'group_closed', name });
   await deleteConversation(ctx, conversationId);
-  const others = memberIds.filter((id) => id !== ownerId);
-  await notify(ctx, others, { type: 'group_closed', name }, { actorId: ownerId });
 }

@@ -1,4 +1,5 @@
 import type { Group } from '@pargar/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { countRows } from '../../db/countRows';
 import { ApiError } from '../../http/errors';
@@ -6,7 +7,7 @@ import { push } from '../../realtime/push';
 import { addMembers, removeMember } from '../chat/service';
 import { notify } from '../inbox/service';
 import { nameOfUser, requireReachable } from '../people/service';
-import { closeGroup, lockGroup, lockOwnGroup } from './lifecycle';
+import { closeGroup, lockGroup, lockOwnGroup, notifyAboutGroup } from './lifecycle';
 import { getGroup } from './reading';
 
 export async function joinGroup(ctx: Context, userId: string, groupId: string): Promise<Group> {
@@ -35,16 +36,29 @@ export async function invite(ctx: Context, ownerId: string, groupId: string, use
   return getGroup(ctx, ownerId, groupId);
 }
 
-/** An owner's group passes to the member of longest standing, and ends with its last. */
+/** The member of longest standing. Suspended ones come last, since they could not run the group. */
+async function heirOf({ db }: Context, { conversationId }: Group): Promise<string | undefined> {
+  const heir = await db
+    .selectFrom('conversationMembers')
+    .innerJoin('users', 'users.id', 'userId')
+    .select('userId')
+    .where('conversationId', '=', conversationId)
+    .orderBy(sql`suspended_at is not null, joined_at, user_id`)
+    .limit(1)
+    .executeTakeFirst();
+  return heir?.userId;
+}
+
+/** An owner's group passes to an heir, and ends with its last member. */
 export async function leaveGroup(ctx: Context, userId: string, groupId: string): Promise<void> {
   const group = await lockGroup(ctx, groupId, userId);
   await removeMember(ctx, group.conversationId, userId);
   if (group.ownerId !== userId) return;
 
-  const heirId = group.memberIds.find((id) => id !== userId);
+  const heirId = await heirOf(ctx, group);
   if (!heirId) return closeGroup(ctx, group);
   await ctx.db.updateTable('groups').set({ ownerId: heirId }).where('id', '=', groupId).execute();
-  await notify(ctx, heirId, { type: 'group_inherited', groupId, name: group.name });
+  await notifyAboutGroup(ctx, groupId, heirId, { type: 'group_inherited', groupId, name: group.name });
 }
 
 export async function expel(ctx: Context, ownerId: string, groupId: string, userId: string): Promise<void> {
@@ -52,5 +66,5 @@ export async function expel(ctx: Context, ownerId: string, groupId: string, user
   const { conversationId, name } = await lockOwnGroup(ctx, groupId, ownerId);
   if (!(await removeMember(ctx, conversationId, userId))) return;
   await ctx.db.insertInto('groupRemovals').values({ groupId, userId }).execute();
-  await notify(ctx, userId, { type: 'group_removed', name }, { actorId: ownerId });
+  await notifyAboutGroup(ctx, groupId, userId, { type: 'group_removed', name });
 }

@@ -51,23 +51,14 @@ export const sweepUploads = defineTask({
 /** Erases every file that a person uploaded, whatever holds it, except those that must outlive them. */
 export function eraseFilesOf(outer: Context, userId: string): Promise<void> {
   return transaction(outer, async (ctx) => {
+    // A file that stays loses its other holds too, or an erased post or profile would keep it public.
     await ctx.db
-      .updateTable('media')
-      .set({ ownerId: null })
-      .where('ownerId', '=', userId)
-      .where(({ exists, selectFrom }) =>
-        exists(
-          selectFrom('mediaHolds')
-            .whereRef('mediaId', '=', 'media.id')
-            .where('holderType', '=', sql<string>`any(${lastingHolderTypes()})`),
-        ),
-      )
+      .deleteFrom('mediaHolds')
+      .where('mediaId', 'in', ctx.db.selectFrom('media').select('id').where('ownerId', '=', userId))
+      .where('holderType', '<>', sql<string>`all(${lastingHolderTypes()})`)
       .execute();
-    const theirs = ctx.db.selectFrom('media').select('id').where('ownerId', '=', userId);
-    await ctx.db.deleteFrom('mediaHolds').where('mediaId', 'in', theirs).execute();
-    await removeFilesOf(
-      ctx,
-      await ctx.db.deleteFrom('media').where('ownerId', '=', userId).returning('id').execute(),
-    );
+    const unheld = ctx.db.deleteFrom('media').where('ownerId', '=', userId).where(isUnheld);
+    await removeFilesOf(ctx, await unheld.returning('id').execute());
+    await ctx.db.updateTable('media').set({ ownerId: null }).where('ownerId', '=', userId).execute();
   });
 }

@@ -45,6 +45,10 @@ export async function unfollow({ db }: Context, followerId: string, followeeId: 
     .execute();
 }
 
+export function listOwnFollows({ db }: Context, followerId: string, page: PageQuery): Promise<Page<Follow>> {
+  return keysetPage(db.selectFrom('follows').selectAll().where('followerId', '=', followerId), page, ['seq']);
+}
+
 const COLUMNS = {
   followers: { subject: 'followeeId', listed: 'followerId' },
   following: { subject: 'followerId', listed: 'followeeId' },

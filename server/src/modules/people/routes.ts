@@ -3,7 +3,7 @@ import { DAY } from '../../clock';
 import { serve } from '../../http/serve';
 import type { Module } from '../../module';
 import { block, listBlocked, unblock } from './blocks';
-import { follow, listFollows, unfollow } from './follows';
+import { follow, listFollows, listOwnFollows, unfollow } from './follows';
 import { personItem } from './item';
 import { getProfile } from './profiles';
 import { findPeople, indexPerson } from './search';
@@ -18,6 +18,7 @@ export const peopleModule: Module = {
     ...followSides.map((side) =>
       serve(routes[side], (ctx, { user, params, query }) => listFollows(ctx, user, params.id, side, query)),
     ),
+    serve(routes.follows, (ctx, { user, query }) => listOwnFollows(ctx, user.id, query)),
     serve(routes.follow, (ctx, { user, body }) => follow(ctx, user.id, body.followeeId), {
       rateLimit: { name: 'follows', max: 1000, perMs: DAY },
     }),

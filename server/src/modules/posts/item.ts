@@ -15,7 +15,7 @@ export const postItem: ItemKind = {
         title: `پست ${nameOrUnnamed(row.displayName)}`,
         facts: [formatDate(row.createdAt)],
         text: row.caption || null,
-        fileIds: row.mediaIds,
+        fileIds: [...row.mediaIds, row.coverId],
       }
     );
   },

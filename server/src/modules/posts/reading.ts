@@ -25,7 +25,9 @@ const toPost = (row: PostRow): Post => ({
   ...row,
   author: toUserSummary({ ...row, id: row.authorId }),
   mediaUrls: row.mediaIds.map((id) => mediaUrl(id)),
-  thumbUrls: row.mediaType === 'photo' ? row.mediaIds.map((id) => mediaUrl(id, 'thumb')) : [],
+  thumbUrls: (row.mediaType === 'photo' ? row.mediaIds : [row.coverId]).flatMap((id) =>
+    id ? mediaUrl(id, 'thumb') : [],
+  ),
 });
 
 async function newestFirst(posts: Posts, page: PageQuery): Promise<Page<Post>> {

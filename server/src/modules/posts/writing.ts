@@ -2,7 +2,7 @@ import type { Post, PostInput } from '@pargar/contract';
 import type { Context } from '../../context';
 import type { MediaRow } from '../../db/tables/media';
 import { ApiError, found } from '../../http/errors';
-import { defineMediaHolder, ownUpload } from '../media/service';
+import { defineMediaHolder, ownImageId, ownUpload } from '../media/service';
 import { getPost } from './reading';
 
 const postFiles = defineMediaHolder({ type: 'post' });
@@ -10,7 +10,7 @@ const postFiles = defineMediaHolder({ type: 'post' });
 export async function createPost(
   ctx: Context,
   authorId: string,
-  { caption, mediaUrls }: PostInput,
+  { caption, mediaUrls, coverUrl }: PostInput,
 ): Promise<Post> {
   const files: MediaRow[] = [];
   for (const url of mediaUrls) {
@@ -24,6 +24,7 @@ export async function createPost(
 
   const { kind, width, height, bytes } = found(files[0], 'file');
   const mediaIds = [...new Set(files.map(({ id }) => id))];
+  const coverId = kind === 'video' ? await ownImageId(ctx, authorId, coverUrl, { field: 'coverUrl' }) : null;
   const { id } = await ctx.db
     .insertInto('posts')
     .values({
@@ -31,6 +32,7 @@ export async function createPost(
       caption: caption ?? '',
       mediaType: kind === 'video' ? 'video' : 'photo',
       mediaIds,
+      coverId,
       width,
       height,
       bytes,
@@ -38,7 +40,7 @@ export async function createPost(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await postFiles.hold(ctx, id, mediaIds, 'public');
+  await postFiles.hold(ctx, id, [...mediaIds, coverId ?? null], 'public');
   return getPost(ctx, null, id);
 }
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Report, ReportInput } from '@pargar/contract';
+import type { Page, PageQuery, Report, ReportInput } from '@pargar/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { SignedInUser } from '../../http/access';
 import { ApiError, found } from '../../http/errors';
+import { keysetPage, mapPage } from '../../http/paging';
 import { factsOf, itemKindOf, type ShownItem } from '../../itemKind';
 import { defineMediaHolder } from '../media/service';
 
@@ -58,6 +59,21 @@ export async function fileReport(ctx: Context, reporter: SignedInUser, input: Re
     .returningAll()
     .executeTakeFirstOrThrow();
   return { ...row, targetType, targetId, reporterId: reporter.id, status: 'open' };
+}
+
+export async function listOwnReports(
+  { db }: Context,
+  reporterId: string,
+  page: PageQuery,
+): Promise<Page<Report>> {
+  const own = db
+    .selectFrom('reports')
+    .innerJoin('reportCases', 'reportCases.id', 'caseId')
+    .selectAll('reports')
+    .select(['targetType', 'targetId', 'status'])
+    .where('reporterId', '=', reporterId);
+  const rows = await keysetPage(own, page, ['reports.createdAt', 'reportCases.seq']);
+  return mapPage(rows, (row) => ({ ...row, reporterId }));
 }
 
 /** Cases about the person go. Their own reports still count, without their name or words. */
