@@ -11,7 +11,9 @@ let viewer: Viewer | undefined;
 
 async function open(size: number, page: number): Promise<void> {
   try {
-    viewer = showDocument(container, await openDocument(size), page);
+    // Once the worker has answered, the web view is known to run pdf.js (see scripts/buildReader.mts).
+    const pdf = await openDocument(size).finally(() => (window.onerror = null));
+    viewer = showDocument(container, pdf, page);
   } catch (error) {
     const locked = error instanceof Error && error.name === 'PasswordException';
     tell({ type: 'failed', reason: locked ? 'locked' : 'damaged' });

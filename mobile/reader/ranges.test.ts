@@ -1,3 +1,4 @@
+import { partLimits } from '@pargar/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CHUNK_BYTES, createRangeReader } from './ranges';
@@ -10,11 +11,12 @@ function open() {
   const reads: number[] = [];
   const readRange = createRangeReader(file.length, async (position, length) => {
     expect(position + length).toBeLessThanOrEqual(file.length);
+    expect(length).toBeLessThanOrEqual(partLimits.bytes);
     reads.push(length);
     return file.subarray(position, position + length);
   });
   const chunk = (index: number) => readRange(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
-  return { reads, readRange, chunk };
+  return { unasked: reads.splice(0), reads, readRange, chunk };
 }
 
 test('every range gets its own bytes, however the requests overlap', async () => {
@@ -35,14 +37,28 @@ test('every range gets its own bytes, however the requests overlap', async () =>
   );
 });
 
+test('both ends of the file are on their way before they are asked for', async () => {
+  const { unasked, reads, readRange, chunk } = open();
+  expect(unasked).toHaveLength(2);
+  await chunk(0);
+  await readRange(file.length - 1024, file.length);
+  expect(reads).toEqual([]);
+});
+
 test('a walk through neighbouring chunks takes one read', async () => {
   const { reads, chunk } = open();
-  for (const index of [12, 13, 11, 10]) await chunk(index);
+  for (const index of [1012, 1013, 1011, 1010]) await chunk(index);
   expect(reads).toHaveLength(1);
+});
+
+test('a range that reaches into a remembered block fetches only the rest', async () => {
+  const { unasked, reads, readRange } = open();
+  await readRange(file.length - 100_000, file.length);
+  expect(reads).toEqual([100_000 - unasked[0]!]);
 });
 
 test('a burst joins near chunks, and fetches nothing extra around far ones', async () => {
   const { reads, chunk } = open();
-  await Promise.all([2, 0, 100, 200].map(chunk));
+  await Promise.all([1002, 1000, 1100, 1200].map(chunk));
   expect(reads).toEqual([3 * CHUNK_BYTES, CHUNK_BYTES, CHUNK_BYTES]);
 });

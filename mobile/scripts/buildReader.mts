@@ -13,6 +13,12 @@ const POLICY =
   "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'; worker-src blob:; " +
   "style-src 'unsafe-inline'; img-src data: blob:; font-src data:";
 
+// Apart from the bundle and in old syntax, since it must run where the bundle cannot be parsed.
+const START_GUARD = `window.onerror = function () {
+  window.ReactNativeWebView.postMessage('{"type":"failed","reason":"outdated"}');
+  return true;
+};`;
+
 const bundle = (entry: string, define: Record<string, string> = {}): string =>
   buildSync({
     entryPoints: [entry],
@@ -45,7 +51,8 @@ export function buildReader(): void {
 <meta charset="utf-8"><title>PDF</title>
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
-<style>${bundle(join(READER, 'page.css'))}</style></head><body><script>${script}</script></body></html>`;
+<style>${bundle(join(READER, 'page.css'))}</style></head><body>
+<script>${START_GUARD}</script><script>${script}</script></body></html>`;
 
   const content = JSON.stringify({ html });
   if (existsSync(OUTPUT) && readFileSync(OUTPUT, 'utf8') === content) return;

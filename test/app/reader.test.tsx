@@ -8,24 +8,29 @@ import { pass, press } from './support/renderKit';
 const id = '00000000-0000-4000-8000-000000000001';
 const content = Buffer.from('%PDF-1.4 and the rest');
 
-async function openDownload(mime: string, device = createFakeDevice()) {
+async function showDownloads(given: object, device = createFakeDevice()) {
   const download = {
     id,
     itemId: id,
     itemType: 'material',
     title: 'جزوهٔ بتن',
     url: `/media/${id}/download`,
-    mime,
+    mime: 'application/pdf',
     localPath: 'file',
     bytes: content.length,
     state: 'done',
     failure: null,
+    ...given,
   };
   await writeEntry(device.storage, 'downloads', [download]);
   device.files.disk.set('file', content);
   device.links.launchedBy = 'pargar://downloads';
   await renderApp({}, device);
   await pass(100);
+}
+
+async function openDownload(mime: string, device = createFakeDevice()) {
+  await showDownloads({ mime }, device);
   fireEvent.press(screen.getByText(/جزوهٔ بتن/));
   await pass(100);
   return device;
@@ -54,11 +59,23 @@ it('returns to the same page after the system ends the web view', async () => {
   ]);
 });
 
-it('says that a PDF is damaged, and offers no retry', async () => {
-  await openDownload('application/pdf');
-  await pageSays({ type: 'failed', reason: 'damaged' });
-  expect(screen.getByText(/این فایل خراب است/)).toBeOnTheScreen();
+it.each([
+  ['damaged', /این فایل خراب است/],
+  ['outdated', /نمایشگر وب گوشی قدیمی است/],
+] as const)('offers another app, and no retry, when the page reports %s', async (reason, message) => {
+  const device = await openDownload('application/pdf');
+  await pageSays({ type: 'failed', reason });
+  expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'تلاش دوباره' })).toBeNull();
+  await press('باز کردن با برنامهٔ دیگر');
+  expect(device.files.opened).toEqual(['file']);
+});
+
+it('leads from a download whose file was replaced to its item', async () => {
+  await showDownloads({ state: 'failed', failure: 'gone' });
+  await press('رفتن به صفحهٔ منبع');
+  await pass(100);
+  expect(screen.getByText('منبع آموزشی')).toBeOnTheScreen();
 });
 
 it('says when no app on the phone opens a file', async () => {

@@ -163,4 +163,8 @@ test('a submitted video is checked before its upload, and then plays and seeks',
   await player.evaluate((video: HTMLVideoElement) => (video.currentTime = 1250));
   await expect.poll(colourShown).toBe('blue');
   await expect.poll(() => secondsPlayed(guest)).toBeGreaterThan(1250.5);
+
+  await player.dispatchEvent('error', { bubbles: false });
+  await tap(guest, 'پخش سه رنگ اصلی');
+  await expect.poll(colourShown).toBe('blue');
 });

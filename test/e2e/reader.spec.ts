@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { makePdf } from '../../dev/files/pdf';
 import { button, expect, field, inspect, setOnline, tap, test, text } from './support';
+import { countReads } from './support/countReads';
 import { printPersianPdf } from './support/persianPdf';
 import { publishFile } from './support/publishFile';
 
@@ -87,6 +88,13 @@ test('a guest reads a Persian PDF, zooms, jumps, and finds the place again after
   }
   await expect(text(page, 'صفحهٔ ۴۰ از ۴۰')).toBeVisible();
   expect(await reader(page).locator('.page canvas').count()).toBeLessThanOrEqual(10);
+
+  // Like an old web view, the reader's frame lacks something that pdf.js needs.
+  await page.addInitScript(() => window !== window.top && Reflect.deleteProperty(window, 'Worker'));
+  await page.goto(new URL(`?link=${material.link}`, page.url()).href);
+  await tap(page, 'خواندن آنلاین');
+  await expect(text(page, 'نمایشگر وب گوشی قدیمی است')).toBeVisible();
+  await inspect(page, 'reader-outdated');
 });
 
 test('a scanned book opens from a small part of it, and the reader outlasts a lost connection', async ({
@@ -96,10 +104,7 @@ test('a scanned book opens from a small part of it, and the reader outlasts a lo
   const pdf = makePdf({ pages: 150, bytes: 20 * 2 ** 20, scattered: true });
   const material = await publishFile(server, pdf, 'کتاب.pdf');
   const page = await openApp({ link: material.link });
-  let fetched = 0;
-  page.on('response', (response) => {
-    if (response.status() === 206) fetched += Number(response.headers()['content-length']);
-  });
+  const fetched = countReads(page);
 
   await expect(button(page, 'خواندن آنلاین')).toBeVisible();
   await page.route('**/api/media/*', (route) => route.fulfill({ status: 502 }));
@@ -109,7 +114,8 @@ test('a scanned book opens from a small part of it, and the reader outlasts a lo
   await page.unroute('**/api/media/*');
   await tap(page, 'تلاش دوباره');
   await expect(text(page, 'صفحهٔ ۱ از ۱۵۰')).toBeVisible();
-  expect(fetched).toBeLessThan(pdf.length * 0.05);
+  expect(fetched.bytes).toBeGreaterThan(pdf.length / 200);
+  expect(fetched.bytes).toBeLessThan(pdf.length * 0.05);
 
   await setOnline(page, false);
   await jumpTo(page, '۹۰');

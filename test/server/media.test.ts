@@ -37,6 +37,33 @@ test('anyone reads any range of a published PDF', async () => {
   expect(head.headers.get('content-length')).toBe(String(pdf.length));
 });
 
+test('several parts come in one reply, to those who may open the file', async () => {
+  const parts = `?parts=${pdf.length - 400}-${pdf.length - 1},0-0,5-904`;
+  for (const encoding of ['gzip', 'identity']) {
+    const reply = await guest.fetch(material.readUrl + parts, { headers: { 'accept-encoding': encoding } });
+    expect(reply.headers.get('content-encoding') ?? 'identity').toBe(encoding);
+    expect(Buffer.from(await reply.arrayBuffer())).toEqual(
+      Buffer.concat([pdf.subarray(-400), pdf.subarray(0, 1), pdf.subarray(5, 905)]),
+    );
+  }
+  expect(await statuses(material.fileUrl + parts, guest, stranger)).toEqual([401, 200]);
+
+  const closed = await upload(owner, pdf, 'پیش‌نویس.pdf');
+  expect(await statuses(closed.url + parts, guest, stranger, owner)).toEqual([404, 404, 200]);
+});
+
+test.each([
+  ['nothing', ''],
+  ['an open end', '5-'],
+  ['an end before the start', '9-8'],
+  ['bytes past the file', `0-${pdf.length}`],
+  ['too many parts', Array(129).fill('0-1').join()],
+  ['too many bytes', Array(20).fill('0-20000').join()],
+])('a request for parts that names %s is refused', async (_, parts) => {
+  const reply = await guest.fetch(`${material.readUrl}?parts=${parts}`);
+  expect(await reply.json()).toMatchObject({ code: 'invalid_input', fields: { parts: expect.any(String) } });
+});
+
 test('a download needs a member, and keeps its Persian name', async () => {
   expect(await statuses(material.fileUrl, guest, stranger)).toEqual([401, 200]);
   expect((await stranger.fetch(material.fileUrl)).headers.get('content-disposition')).toMatch(

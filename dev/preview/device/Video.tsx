@@ -7,6 +7,8 @@ export function Video({
   accessibilityLabel,
   posterUri,
   autoPlay,
+  startSec = 0,
+  onPosition,
   onError,
   style,
 }: VideoProps): ReactElement {
@@ -16,10 +18,11 @@ export function Video({
         controls
         playsInline
         preload="metadata"
-        src={uri}
+        src={`${uri}#t=${startSec}`}
         poster={posterUri}
         autoPlay={autoPlay}
         aria-label={accessibilityLabel}
+        onTimeUpdate={({ currentTarget: video }) => onPosition?.(video.ended ? 0 : video.currentTime)}
         onError={onError}
         style={{ position: 'absolute', width: '100%', height: '100%' }}
       />

@@ -1,6 +1,7 @@
 import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 import type { Files } from '../../../mobile/src/device';
 import { watchForStall } from '../../../mobile/src/device/stall';
+import { toBase64 } from '../../../mobile/src/services/reader/source';
 import type { Phone } from './phone';
 
 // A file is a list of piece ids, so that appending to it does not rewrite what it holds.
@@ -24,14 +25,6 @@ async function remove(path: string): Promise<void> {
   await del(path, folder);
   await delMany(ids, pieces);
 }
-
-const toBase64 = (blob: Blob): Promise<string> =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).replace(/^data:[^,]*,?/, ''));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
 
 function counted(response: Response, onProgress: (bytes: number) => void): Promise<Blob> {
   let bytes = 0;

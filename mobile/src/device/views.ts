@@ -26,6 +26,9 @@ export interface VideoProps {
   posterUri?: string;
   /** Off by default. Set it on a player that is mounted by a tap on Play, so that nothing is fetched before. */
   autoPlay?: boolean;
+  startSec?: number;
+  /** Where to start again: 0 once the video has ended. */
+  onPosition?: (seconds: number) => void;
   onError?: () => void;
   style?: StyleProp<ViewStyle>;
 }

@@ -6,6 +6,7 @@ export * from './chat';
 export * from './employers';
 export * from './errorCodes';
 export * from './errors';
+export * from './fileParts';
 export * from './groups';
 export * from './home';
 export * from './inbox';

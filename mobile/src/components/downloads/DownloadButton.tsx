@@ -55,7 +55,7 @@ export function DownloadButton({ item, compact, brief, variant = 'tinted', flex 
   }
 
   const label = text.downloadOf(title, fileBytes);
-  const start = (): Promise<void> => actions.start(item);
+  const start = (): Promise<void> => actions.start(item, { showsFailure: !compact });
   if (compact)
     return (
       <IconButton

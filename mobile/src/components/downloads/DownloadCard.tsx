@@ -1,5 +1,7 @@
+import { itemLink } from '@pargar/contract';
 import { formatBytes } from '@pargar/persian';
 import type { ReactElement } from 'react';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useAppSelector } from '../../hooks/useStore';
 import { type Download, isActive } from '../../store/slices/downloads';
 import { selectPlace } from '../../store/slices/reading';
@@ -12,6 +14,7 @@ import { useDownloadActions } from './useDownloadActions';
 const LOOKS: Record<Download['itemType'], Pick<ListCardProps, 'icon' | 'hue'>> = {
   material: { icon: 'document-text-outline', hue: 'blue' },
   magazine: { icon: 'newspaper-outline', hue: 'amber' },
+  submission: { icon: 'cloud-upload-outline', hue: 'grey' },
   product: { icon: 'bag-check-outline', hue: 'emerald' },
   service: { icon: 'briefcase-outline', hue: 'orange' },
   cv: { icon: 'person-outline', hue: 'grey' },
@@ -21,6 +24,7 @@ export function DownloadCard({ download }: { download: Download }): ReactElement
   const { id, title, itemType, bytes, state, failure } = download;
   const place = useAppSelector((root) => selectPlace(root, id));
   const actions = useDownloadActions();
+  const openLink = useOpenLink();
   const done = state === 'done';
   return (
     <ListCard
@@ -41,6 +45,13 @@ export function DownloadCard({ download }: { download: Download }): ReactElement
       }
     >
       {!done && <DownloadProgress download={download} />}
+      {failure === 'gone' && (itemType === 'material' || itemType === 'magazine') && (
+        <Button
+          small
+          label={text.seeItem(text.itemTypes[itemType])}
+          onPress={() => openLink(itemLink(itemType, download.itemId))}
+        />
+      )}
       {failure && (
         <Button
           small

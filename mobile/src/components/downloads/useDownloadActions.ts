@@ -7,9 +7,11 @@ import { downloadStrings as text } from '../../strings/downloads';
 import { useConfirm, useToast } from '../common';
 
 export interface DownloadActions {
-  start(item: Downloadable): Promise<void>;
+  /** A failure raises a toast, unless the caller shows it and is still on screen. */
+  start(item: Downloadable, caller: { showsFailure: boolean }): Promise<void>;
   retry(download: Download): Promise<unknown>;
   open(download: Download): Promise<void>;
+  openElsewhere(download: Download): Promise<void>;
   /** Asks first, unless nothing would be lost. */
   remove(download: Download): Promise<void>;
 }
@@ -20,23 +22,30 @@ export function useDownloadActions(): DownloadActions {
   const confirm = useConfirm();
   const toast = useToast();
 
-  async function open(download: Download): Promise<void> {
+  async function open(download: Download, inReader: boolean): Promise<void> {
     const { url, title, bytes, mime, localPath } = download;
-    if (!(await downloads.isOnPhone(download))) toast(text.failures.missing, { kind: 'error' });
-    else if (mime === 'application/pdf') navigation.navigate('Reader', { url, title, bytes });
-    else if (!(await device.files.openInAnotherApp(localPath, mime))) toast(text.noViewer, { kind: 'error' });
+    try {
+      if (!(await downloads.isOnPhone(download))) toast(text.failures.missing, { kind: 'error' });
+      else if (inReader) navigation.navigate('Reader', { url, title, bytes });
+      else if (!(await device.files.openInAnotherApp(localPath, mime)))
+        toast(text.noViewer, { kind: 'error' });
+    } catch {
+      toast(text.openFailed, { kind: 'error' });
+    }
   }
 
   return {
-    async start(item) {
+    async start(item, { showsFailure }) {
       if (!(await downloads.add(item))) return;
       if (!store.getState().connection.online) toast(text.startsOnline, { kind: 'info' });
       const failure = await downloads.outcomeOf(item);
       const action = { label: text.title, onPress: () => navigation.navigate('Downloads') };
-      if (failure) toast(text.failures[failure], { kind: 'error', action });
+      if (failure && !(showsFailure && navigation.isFocused()))
+        toast(text.failures[failure], { kind: 'error', action });
     },
     retry: downloads.retry,
-    open: (download) => open(download).catch(() => toast(text.openFailed, { kind: 'error' })),
+    open: (download) => open(download, download.mime === 'application/pdf'),
+    openElsewhere: (download) => open(download, false),
     async remove(download) {
       const done = download.state === 'done';
       const worthless =

@@ -1,11 +1,11 @@
-import type { Readable } from '@pargar/contract';
+import type { Material, Readable } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { libraryStrings } from '../../strings/library';
 import { Button, Row } from '../common';
 import { DownloadButton } from '../downloads/DownloadButton';
 
-export type ReadableItem = Readable & { id: string; title: string };
+export type ReadableItem = Readable & { id: string; title: string; status?: Material['status'] };
 
 /** Opens the item in the reader. Nothing for a file that is not a PDF. */
 export function useReadOnline({ readUrl, title, fileBytes }: ReadableItem): (() => void) | undefined {
@@ -23,6 +23,7 @@ interface Props {
 export function ReadOrDownload({ item, itemType, quiet }: Props): ReactElement {
   const read = useReadOnline(item);
   const mainVariant = quiet ? 'tinted' : 'primary';
+  const { status = 'published' } = item;
   return (
     <Row gap={8} align="end">
       {read && (
@@ -32,7 +33,7 @@ export function ReadOrDownload({ item, itemType, quiet }: Props): ReactElement {
         brief={Boolean(read)}
         flex
         variant={read ? 'tinted' : mainVariant}
-        item={{ ...item, itemId: item.id, itemType }}
+        item={{ ...item, itemId: item.id, itemType: status === 'published' ? itemType : 'submission' }}
       />
     </Row>
   );

@@ -1,5 +1,5 @@
 import { mediaIdOf } from '@pargar/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useDevice } from '../../device';
@@ -18,35 +18,47 @@ interface Props {
   ratio?: number;
 }
 
-/** Fetches nothing of the video until Play is pressed, and stops when another screen covers it. */
+/**
+ * Fetches nothing of the video until Play is pressed. It stops when the stream fails or another screen
+ * covers it, and Play then goes on from the same moment.
+ */
 export function VideoPlayer({ url, posterUrl, title, ratio = 16 / 9 }: Props): ReactElement {
   const { Video } = useDevice();
   const [online, focused] = [useOnline(), useScreenFocused()];
   const [uri, posterUri] = [useMediaUrl(url), useMediaUrl(posterUrl)];
   // Kept from the moment of Play, since a renewed signature would start the video over.
-  const [playingUri, setPlayingUri] = useState<string>();
+  const [playing, setPlaying] = useState<{ uri: string; startSec: number }>();
   const [failed, setFailed] = useState(false);
-  if (playingUri && (!focused || mediaIdOf(playingUri) !== mediaIdOf(url))) setPlayingUri(undefined);
+  const id = mediaIdOf(url);
+  // With its id, since a list hands this player one video after another.
+  const reached = useRef({ id, seconds: 0 });
+  if (playing && (!focused || mediaIdOf(playing.uri) !== id)) setPlaying(undefined);
 
-  function setPlaying(playing: boolean): void {
-    setPlayingUri(playing ? uri : undefined);
-    setFailed(!playing);
+  function play(): void {
+    if (uri) setPlaying({ uri, startSec: reached.current.id === id ? reached.current.seconds : 0 });
+    setFailed(false);
+  }
+
+  function fail(): void {
+    setPlaying(undefined);
+    setFailed(true);
   }
 
   return (
     <Column gap={8}>
       <Stage style={{ aspectRatio: ratio }}>
-        {playingUri ? (
+        {playing ? (
           <Video
             autoPlay
-            uri={playingUri}
+            {...playing}
             posterUri={posterUri}
             accessibilityLabel={title}
-            onError={() => setPlaying(false)}
+            onPosition={(seconds) => (reached.current = { id, seconds })}
+            onError={fail}
             style={StyleSheet.absoluteFill}
           />
         ) : (
-          <Cover aria-label={words.playOf(title)} disabled={!online} onPress={() => setPlaying(true)}>
+          <Cover aria-label={words.playOf(title)} disabled={!online} onPress={play}>
             {posterUri ? <Image source={{ uri: posterUri }} style={StyleSheet.absoluteFill} /> : null}
             <PlayDisc>
               <Icon name="play" size={28} tone="onFill" />

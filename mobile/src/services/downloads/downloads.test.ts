@@ -55,6 +55,34 @@ test('killed twice, it ends byte for byte equal and asks again only for the chun
   expect([...disk.values()].map((content) => content.equals(file.content))).toEqual([true]);
 });
 
+test('a chunk that lands after its app was replaced is not written twice', async () => {
+  const file = storedFile(5 * MB);
+  const { device, serve, launch, launchSignedIn } = phoneWith(file);
+  const { files } = device;
+  let landLate = () => {};
+  vi.spyOn(files, 'append').mockImplementationOnce((source, target) => {
+    const chunk = files.disk.get(source)!;
+    landLate = () => void files.disk.set(target, chunk);
+    return hang();
+  });
+  files.respond = (request) => {
+    if (files.requests.length === 2) landLate();
+    return files.requests.length === 3 ? hang() : serve(request);
+  };
+
+  let app = await launchSignedIn();
+  await app.downloads.add(file.item);
+  for (const requests of [1, 3]) {
+    await vi.runAllTimersAsync();
+    expect(files.requests).toHaveLength(requests);
+    app.kill();
+    app = await launch();
+  }
+  await vi.runAllTimersAsync();
+  expect(app.list()).toMatchObject([{ state: 'done' }]);
+  expect(files.disk.get(app.list()[0]!.localPath)!.equals(file.content)).toBe(true);
+});
+
 test('no run of faults yields a finished file that differs', async () => {
   const file = storedFile(3 * CHUNK_BYTES.least + 5);
   const faults = fc.array(fc.constantFrom('none', 'drop', 'short', 'portal', 'shifted', 'busy'), {
@@ -220,6 +248,26 @@ test.each([false, true])(
     expect([...device.files.disk.values()]).toEqual([free.content]);
   },
 );
+
+test('signing out stops a running download, and a free one goes on from the same byte', async () => {
+  const [free, unpublished] = [storedFile(MB), storedFile(20, { itemType: 'submission' })];
+  const { device, serve, launchSignedIn } = phoneWith(free, unpublished);
+  const { requests, disk } = device.files;
+  device.files.respond = (request) => (requests.length === 3 ? hang() : serve(request));
+  const app = await launchSignedIn();
+  for (const { item } of [unpublished, free]) await app.downloads.add(item);
+  await settle();
+  await app.session.end();
+  await settle();
+  expect(app.list()).toMatchObject([{ itemType: 'material', failure: 'signedOut' }]);
+  expect(device.notifications.progress).toBeNull();
+
+  await app.session.begin(signInReply());
+  await app.downloads.retry(app.list()[0]!);
+  await settle();
+  expect(startOf(requests[3]!)).toBe(CHUNK_BYTES.least);
+  expect([...disk.values()].map((content) => content.equals(free.content))).toEqual([true]);
+});
 
 test('a finished file that has vanished can be downloaded again', async () => {
   const file = storedFile(10);

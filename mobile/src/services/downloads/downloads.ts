@@ -14,6 +14,7 @@ import { unsigned } from '../ranges';
 import { notificationIdOf } from './notifier';
 import { isLeftover, localPathOf, partPathOf } from './paths';
 import { createQueue } from './queue';
+import { keptBytes } from './transfer';
 
 export type Downloadable = Pick<Download, 'itemId' | 'itemType' | 'title'> &
   Pick<Readable, 'fileUrl' | 'fileName' | 'fileMime' | 'fileBytes'>;
@@ -99,9 +100,7 @@ export function createDownloads(core: CoreServices): Downloads {
       if (isLeftover(path, store.getState().downloads)) await files.remove(path);
     }
     for (const download of store.getState().downloads.filter(({ state }) => state !== 'done')) {
-      store.dispatch(
-        bytesReceived({ id: download.id, bytes: (await files.size(partPathOf(download))) ?? 0 }),
-      );
+      store.dispatch(bytesReceived({ id: download.id, bytes: await keptBytes(files, download) }));
     }
   }
 

@@ -1,8 +1,9 @@
+import { formatParts } from '@pargar/contract';
 import type { Files } from '../../device';
 import type { Download, DownloadFailure } from '../../store/slices/downloads';
 import type { CoreServices } from '../coreServices';
 import { failureOf } from '../failure';
-import { checkRangeReply, rangeHeaders } from '../ranges';
+import { checkRangeReply } from '../ranges';
 import { newChunkPath, partPathOf } from './paths';
 
 /** A chunk is what an interruption loses, so it grows only while the link delivers one in a few seconds. */
@@ -22,9 +23,12 @@ function nextChunkBytes(bytes: number, elapsedMs: number): number {
   return Math.max(CHUNK_BYTES.least, Math.min(fitting, bytes * 2, CHUNK_BYTES.most));
 }
 
+export const keptBytes = async (files: Files, download: Download): Promise<number> =>
+  (await files.size(partPathOf(download))) ?? 0;
+
 /** Each chunk is on the disk twice for a moment. */
 async function hasRoom(files: Files, download: Download): Promise<boolean> {
-  const remaining = download.bytes - ((await files.size(partPathOf(download))) ?? 0);
+  const remaining = download.bytes - (await keptBytes(files, download));
   return (await files.freeBytes()) >= remaining + Math.min(remaining, CHUNK_BYTES.most);
 }
 
@@ -35,7 +39,7 @@ async function fetchRest(
 ): Promise<void> {
   const part = partPathOf(download);
   let chunkBytes = CHUNK_BYTES.least;
-  let position = (await files.size(part)) ?? 0;
+  let position = await keptBytes(files, download);
 
   while (position < download.bytes) {
     const range = { position, length: Math.min(chunkBytes, download.bytes - position), size: download.bytes };
@@ -45,13 +49,15 @@ async function fetchRest(
       await session.authorised(false, async () => {
         const reply = await files.fetch({
           url: http.resolve(download.url),
-          headers: { ...session.headers(), ...rangeHeaders(range) },
+          headers: { ...session.headers(), Range: `bytes=${formatParts([range])}` },
           path,
           signal,
           onProgress: (bytes) => onProgress(range.position + bytes),
         });
         checkRangeReply(range, reply.status, reply.headers['content-range'], await files.size(path));
       });
+      // When Android rebuilds the app's activity, the queue that it stopped may still land its last chunk.
+      if ((await keptBytes(files, download)) !== position) throw new Error('The partial file has changed.');
       await files.append(path, part);
     } finally {
       await files.remove(path);

@@ -6,8 +6,11 @@ export type MessageToPage =
   | { type: 'goTo'; page: number }
   | { type: 'zoom'; factor: number };
 
+/** `outdated`: the phone's web view cannot run pdf.js. */
+export type PageFailure = 'damaged' | 'locked' | 'outdated';
+
 export type MessageFromPage =
   | { type: 'ready' }
   | { type: 'read'; id: number; position: number; length: number }
   | { type: 'view'; page: number; pages: number; canZoomIn: boolean; canZoomOut: boolean; drawn: boolean }
-  | { type: 'failed'; reason: 'damaged' | 'locked' };
+  | { type: 'failed'; reason: PageFailure };

@@ -1,11 +1,11 @@
-import { mediaIdOf } from '@pargar/contract';
+import { bytesIn, mediaIdOf } from '@pargar/contract';
 import { isPrivate, selectDownload } from '../../store/slices/downloads';
 import { pageReached, placeForgotten, selectPlace } from '../../store/slices/reading';
 import type { Failure } from '../failure';
 import { unsigned } from '../ranges';
 import type { Services } from '../services';
-import type { MessageFromPage, MessageToPage } from './protocol';
-import { readFromServer, type ReadRange } from './source';
+import type { MessageFromPage, MessageToPage, PageFailure } from './protocol';
+import { readFromServer, type ReadParts } from './source';
 import { createSupply, type Supply } from './supply';
 
 export interface PdfDocument {
@@ -15,7 +15,7 @@ export interface PdfDocument {
 }
 
 export type ReaderView = Extract<MessageFromPage, { type: 'view' }>;
-export type ReaderProblem = 'unreachable' | 'gone' | 'signedOut' | 'damaged' | 'locked' | 'stopped';
+export type ReaderProblem = PageFailure | 'unreachable' | 'gone' | 'signedOut' | 'stopped';
 
 export interface ReadingListeners {
   toPage: (message: MessageToPage) => void;
@@ -47,18 +47,20 @@ export function createReadingSession(
   const id = mediaIdOf(url) ?? url;
   // Not the download's own address, which a guest may not read once the download is deleted.
   const address = unsigned(url).replace(/\/download$/, '');
-  const fromServer = readFromServer(services, address, bytes);
+  const fromServer = readFromServer(services, address);
   let supply: Supply | undefined;
   let fetched = 0;
 
-  const read: ReadRange = async (position, length, signal) => {
+  const read: ReadParts = async (parts, signal) => {
     const download = selectDownload(store.getState(), id);
     if (download && (await downloads.isOnPhone(download))) {
-      return device.files.readBase64(download.localPath, position, length);
+      return Promise.all(
+        parts.map(({ position, length }) => device.files.readBase64(download.localPath, position, length)),
+      );
     }
-    const base64 = await fromServer(position, length, signal);
-    onFetched((fetched += length));
-    return base64;
+    const received = await fromServer(parts, signal);
+    onFetched((fetched += bytesIn(parts)));
+    return received;
   };
 
   function open(): void {

@@ -1,14 +1,15 @@
+import { bytesIn, type FilePart, formatParts } from '@pargar/contract';
 import axios from 'axios';
 import { watchForStall } from '../../device/stall';
 import type { CoreServices } from '../coreServices';
 import { RequestError } from '../failure';
-import { type ByteRange, checkRangeReply, rangeHeaders } from '../ranges';
+import { checkFileIsOpen } from '../ranges';
 
-/** Resolves to the bytes in base64, which is how they cross into the web view. */
-export type ReadRange = (position: number, length: number, signal: AbortSignal) => Promise<string>;
+/** Resolves to each part in base64, which is how bytes cross into the web view. */
+export type ReadParts = (parts: FilePart[], signal: AbortSignal) => Promise<string[]>;
 
 // Native code does this on a phone, so the bytes never pass through a JavaScript loop.
-const toBase64 = (blob: Blob): Promise<string> =>
+export const toBase64 = (blob: Blob): Promise<string> =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(String(reader.result).replace(/^data:[^,]*,?/, ''));
@@ -16,16 +17,12 @@ const toBase64 = (blob: Blob): Promise<string> =>
     reader.readAsDataURL(blob);
   });
 
-export function readFromServer(
-  { http, session, device }: CoreServices,
-  url: string,
-  size: number,
-): ReadRange {
-  async function fetchRange(range: ByteRange, signal: AbortSignal): Promise<string> {
+export function readFromServer({ http, session, device }: CoreServices, url: string): ReadParts {
+  const fetchParts: ReadParts = async (parts, signal) => {
     const stall = watchForStall(signal);
-    const { status, headers, data } = await axios
-      .get<Blob>(http.resolve(url), {
-        headers: { ...session.headers(), ...rangeHeaders(range) },
+    const { status, data } = await axios
+      .get<Blob>(`${http.resolve(url)}?parts=${formatParts(parts)}`, {
+        headers: session.headers(),
         responseType: 'blob',
         validateStatus: null,
         signal: stall.signal,
@@ -36,9 +33,10 @@ export function readFromServer(
         throw new RequestError({ code: stall.signal.aborted ? 'timeout' : 'offline' });
       })
       .finally(stall.stop);
-    checkRangeReply(range, status, headers['content-range'], data.size);
-    return toBase64(data);
-  }
-  return (position, length, signal) =>
-    session.authorised(false, () => fetchRange({ position, length, size }, signal));
+    checkFileIsOpen(status);
+    if (status !== 200 || data.size !== bytesIn(parts)) throw new RequestError({ code: 'unavailable' });
+    let offset = 0;
+    return Promise.all(parts.map(({ length }) => toBase64(data.slice(offset, (offset += length)))));
+  };
+  return (parts, signal) => session.authorised(false, () => fetchParts(parts, signal));
 }

@@ -6,7 +6,8 @@ const download = z.object({
   /** The file's id on the server. A changed file gets a new one, so two versions can never mix. */
   id: z.string(),
   itemId: z.string(),
-  itemType: z.enum(['material', 'magazine', 'product', 'service', 'cv']),
+  /** `submission` is a material that was not published when its owner or a moderator downloaded it. */
+  itemType: z.enum(['material', 'magazine', 'submission', 'product', 'service', 'cv']),
   title: z.string(),
   url: z.string(),
   mime: z.string(),

@@ -1,5 +1,6 @@
 import { basename, dirname } from 'node:path';
 import send from '@fastify/send';
+import type { FilePart } from '@pargar/contract';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { DAY, HOUR, SECOND } from '../../clock';
@@ -9,12 +10,14 @@ import type { SignedInUser } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { isSignatureValid, type Use } from './addresses';
 import { isEntitled } from './holders';
+import { sendParts } from './parts';
 import { storedPath } from './store';
 
 export interface FileRequest {
   id: string;
   use: Use;
   signature: string | undefined;
+  parts: FilePart[] | undefined;
   user: SignedInUser | null;
 }
 
@@ -48,7 +51,7 @@ function cacheControl({ user, signature }: FileRequest, isPicture: boolean): str
   return `private, max-age=${(signature ? HOUR : 30 * DAY) / SECOND}, immutable`;
 }
 
-/** Answers with the file, or with the part of it that a Range header names. */
+/** Answers with the file, or with what `parts` or a Range header names of it. */
 export async function deliver(
   ctx: Context,
   request: FileRequest,
@@ -58,6 +61,7 @@ export async function deliver(
   const file = await openFile(ctx, request);
   const isOriginal = use === 'view' || use === 'download';
   const path = storedPath(ctx.settings.mediaDir, file.id, isOriginal ? 'original' : use);
+  if (isOriginal && request.parts) return sendParts(path, request.parts, reply);
   const { statusCode, headers, stream, metadata } = await send(reply.request.raw, basename(path), {
     root: dirname(path),
     contentType: false,

@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { idParams, mediaRoutes } from '@pargar/contract';
+import { fileParts, idParams, mediaRoutes } from '@pargar/contract';
 import { z } from 'zod';
 import { type ServedRoute, serveRaw } from '../../http/serve';
 import type { Module } from '../../module';
@@ -9,13 +9,13 @@ import { prepareStore } from './store';
 import { eraseFilesOf, removeFiles, sweepUploads } from './tasks';
 import { storeUpload } from './uploads';
 
-const signatureQuery = z.object({ sig: z.string().max(100).optional() });
+const fileQuery = z.object({ sig: z.string().max(100).optional(), parts: fileParts.optional() });
 
 function serveFile(path: `/${string}`, use: Use): ServedRoute {
   return serveRaw(
-    { method: 'GET', path, access: 'guest', params: idParams, query: signatureQuery },
+    { method: 'GET', path, access: 'guest', params: idParams, query: fileQuery },
     (ctx, { params, query, user }, _request, reply) =>
-      deliver(ctx, { id: params.id, use, signature: query.sig, user }, reply),
+      deliver(ctx, { id: params.id, use, signature: query.sig, parts: query.parts, user }, reply),
   );
 }
 
