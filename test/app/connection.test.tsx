@@ -2,14 +2,14 @@ import { materialRoutes, suggestionRoutes } from '@pargar/contract';
 import { act, screen } from '@testing-library/react-native';
 import { type Answer, renderApp, signedInDevice, user } from './support/renderApp';
 import { pass, press, type } from './support/renderKit';
-import { sampleOf } from './support/sampleReplies';
+import { sampleOf, sampleServer } from './support/sampleReplies';
 
 const hang: Answer = () => new Promise(() => {});
 const reply =
   (status: number, data: unknown): Answer =>
   async () => ({ status, data });
 
-async function open(link: string, replies: Record<string, unknown>) {
+async function open(link: string, replies: Record<string, unknown> | Answer) {
   const device = await signedInDevice(user);
   device.links.launchedBy = link;
   const start = () => renderApp(replies, device).then(() => pass(100));
@@ -51,6 +51,21 @@ it('a form keeps its text and its key through a time-out, a restart and a 401', 
   expect(tries).toEqual(Array(3).fill(tries[0]));
   await restart();
   expect(screen.getByLabelText('پیشنهاد شما')).toHaveDisplayValue('');
+});
+
+it.each([
+  ['', '/home'],
+  ['library/materials', '/materials'],
+  ['library/videos', '/videos'],
+  ['library/magazines', '/magazines'],
+  ['library/jobs', '/jobs'],
+  ['store', '/products'],
+  ['social/feed', '/feed'],
+])('pargar://%s needs no reply but that of %s', async (link, path) => {
+  const samples = sampleServer(user, { turn: 1 });
+  await open(`pargar://${link}`, (request) => (request.url === path ? samples : hang)(request));
+  await pass(100);
+  expect(screen.getAllByText(/متن نمونهٔ/)).not.toEqual([]);
 });
 
 describe('a screen', () => {

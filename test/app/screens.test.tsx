@@ -7,7 +7,7 @@ import { styled } from 'styled-components/native';
 import { ErrorState, Skeleton } from '../../mobile/src/components/common';
 import { today } from '../../mobile/src/components/tools/form/useToolForm';
 import { screens } from '../../mobile/src/navigation/stacks';
-import { MainTabs } from '../../mobile/src/navigation/tabs/MainTabs';
+import { TabsWithSearch } from '../../mobile/src/navigation/tabs/TabsWithSearch';
 import { nativeFaults } from './support/nativeFaults';
 import { renderApp, signedInDevice, user } from './support/renderApp';
 import { pass } from './support/renderKit';
@@ -24,7 +24,6 @@ const paramsOf: Record<string, object> = {
   Photo: { url: `/media/${id}` },
   Reader: { url: `/media/${id}`, title: 'استاتیک', bytes: 1000 },
   Review: sampleOf(submissionRoutes.queue.reply).items[0]!,
-  Search: { q: 'تیرآهن' },
   ServiceForm: { kind: 'translation' },
   Skill: { id: 'AutoCAD' },
   SteelCompare: { ids: ['IPE180', 'IPE200'] },
@@ -43,6 +42,10 @@ const tabVisits = Object.entries({
 }).flatMap(([tab, segments]) =>
   segments.map((segment): Visit => ['Tabs', { screen: tab, params: { segment } }]),
 );
+const searchVisits = [{}, { q: 'تیرآهن' }, { q: 'بتن', scope: 'job' }].map((search): Visit => [
+  'Tabs',
+  { search },
+]);
 const toolVisits = TOOLS.flatMap((tool): Visit[] =>
   tool.kind === 'form'
     ? [['Tool', { id: tool.id, preset: makeEntries(tool.fields, today(), tool.example) }]]
@@ -59,7 +62,7 @@ async function faultsOnTour(visits: Visit[], variant: Variant) {
   }
   const me = { ...user, role: 'moderator' };
   await renderApp(sampleServer(me, variant), await signedInDevice(me));
-  const { navigation } = screen.UNSAFE_getByType(MainTabs).props;
+  const { navigation } = screen.UNSAFE_getByType(TabsWithSearch).props;
 
   const faults: string[] = [];
   for (const [name, params] of visits) {
@@ -92,7 +95,7 @@ it.each<[string, Variant]>([
   ["the user's own items", { turn: 0, own: true }],
   ['as little as the contract allows', { turn: 2, sparse: true }],
 ])("draws every screen with React Native's own components: %s", async (_, variant) => {
-  expect(await faultsOnTour([...stackVisits, ...tabVisits], variant)).toEqual([]);
+  expect(await faultsOnTour([...stackVisits, ...tabVisits, ...searchVisits], variant)).toEqual([]);
 });
 
 it("draws every tool with its example's result", async () => {
