@@ -19,8 +19,18 @@ export const footprint: Footprint = async ({ server, person, other, moderator, o
 
   const theirWork = await serviceOrderAt('delivered', { server, owner: other, moderator, team: person });
   outlives(theirWork.deliverables[0]!.id);
+  const offered = await other.call(routes.create, { body: await translationBody(server, other) });
+  await moderator.call(routes.assign, { params: offered, body: { teamId: theirWork.teamId! } });
+  await person.call(routes.quote, {
+    params: offered,
+    body: { quote: QUOTE, note: `تماس: ${personal.phone}` },
+  });
 
   return async () => {
+    expect(await other.call(routes.get, { params: offered })).toMatchObject({
+      quote: QUOTE,
+      quoteNote: null,
+    });
     expect((await translator.call(routes.teamQueue)).items).toEqual([]);
     expect((await other.fetch(theirWork.deliverableUrls[0]!)).status).toBe(200);
   };

@@ -32,6 +32,7 @@ create table service_orders (
   conversation_id uuid,
   quote bigint,
   quote_note text,
+  quoted_by uuid references users on delete set null,
   deliverable_ids uuid[] not null default '{}',
   created_at timestamptz not null
 );
@@ -39,4 +40,5 @@ create index on service_orders (user_id, number);
 create index on service_orders (team_id, is_open, number);
 create index on service_orders (number) where is_open;
 create index on service_orders (assigned_by);
+create index on service_orders (quoted_by);
 `;

@@ -23,6 +23,8 @@ export interface ServiceTables {
     conversationId: string | null;
     quote: number | null;
     quoteNote: string | null;
+    /** The note is erased with its writer. */
+    quotedBy: string | null;
     deliverableIds: Generated<string[]>;
     createdAt: string;
   };

@@ -13,4 +13,6 @@ export async function eraseServiceOrders(ctx: Context, userId: string): Promise<
   await customerFiles.release(ctx, ids);
   await deliveredFiles.release(ctx, ids);
   for (const { conversationId } of orders) if (conversationId) await deleteConversation(ctx, conversationId);
+  // Teams are paid outside the app, so a quote's note often says whom to call.
+  await ctx.db.updateTable('serviceOrders').set({ quoteNote: null }).where('quotedBy', '=', userId).execute();
 }

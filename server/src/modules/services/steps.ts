@@ -142,7 +142,11 @@ export async function sendQuote(
   id: string,
   { quote, note }: QuoteInput,
 ): Promise<ServiceOrder> {
-  return move(ctx, user, await lockAs('team', ctx, user, id), 'quoted', { quote, quoteNote: note ?? null });
+  return move(ctx, user, await lockAs('team', ctx, user, id), 'quoted', {
+    quote,
+    quoteNote: note ?? null,
+    quotedBy: user.id,
+  });
 }
 
 export async function acceptQuote(
