@@ -6,6 +6,7 @@ import { createConversation, openPairConversation, sendMessage } from '../../ser
 import { approve, plainPicture, submitMaterial } from '../server/support/content';
 import type { Person, TestServer } from '../server/support/testServer';
 import { button, expect, field, inspect, openTab, setOnline, tap, test, text } from './support';
+import { pickFiles } from './support/forms';
 
 const say = ({ ctx }: TestServer, sender: Person, conversationId: string, words: string) =>
   sendMessage(ctx, sender.id, { conversationId, text: words, clientId: randomUUID() });
@@ -75,10 +76,8 @@ test('a message written offline is queued, outlives a restart and is sent on rec
   await write(employer, 'عالی است');
   await expect(text(seeker, 'عالی است')).toBeVisible();
 
-  const choosing = seeker.waitForEvent('filechooser');
-  await tap(seeker, 'افزودن عکس');
   const buffer = await plainPicture(3200, 2000).jpeg().toBuffer();
-  await (await choosing).setFiles({ name: 'پلان.jpg', mimeType: 'image/jpeg', buffer });
+  await pickFiles(seeker, 'افزودن عکس', { name: 'پلان.jpg', mimeType: 'image/jpeg', buffer });
   await expect(text(seeker, 'بارگذاری شد')).toBeVisible();
   await inspect(seeker, 'chat-attaching');
   await tap(seeker, 'ارسال');

@@ -1,30 +1,31 @@
 import { applicantRoutes, careerRoutes, jobAlertRoutes, jobRoutes, reportRoutes } from '@pargar/contract';
 import type { Page } from '@playwright/test';
-import { makePdf } from '../../dev/files/pdf';
 import { testLogins } from '../../dev/logins';
 import { loadJobAds } from '../../dev/sample/jobs';
 import { createStage } from '../../dev/sample/stage';
-import type { StandIns } from '../../dev/standIns';
 import { approve, plainPicture, submitMaterial } from '../server/support/content';
 import { applyTo, codeOf, inDays, jobBoard, millions } from '../server/support/jobs';
-import { button, caughtCode, expect, field, inspect, setOnline, tap, test, text } from './support';
-import { chooseCategory, pickFiles } from './support/forms';
+import {
+  button,
+  expect,
+  field,
+  inspect,
+  openLink,
+  setOnline,
+  signInByEmail,
+  tap,
+  test,
+  text,
+} from './support';
+import { chooseCategory, pdfFile, pickFiles } from './support/forms';
 
 const JOBS = 'pargar://library/jobs';
 
 const tick = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name }).last().click();
 const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).last().click();
 const flip = (page: Page, name: string) => page.getByRole('switch', { name }).last().click();
-const follow = (page: Page, link: string) => page.evaluate((address) => window.phone.openLink(address), link);
 const card = (page: Page, title: string) =>
   page.getByRole('button', { name: new RegExp(`^${title}`) }).last();
-
-async function signIn(page: Page, standIns: StandIns, email: string) {
-  await tap(page, 'ورود با ایمیل');
-  await field(page, 'ایمیل').fill(email);
-  await tap(page, 'دریافت کد ورود');
-  await field(page, 'کد ورود').fill(await caughtCode(standIns, email));
-}
 
 async function tapNotification(page: Page, title: string) {
   const find = () =>
@@ -136,7 +137,7 @@ test('an employer writes an ad, a moderator approves it, and a guest finds, shar
   expect(await (await server.guest.fetch(sharePage)).text()).toContain('۳۰ تا ۴۰ میلیون تومان');
 
   await tap(guest, 'گفت‌وگو با کارفرما');
-  await signIn(guest, standIns, (await server.signIn()).user.email!);
+  await signInByEmail(guest, standIns, (await server.signIn()).user.email!);
   await field(guest, 'پیام').fill('سلام، این جایگاه هنوز خالی است؟');
   await tap(guest, 'ارسال');
   await tapNotification(employer, 'نقشه‌کش سازه');
@@ -194,7 +195,7 @@ test('a guest filters, learns a skill, saves an ad for offline and is alerted to
   await tap(page, 'بازگشت');
 
   await tap(page, /^نشان کردن نقشه‌کش سازه/);
-  await signIn(page, standIns, seeker.user.email!);
+  await signInByEmail(page, standIns, seeker.user.email!);
   await expect(button(page, /^برداشتن نشان نقشه‌کش سازه/)).toBeVisible();
   await tap(page, 'ETABS');
   await expect(text(page, 'آموزش گام‌به‌گام ایتبس')).toBeVisible();
@@ -245,7 +246,7 @@ test('a guest filters, learns a skill, saves an ad for offline and is alerted to
   await setOnline(page, true);
   await expect(text(page, 'بسته‌شده')).toBeVisible();
   await inspect(page, 'saved-jobs');
-  await follow(page, `pargar://jobs/${jobs[0]!.id}`);
+  await openLink(page, `pargar://jobs/${jobs[0]!.id}`);
   await expect(text(page, 'این آگهی دیگر فعال نیست')).toBeVisible();
 });
 
@@ -266,7 +267,7 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
 
   const seeker = await openApp({ link: `pargar://jobs/${ad.id}` });
   await tap(seeker, 'ارسال رزومه');
-  await signIn(seeker, standIns, sara.user.email!);
+  await signInByEmail(seeker, standIns, sara.user.email!);
   await field(seeker, 'یادداشت برای کارفرما').fill('از اول بهمن می‌توانم شروع کنم.');
   await tap(seeker, /^ویرایش: /);
   await choose(seeker, 'دانشجو');
@@ -279,11 +280,7 @@ test('a guest applies, and follows the answers of an employer, who then closes, 
   await inspect(seeker, 'career-profile');
   await tap(seeker, 'ذخیره');
   await expect(button(seeker, 'ارسال درخواست')).toBeVisible();
-  await pickFiles(seeker, /^فایل رزومه: /, {
-    name: 'رزومه.pdf',
-    mimeType: 'application/pdf',
-    buffer: makePdf(),
-  });
+  await pickFiles(seeker, /^فایل رزومه: /, pdfFile('رزومه.pdf'));
   await expect(text(seeker, /^(?!.*٪).*بارگذاری شد/)).toBeVisible();
   await inspect(seeker, 'apply');
   await button(seeker, 'ارسال درخواست').dblclick();

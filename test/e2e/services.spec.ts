@@ -3,9 +3,7 @@ import { makePdf } from '../../dev/files/pdf';
 import { loadServices } from '../../dev/sample/services';
 import { createStage } from '../../dev/sample/stage';
 import { button, expect, field, inspect, tap, test, text } from './support';
-import { pickFiles } from './support/forms';
-
-const pdf = (name: string) => ({ name, mimeType: 'application/pdf', buffer: makePdf({ pages: 4 }) });
+import { pdfFile, pickFiles } from './support/forms';
 
 test('a translation is ordered, assigned, quoted, accepted, delivered and closed', async ({
   openApp,
@@ -25,7 +23,7 @@ test('a translation is ordered, assigned, quoted, accepted, delivered and closed
   await tap(customer, 'ثبت سفارش');
   await expect(text(customer, 'دست‌کم یک مورد انتخاب کنید.')).toBeVisible();
   await expect(text(customer, 'یا روزی پس از آن را انتخاب کنید.')).toBeVisible();
-  await pickFiles(customer, /^فایل‌ها: /, pdf('مقاله.pdf'));
+  await pickFiles(customer, /^فایل‌ها: /, pdfFile('مقاله.pdf', makePdf({ pages: 4 })));
   await expect(text(customer, '۴ صفحه')).toBeVisible();
   await tap(customer, 'تقویم مهلت تحویل');
   await tap(customer, 'ماه بعد');
@@ -95,7 +93,7 @@ test('a translation is ordered, assigned, quoted, accepted, delivered and closed
 
   await tap(team, 'آغاز کار');
   await tap(team, 'تحویل کار');
-  await pickFiles(team, /^فایل‌های تحویلی: /, pdf('ترجمه.pdf'));
+  await pickFiles(team, /^فایل‌های تحویلی: /, pdfFile('ترجمه.pdf', makePdf({ pages: 4 })));
   await expect(text(team, '۴ صفحه')).toBeVisible();
   await inspect(team, 'service-delivery');
   await tap(team, 'ارسال فایل‌ها');

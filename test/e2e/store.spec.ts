@@ -8,8 +8,8 @@ import { visitBank } from '../../dev/standIns/bank';
 import { DAY, MINUTE } from '../../server/src/clock';
 import { plainPicture } from '../server/support/content';
 import { paymentPath, placeOrder, publishProduct, stockOf } from '../server/support/store';
-import { button, expect, field, inspect, setOnline, tap, test, text } from './support';
-import { chooseCategory, pickFiles } from './support/forms';
+import { button, expect, field, inspect, openLink, setOnline, tap, test, text } from './support';
+import { chooseCategory, pdfFile, pickFiles } from './support/forms';
 
 const PAY = /^پرداخت .* تومان/;
 const CART = /^دیدن سبد/;
@@ -95,8 +95,7 @@ test('an abandoned checkout is cancelled after 30 minutes and its unit is back, 
   await expect(text(page, 'سفارش ۱۰۰۱: در انتظار پرداخت')).toBeVisible();
   await expect(button(page, 'ناموجود')).toBeVisible();
   await inspect(page, 'store-unpaid');
-  server.clock.advance(30 * MINUTE);
-  await server.runDueTasks();
+  await server.pass(30 * MINUTE);
   // The buyer comes back to the app.
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(button(page, 'افزودن کولیس دیجیتال به سبد')).toBeVisible();
@@ -120,11 +119,7 @@ test('a file is put on sale, bought at the second try and downloaded', async ({
   await tap(seller, 'فروش کالا');
   await expect(field(seller, 'موجودی')).toBeVisible();
   await seller.getByRole('radio', { name: 'دانلودی' }).click();
-  await pickFiles(seller, /^فایل فروشی: /, {
-    name: 'سوله.pdf',
-    mimeType: 'application/pdf',
-    buffer: makePdf({ pages: 3 }),
-  });
+  await pickFiles(seller, /^فایل فروشی: /, pdfFile('سوله.pdf', makePdf({ pages: 3 })));
   await pickFiles(seller, /افزودن عکس/, {
     name: 'جلد.jpg',
     mimeType: 'image/jpeg',
@@ -269,7 +264,7 @@ test('in the sample store a guest browses, the seller ships and restocks, the bu
   await expect(text(seller, 'تحویل‌شده')).toBeVisible();
 
   const [helmet] = (await server.guest.call(productRoutes.list, { query: { q: 'کلاه' } })).items;
-  await seller.evaluate(`phone.openLink('pargar://products/${helmet!.id}')`);
+  await openLink(seller, `pargar://products/${helmet!.id}`);
   await tap(seller, 'تغییر موجودی');
   await field(seller, 'موجودی').fill('۲٫۵');
   await tap(seller, 'ثبت موجودی');
@@ -294,7 +289,7 @@ test('in the sample store a guest browses, the seller ships and restocks, the bu
   await tap(desk, 'ثبت');
   await expect(text(desk, 'بازپرداختی در صف نیست')).toBeVisible();
 
-  await buyer.evaluate(`phone.openLink('pargar://inbox')`);
+  await openLink(buyer, 'pargar://inbox');
   await expect(text(buyer, 'به شما برگردانده شد')).toBeVisible();
   await inspect(buyer, 'inbox-orders');
   await tap(buyer, /به شما برگردانده شد/);

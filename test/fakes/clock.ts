@@ -14,5 +14,3 @@ export function createMovableClock() {
     advanceTo: (instant: Date | string) => advance(new Date(instant).getTime() - clock.now().getTime()),
   };
 }
-
-export type MovableClock = ReturnType<typeof createMovableClock>;

@@ -251,8 +251,7 @@ test('a renewal in review keeps its applicants waiting past the old last day, an
   await applyTo(seeker, params);
   const { version } = await poster.call(jobRoutes.renew, { params, body: { expiresAt: inDays(server, 60) } });
   async function endingsLater() {
-    server.clock.advance(2 * DAY);
-    await server.runDueTasks();
+    await server.pass(2 * DAY);
     return eventsOf(seeker, 'job_ended');
   }
   expect(await endingsLater()).toEqual([]);

@@ -21,8 +21,7 @@ const watch = (seeker: Client, criteria: JobCriteria, email = false) =>
   seeker.call(jobAlertRoutes.create, { body: { criteria, email } });
 
 async function nextMorning(on = server) {
-  on.clock.advance(DAY);
-  await on.runDueTasks();
+  await on.pass(DAY);
 }
 
 afterEach(() => void vi.unstubAllEnvs());

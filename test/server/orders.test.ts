@@ -34,7 +34,6 @@ const server = await serverForFile({
 const { guest } = server;
 const peer = await server.startPeer();
 const moderator = await server.signIn('moderator');
-const people = (count: number) => Promise.all(Array.from({ length: count }, () => server.signIn()));
 
 test('a product is listed, found and shared only once it is approved, and only its stock changes without review', async () => {
   const seller = await server.signIn();
@@ -63,7 +62,7 @@ test('a product is listed, found and shared only once it is approved, and only i
 });
 
 test('bad input is refused with its cause, and changes nothing', async () => {
-  const [buyer, seller] = await people(2);
+  const [buyer, seller] = await server.signInMany(2);
   const [product, withdrawn, file, dear] = [
     await publishProduct(seller, moderator),
     await publishProduct(seller, moderator),
@@ -109,7 +108,7 @@ test('bad input is refused with its cause, and changes nothing', async () => {
 
 test('200 checkouts of the last item at once, on two servers, sell exactly one', async () => {
   const product = await publishProduct(await server.signIn(), moderator, { stock: 1 });
-  const buyers = (await people(200)).map((buyer, index) =>
+  const buyers = (await server.signInMany(200)).map((buyer, index) =>
     index % 2 ? createClient(peer.url, buyer.token) : buyer,
   );
   const outcomes = await Promise.all(
@@ -129,10 +128,10 @@ test('200 checkouts of the last item at once, on two servers, sell exactly one',
 
 test('carts with the same goods in opposite order are placed, paid and cancelled without a deadlock', async () => {
   const products = await Promise.all(
-    (await people(4)).map((seller) => publishProduct(seller, moderator, { stock: 100 })),
+    (await server.signInMany(4)).map((seller) => publishProduct(seller, moderator, { stock: 100 })),
   );
   await Promise.all(
-    (await people(40)).map(async (buyer, index) => {
+    (await server.signInMany(40)).map(async (buyer, index) => {
       const cart = index % 2 ? products : [...products].reverse();
       if (index % 4 < 2) expect((await buy(buyer, cart, 2)).status).toBe('paid');
       else await buyer.call(orderRoutes.cancel, { params: await placeOrder(buyer, cart, 2) });
@@ -142,7 +141,7 @@ test('carts with the same goods in opposite order are placed, paid and cancelled
 });
 
 test('a double tap or a retry makes one order', async () => {
-  const [buyer, seller] = await people(2);
+  const [buyer, seller] = await server.signInMany(2);
   const product = await publishProduct(seller, moderator, { stock: 1 });
   const request = { body: orderBody(product), headers: { 'idempotency-key': randomUUID() } };
   const orders = await Promise.all(
@@ -153,13 +152,12 @@ test('a double tap or a retry makes one order', async () => {
 });
 
 test('an unpaid order is cancelled after 30 minutes and not before, even if no server ran at that moment', async () => {
-  const [buyer, seller] = await people(2);
+  const [buyer, seller] = await server.signInMany(2);
   const product = await publishProduct(seller, moderator, { stock: 1 });
   for (const outage of [0, 3 * DAY]) {
     const params = await placeOrder(buyer, product);
     expect(Date.parse(params.expiresAt) - Date.parse(params.createdAt)).toBe(30 * MINUTE);
-    server.clock.advance(27 * MINUTE);
-    await server.runDueTasks();
+    await server.pass(27 * MINUTE);
     expect(await stockOf(guest, product)).toBe(0);
 
     server.clock.advance(3 * MINUTE + outage);
@@ -173,7 +171,7 @@ test('an unpaid order is cancelled after 30 minutes and not before, even if no s
 });
 
 test('a file opens only for a buyer who has paid, and stays as bought whatever the seller does', async () => {
-  const [buyer, seller, stranger] = await people(3);
+  const [buyer, seller, stranger] = await server.signInMany(3);
   const product = await publishProduct(seller, moderator, { digital: true });
   const opens = () =>
     Promise.all([buyer, stranger, guest].map(async (person) => (await person.fetch(product.fileUrl!)).ok));
@@ -190,8 +188,7 @@ test('a file opens only for a buyer who has paid, and stays as bought whatever t
   const edited = await seller.call(productRoutes.update, { params: product, body: newEdition });
   expect((await buyer.fetch(edited.fileUrl!)).status).toBe(404);
   await seller.call(productRoutes.remove, { params: product });
-  server.clock.advance(2 * DAY);
-  await server.runDueTasks();
+  await server.pass(2 * DAY);
   expect((await buyer.call(orderRoutes.get, { params })).items).toMatchObject([
     { title: product.title, unitPrice: product.price, fileUrl: product.fileUrl },
   ]);
@@ -199,7 +196,7 @@ test('a file opens only for a buyer who has paid, and stays as bought whatever t
 });
 
 test('without a gateway checkout is closed, and reserves nothing', async () => {
-  const [buyer, seller] = await people(2);
+  const [buyer, seller] = await server.signInMany(2);
   const product = await publishProduct(seller, moderator);
   const { gateways } = server.ctx;
   const { payment } = gateways;

@@ -9,10 +9,9 @@ const server = await serverForFile();
 const { guest } = server;
 const peer = await server.startPeer();
 const moderator = await server.signIn('moderator');
-const people = (count: number) => Promise.all(Array.from({ length: count }, () => server.signIn()));
 
 test('each seller sees and ships their own part, and the buyer confirms the whole', async () => {
-  const [buyer, first, second, author] = await people(4);
+  const [buyer, first, second, author] = await server.signInMany(4);
   const cart = [
     await publishProduct(first, moderator),
     await publishProduct(second, moderator, { price: 1_000_000 }),
@@ -61,7 +60,7 @@ test('each seller sees and ships their own part, and the buyer confirms the whol
 });
 
 test('a buyer cancels a parcel once it is late, or at once if its seller is suspended, and the rest of the order goes on', async () => {
-  const [buyer, prompt, slow, banned] = await people(4);
+  const [buyer, prompt, slow, banned] = await server.signInMany(4);
   const cart = [
     await publishProduct(prompt, moderator),
     await publishProduct(slow, moderator, { price: 1_000_000 }),
@@ -93,7 +92,7 @@ test('a buyer cancels a parcel once it is late, or at once if its seller is susp
 });
 
 test('a late parcel that is shipped and cancelled from both sides at once is either sent or refunded, once', async () => {
-  const [buyer, seller] = await people(2);
+  const [buyer, seller] = await server.signInMany(2);
   const product = await publishProduct(seller, moderator, { stock: 9 });
   const orders = await Promise.all(Array.from({ length: 9 }, () => buy(buyer, product)));
   server.clock.advance((limits.shippingDays + 1) * DAY);

@@ -8,21 +8,13 @@ import {
 } from '@pargar/contract';
 import { afterEach, expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../server/src/clock';
-import { shopForFile } from './support/shop';
-import { newsOf, paymentPath, placeOrder, publishProduct } from './support/store';
+import { bankDown, shopForFile } from './support/shop';
+import { newsOf, paymentPath, placeOrder } from './support/store';
 
-const { server, bank, moderator, goToBank, startPurchase, holdAnswer, expectBooksToBalance } =
-  await shopForFile();
+const { server, bank, moderator, goToBank, startPurchase, holdAnswer, closeBooks } = await shopForFile();
 const peer = await server.startPeer();
 type Purchase = Awaited<ReturnType<typeof startPurchase>>;
 type Visit = Pick<Purchase, 'choose' | 'comeBack'>;
-
-async function pass(ms: number) {
-  server.clock.advance(ms);
-  await server.runDueTasks();
-}
-
-const fail = () => Promise.reject(new Error('The bank is down'));
 
 /** Pays, and makes a change between the bank's taking the money and the server's hearing of it. */
 async function whileVerifying({ choose, comeBack }: Visit, change: () => Promise<unknown>) {
@@ -37,11 +29,7 @@ async function whileVerifying({ choose, comeBack }: Visit, change: () => Promise
   return page;
 }
 
-afterEach(async () => {
-  bank.beforeAnswer = {};
-  await pass(3 * HOUR);
-  await expectBooksToBalance();
-});
+afterEach(closeBooks);
 
 test('only the bank can make an order paid, and only once, however often the callback comes', async () => {
   const { buyer, seller, order, path, atBank, choose, comeBack, read, stock } = await startPurchase({
@@ -82,7 +70,7 @@ test('after a refusal at the bank the buyer can try again, and a double tap lead
   await choose('decline');
   await comeBack();
 
-  bank.beforeAnswer.create = fail;
+  bank.beforeAnswer.create = bankDown;
   expect((await buyer.refusal(orderRoutes.pay, { params: order })).code).toBe('payment_not_started');
   bank.beforeAnswer = {};
   const paths = await Promise.all([1, 2, 3].map(() => paymentPath(buyer, order)));
@@ -102,12 +90,12 @@ test('a buyer who paid and never came back is not asked to pay again', async () 
   expect(await impatient.buyer.call(orderRoutes.pay, { params: impatient.order })).toEqual({ url: null });
 
   await gone.choose('stay');
-  await pass(10 * MINUTE);
+  await server.pass(10 * MINUTE);
   expect((await gone.read()).status).toBe('paid');
 
-  await pass(18 * MINUTE);
+  await server.pass(18 * MINUTE);
   await late.choose('stay');
-  await pass(2 * MINUTE);
+  await server.pass(2 * MINUTE);
   expect((await late.read()).status).toBe('paid');
 });
 
@@ -140,7 +128,7 @@ test('stock set to zero under a reservation fails the order, keeps no money, and
   await early.choose('pay');
   expect(await early.comeBack()).toContain('بانک خودش آن را برمی‌گرداند');
   expect(await whileVerifying(late, () => emptyShelf(late))).toContain('مبلغ به شما برمی‌گردد');
-  await pass(HOUR);
+  await server.pass(HOUR);
 
   expect([early.atBank.state, late.atBank.state]).toEqual(['paid', 'refunded']);
   expect(await early.read()).toMatchObject({ status: 'failed', paymentStatus: 'dropped', refunds: [] });
@@ -209,7 +197,7 @@ test.each<[string, string, (purchase: Purchase) => Promise<unknown>]>([
 
 test('a payment whose answer hangs while the order expires is paid once, and holds nothing up', async () => {
   const { read, stock, ...visit } = await startPurchase();
-  await whileVerifying(visit, () => pass(30 * MINUTE));
+  await whileVerifying(visit, () => server.pass(30 * MINUTE));
   expect(await read()).toMatchObject({ status: 'paid', refunds: [] });
   expect(await stock()).toBe(0);
 });
@@ -217,22 +205,22 @@ test('a payment whose answer hangs while the order expires is paid once, and hol
 test('a payment that the bank took unheard before the order was cancelled is still found and refunded', async () => {
   const { choose, comeBack, read, atBank } = await startPurchase();
   await choose('pay');
-  bank.beforeAnswer.verify = fail;
+  bank.beforeAnswer.verify = bankDown;
   await comeBack();
-  await pass(30 * MINUTE);
+  await server.pass(30 * MINUTE);
   expect([(await read()).status, atBank.state]).toEqual(['cancelled', 'verified']);
   bank.beforeAnswer = {};
-  await pass(5 * MINUTE);
+  await server.pass(5 * MINUTE);
   expect((await read()).refunds).toMatchObject([{ reason: 'order_cancelled', status: 'returned' }]);
 });
 
 test('a payment made just after the order was cancelled is never taken, with or without a callback', async () => {
   const [returning, gone] = [await startPurchase(), await startPurchase()];
-  await pass(30 * MINUTE);
+  await server.pass(30 * MINUTE);
   await returning.choose('pay');
   await returning.comeBack();
   await gone.choose('stay');
-  await pass(10 * MINUTE);
+  await server.pass(10 * MINUTE);
   for (const { read, stock, atBank } of [returning, gone]) {
     expect(await read()).toMatchObject({
       status: 'cancelled',
@@ -246,7 +234,7 @@ test('a payment made just after the order was cancelled is never taken, with or 
 test('payments that race their cancellation across two servers end paid or returned, never lost', async () => {
   const purchases = await Promise.all(Array.from({ length: 24 }, () => startPurchase()));
   await Promise.all([
-    pass(30 * MINUTE),
+    server.pass(30 * MINUTE),
     ...purchases.map(async ({ buyer, order, choose, comeBack }, index) => {
       await choose('pay');
       await Promise.all([comeBack(peer.url), index % 2 && buyer.send(orderRoutes.cancel, { params: order })]);
@@ -263,12 +251,12 @@ test('payments that race their cancellation across two servers end paid or retur
 test('while the bank gives no answer the buyer cannot pay twice, and it is asked again', async () => {
   const { buyer, order, choose, comeBack, read } = await startPurchase();
   await choose('pay');
-  bank.beforeAnswer.verify = fail;
+  bank.beforeAnswer.verify = bankDown;
   expect(await comeBack()).toContain('در انتظار پاسخ بانک');
   expect((await read()).paymentStatus).toBe('checking');
   expect((await buyer.refusal(orderRoutes.pay, { params: order })).code).toBe('payment_unconfirmed');
   bank.beforeAnswer = {};
-  await pass(2 * MINUTE);
+  await server.pass(2 * MINUTE);
   expect((await read()).status).toBe('paid');
 });
 
@@ -279,9 +267,9 @@ test('a payment that the bank says nothing of for a day, or that repeats a refer
   expect((await copy.read()).status).toBe('pending_payment');
   expect(await copy.queued()).toMatchObject({ reason: 'unconfirmed' });
 
-  bank.beforeAnswer.verify = fail;
+  bank.beforeAnswer.verify = bankDown;
   await silent.choose('pay');
-  await pass(DAY + MINUTE);
+  await server.pass(DAY + MINUTE);
   const params = (await silent.queued())!;
   expect(params).toMatchObject({ reason: 'unconfirmed', bankReference: silent.atBank.token });
   await moderator.call(refundRoutes.settle, {
@@ -289,68 +277,4 @@ test('a payment that the bank says nothing of for a day, or that repeats a refer
     body: { status: 'dismissed', note: 'بانک مبلغ را برگردانده است.' },
   });
   expect(await newsOf(silent.buyer)).toContain('refund_moved dismissed');
-});
-
-async function cancelledSale(choice: 'pay' | 'final') {
-  const purchase = await startPurchase();
-  await purchase.choose(choice);
-  await purchase.comeBack();
-  await purchase.seller.call(saleRoutes.cancel, { params: purchase.order });
-  await server.runDueTasks();
-  return purchase;
-}
-
-test('a refund that the gateway refuses waits for a moderator, and only one can settle it', async () => {
-  const colleague = await server.signIn('moderator');
-  const { buyer, order, atBank, queued, read } = await cancelledSale('final');
-  const params = (await queued())!;
-  expect(params).toMatchObject({
-    amount: order.total,
-    buyerId: buyer.id,
-    bankReference: atBank.reference,
-    maybeReturned: false,
-  });
-  expect(await newsOf(colleague)).toEqual(['refund_waiting']);
-
-  const body = { status: 'returned', note: 'حوالهٔ ۸۸۱۲' };
-  expect(
-    (await moderator.refusal(refundRoutes.settle, { params, body: { ...body, status: 'dismissed' } })).code,
-  ).toBe('invalid_input');
-  const replies = await Promise.all(
-    [moderator, colleague].map((each) => each.send(refundRoutes.settle, { params, body })),
-  );
-  expect(replies.map(({ status }) => status).sort()).toEqual([204, 409]);
-  expect(await queued()).toBeUndefined();
-  expect((await read()).refunds).toMatchObject([body]);
-});
-
-test('the gateway is never asked to return a payment of which only a part is owed', async () => {
-  const [buyer, seller] = [await server.signIn(), await server.signIn()];
-  const goods = await publishProduct(seller, moderator);
-  const params = await placeOrder(buyer, [goods, await publishProduct(seller, moderator, { digital: true })]);
-  const { choose, comeBack, atBank } = await goToBank(buyer, params);
-  await choose('pay');
-  await comeBack();
-  await seller.call(saleRoutes.cancel, { params });
-  await server.runDueTasks();
-  expect(await buyer.call(orderRoutes.get, { params })).toMatchObject({
-    status: 'paid',
-    refunds: [{ amount: goods.price, status: 'manual' }],
-  });
-  expect(atBank.state).toBe('verified');
-});
-
-test('a refund without an answer is tried again, and after five tries a moderator is warned that it may have gone', async () => {
-  bank.beforeAnswer.refund = fail;
-  const unlucky = await cancelledSale('pay');
-  for (let tries = 1; tries < 5; tries++) {
-    expect(await unlucky.queued()).toBeUndefined();
-    await pass(5 * MINUTE);
-  }
-  expect(await unlucky.queued()).toMatchObject({ maybeReturned: true });
-
-  const lucky = await cancelledSale('pay');
-  bank.beforeAnswer = {};
-  await pass(5 * MINUTE);
-  expect((await lucky.read()).refunds).toMatchObject([{ status: 'returned' }]);
 });

@@ -135,8 +135,7 @@ test('nothing private, taken down, suspended or erased is found, even as a corre
   await expectFound([]);
 
   await (await publishNamed()).poster.call(accountRoutes.requestDeletion);
-  server.clock.advance(15 * DAY);
-  await server.runDueTasks();
+  await server.pass(15 * DAY);
   await expectFound([]);
 });
 

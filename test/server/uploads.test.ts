@@ -221,8 +221,7 @@ test('the sweep takes unattached uploads and what a killed process left, after a
   await writeFile(join(mediaDir, 'incoming', 'killed', 'original'), 'half');
   server.clock.advance(DAY - HOUR);
   const recent = await uploadDrawing(member);
-  server.clock.advance(2 * HOUR);
-  await server.runDueTasks();
+  await server.pass(2 * HOUR);
 
   expect(await filesOnDisk()).toEqual([`${attached.id}.original`, `${recent.id}.original`].sort());
   expect((await member.fetch(loose.url)).status).toBe(404);

@@ -63,7 +63,7 @@ export function tomanInWords(rials: Rials): string {
   return whole > -TEN && whole < TEN ? rialInWords(whole) : `${tomans} و ${rialInWords(odd)}`;
 }
 
-export function rialInWords(rials: Rials): string {
+function rialInWords(rials: Rials): string {
   return `${numberInWords(toWhole(rials))} ریال`;
 }
 

@@ -2,7 +2,7 @@ import { JALALI_MONTHS, fromJalali, isValidJalali, type IsoDay } from './calenda
 import { foldText } from './fold';
 import { numberForms } from './numberWords';
 
-export type DateProblem = 'unreadable' | 'no_year' | 'no_such_year' | 'no_such_month' | 'no_such_day';
+type DateProblem = 'unreadable' | 'no_year' | 'no_such_year' | 'no_such_month' | 'no_such_day';
 export type ParsedDate =
   | { kind: 'date'; day: IsoDay }
   | { kind: 'ambiguous'; readings: IsoDay[]; message: string }

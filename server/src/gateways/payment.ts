@@ -12,7 +12,7 @@ export interface Charge {
   token: string;
 }
 
-export type Answer<Facts = unknown> = ({ outcome: 'ok' } & Facts) | Exclude<CallResult, { outcome: 'ok' }>;
+type Answer<Facts = unknown> = ({ outcome: 'ok' } & Facts) | Exclude<CallResult, { outcome: 'ok' }>;
 
 export interface BankPage {
   method: 'GET' | 'POST';

@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import type { RouteShorthandOptions } from 'fastify';
+import type { FastifyReply, RouteShorthandOptions } from 'fastify';
 
 /** Markup that is safe to put in a page. */
 export interface Html {
@@ -76,6 +76,11 @@ export function htmlPage({ title, head = [], body }: { title: string; head?: Par
         <main>${body}</main>
       </body>
     </html>`.markup;
+}
+
+/** Sends a page that no cache may keep. */
+export function sendPage(reply: FastifyReply, page: string): FastifyReply {
+  return reply.header('cache-control', 'no-store').type('text/html; charset=utf-8').send(page);
 }
 
 /**

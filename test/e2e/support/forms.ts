@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { makePdf } from '../../../dev/files/pdf';
 import { tap } from './phone';
 
 interface ChosenFile {
@@ -6,6 +7,12 @@ interface ChosenFile {
   mimeType: string;
   buffer: Buffer;
 }
+
+export const pdfFile = (name: string, buffer: Buffer = makePdf()): ChosenFile => ({
+  name,
+  mimeType: 'application/pdf',
+  buffer,
+});
 
 /** Taps a button that opens one of the phone's pickers, and chooses in it. */
 export async function pickFiles(

@@ -23,6 +23,18 @@ export async function caughtCode({ messages }: StandIns, to: string) {
   return /\d{6}/.exec(toLatinDigits(newest()!.text))![0];
 }
 
+/** From the first step of the sign-in screen. */
+export async function signInByEmail(page: Page, standIns: StandIns, email: string) {
+  await tap(page, 'ورود با ایمیل');
+  await field(page, 'ایمیل').fill(email);
+  await tap(page, 'دریافت کد ورود');
+  await field(page, 'کد ورود').fill(await caughtCode(standIns, email));
+}
+
+/** As when another app opens a `pargar://` link. */
+export const openLink = (page: Page, link: string) =>
+  page.evaluate((address) => window.phone.openLink(address), link);
+
 const links = new WeakMap<Page, { online: boolean; sockets: WebSocketRoute[] }>();
 
 /** Lets `setOnline` cut the chat socket too. It must precede the page's first load. */

@@ -6,7 +6,7 @@ import { controlLink, setOnline } from './phone';
 import { type PhoneState, phoneStorage } from './phoneStorage';
 import { startServerOn } from './server';
 
-export interface AppOptions extends PhoneState {
+interface AppOptions extends PhoneState {
   /** Starts at a deep link, such as `pargar://tools`. */
   link?: string;
   offline?: boolean;

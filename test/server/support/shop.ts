@@ -2,10 +2,13 @@ import { type Order, orderRoutes, type ProductInput, refundRoutes } from '@parga
 import { afterAll, expect } from 'vitest';
 import { startStandIns } from '../../../dev/standIns';
 import { type Bank, visitBank } from '../../../dev/standIns/bank';
+import { HOUR } from '../../../server/src/clock';
 import { createPaymentGateway } from '../../../server/src/gateways/payment';
 import { serverForFile } from './serverForFile';
 import { paymentPath, placeOrder, publishProduct, stockOf } from './store';
 import type { Person } from './testServer';
+
+export const bankDown = () => Promise.reject(new Error('The bank is down'));
 
 /** A server whose real payment adapter talks to the bank stand-in, for as long as the test file. */
 export async function shopForFile() {
@@ -95,5 +98,12 @@ export async function shopForFile() {
     expect(miscounted.rows).toEqual([]);
   }
 
-  return { server, bank, moderator, goToBank, startPurchase, holdAnswer, expectBooksToBalance };
+  /** Mends the bank, lets every open payment run its course, and checks the books. */
+  async function closeBooks() {
+    bank.beforeAnswer = {};
+    await server.pass(3 * HOUR);
+    await expectBooksToBalance();
+  }
+
+  return { server, bank, moderator, goToBank, startPurchase, holdAnswer, expectBooksToBalance, closeBooks };
 }

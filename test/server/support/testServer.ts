@@ -72,6 +72,28 @@ export async function startTestServer({
     throw error;
   });
   const { url, ctx } = server;
+  const runDueTasks = createDueTaskRunner(
+    server,
+    modules.flatMap((module) => module.tasks ?? []),
+  );
+
+  /** A signed-in person: a new one, unless the contact belongs to someone already. */
+  async function signInAs(
+    role: Role = 'member',
+    { displayName = 'کاربر آزمایشی', ...contact }: Contact & { displayName?: string } = {},
+  ) {
+    const { token, user } = await signIn(
+      ctx,
+      contact.phone || contact.email ? contact : { email: newEmail() },
+    );
+    if (role !== user.role) await setRole(ctx, user.id, role);
+    return {
+      ...createClient(url, token),
+      token,
+      id: user.id,
+      user: await updateProfile(ctx, user.id, { displayName }),
+    };
+  }
 
   return {
     ...server,
@@ -81,27 +103,15 @@ export async function startTestServer({
     mail,
     sms,
     guest: createClient(url),
-    /** A signed-in person: a new one, unless the contact belongs to someone already. */
-    async signIn(
-      role: Role = 'member',
-      { displayName = 'کاربر آزمایشی', ...contact }: Contact & { displayName?: string } = {},
-    ) {
-      const { token, user } = await signIn(
-        ctx,
-        contact.phone || contact.email ? contact : { email: newEmail() },
-      );
-      if (role !== user.role) await setRole(ctx, user.id, role);
-      return {
-        ...createClient(url, token),
-        token,
-        id: user.id,
-        user: await updateProfile(ctx, user.id, { displayName }),
-      };
+    signIn: signInAs,
+    signInMany: (count: number, role?: Role) =>
+      Promise.all(Array.from({ length: count }, () => signInAs(role))),
+    runDueTasks,
+    /** Moves the clock on, and runs the tasks that this makes due. */
+    async pass(ms: number) {
+      clock.advance(ms);
+      await runDueTasks();
     },
-    runDueTasks: createDueTaskRunner(
-      server,
-      modules.flatMap((module) => module.tasks ?? []),
-    ),
     /** One more server on the same database, media folder, gateways and clock. */
     startPeer: start,
     stop,

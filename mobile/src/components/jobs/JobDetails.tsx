@@ -1,5 +1,5 @@
 import { type Job, jobLimits, type Submitted } from '@pargar/contract';
-import { daysBetween, formatRelative, tehranDay } from '@pargar/persian';
+import { daysBetween, formatRelative } from '@pargar/persian';
 import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { jobStrings as words } from '../../strings/jobs';
@@ -13,6 +13,7 @@ import {
   termLabels,
   yearsOf,
 } from '../../strings/jobTerms';
+import { tehranToday } from '../../utils/today';
 import {
   Badge,
   Column,
@@ -34,7 +35,7 @@ import { useCategoryName } from './useCategoryName';
 export type ShownJob = Omit<Job, Exclude<keyof Submitted, 'title' | 'publishedAt'> | 'posterId'>;
 
 export const daysLeftOf = ({ expiresAt }: Pick<Job, 'expiresAt'>): number =>
-  daysBetween(tehranDay(Date.now()), expiresAt);
+  daysBetween(tehranToday(), expiresAt);
 
 function Heading({ job }: { job: ShownJob }): ReactElement {
   const offers = [

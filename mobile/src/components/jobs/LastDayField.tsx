@@ -1,12 +1,13 @@
 import { because, day } from '@pargar/contract';
-import { addDays, tehranDay } from '@pargar/persian';
+import { addDays } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { jobFormStrings as words } from '../../strings/hiring';
+import { tehranToday } from '../../utils/today';
 import { Chip, ChipWrap, Column, DateField, type FieldProps, formField } from '../common';
 
 const SPANS = [14, 30, 60];
 
-const inDays = (days: number): string => addDays(tehranDay(Date.now()), days);
+const inDays = (days: number): string => addDays(tehranToday(), days);
 export const usualLastDay = (): string => inDays(30);
 export const lastDay = day.refine((value) => value >= inDays(0), because('in_the_past'));
 

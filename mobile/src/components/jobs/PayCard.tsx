@@ -1,9 +1,9 @@
 import { salaryPreset, takeHomePay } from '@pargar/calculators';
 import { describePay, type Job, type Pay } from '@pargar/contract';
-import { type JalaliDate, tehranDay, toJalali } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { jobStrings as words } from '../../strings/jobs';
+import { jalaliToday } from '../../utils/today';
 import { FigureCard, Text } from '../common';
 
 interface Amounts {
@@ -12,10 +12,8 @@ interface Amounts {
   basis: 'gross' | 'net';
 }
 
-const today = (): JalaliDate => toJalali(tehranDay(Date.now()));
-
 export const statutoryWage = (): Record<Amounts['basis'], number> =>
-  takeHomePay({ amount: 0, basis: 'gross' }, today()).minimum;
+  takeHomePay({ amount: 0, basis: 'gross' }, jalaliToday()).minimum;
 
 function amountsOf(pay: Pay | null): Amounts | null {
   if (!pay || pay.kind === 'negotiable') return null;
@@ -26,7 +24,7 @@ function amountsOf(pay: Pay | null): Amounts | null {
 
 /** To a hundred thousand tomans: children and overtime move the true figure by more. */
 const roughNet = (amount: number): number =>
-  Math.round(takeHomePay({ amount, basis: 'gross' }, today()).net / 1e6) * 1e6;
+  Math.round(takeHomePay({ amount, basis: 'gross' }, jalaliToday()).net / 1e6) * 1e6;
 
 export function PayCard({ job }: { job: Pick<Job, 'pay' | 'salaryText'> }): ReactElement {
   const navigation = useAppNavigation();

@@ -4,7 +4,7 @@ import { useDevice } from '../../device';
 import { usePermission } from '../../hooks/usePermission';
 import { useScreenFocused } from '../common';
 
-export type VoiceState = 'idle' | 'listening' | 'nothing' | 'failed';
+type VoiceState = 'idle' | 'listening' | 'nothing' | 'failed';
 
 export interface VoiceSearch {
   available: boolean;

@@ -1,7 +1,7 @@
 import { mayWithdraw, type ServiceOrder, serviceOrderRoutes as routes } from '@pargar/contract';
-import { tehranDay } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { serviceStrings as words } from '../../strings/services';
+import { tehranToday } from '../../utils/today';
 import { Row } from '../common';
 import { StepButton } from '../orders/StepButton';
 
@@ -24,6 +24,6 @@ export function customerActions(order: ServiceOrder): ReactElement | null {
   }
   if (status === 'delivered')
     return <StepButton hue="emerald" route={routes.close} input={input} words={words.close} />;
-  if (!mayWithdraw(order, tehranDay(Date.now()))) return null;
+  if (!mayWithdraw(order, tehranToday())) return null;
   return <StepButton destructive route={routes.withdraw} input={input} words={words.withdraw} />;
 }

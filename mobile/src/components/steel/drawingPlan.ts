@@ -3,7 +3,7 @@ import { formatNumber } from '@pargar/persian';
 import type { Placement } from './SectionShape';
 
 /** Centred on its point, because an Svg text's start and end differ between a phone and a browser. */
-export interface DrawingLabel {
+interface DrawingLabel {
   text: string;
   x: number;
   y: number;

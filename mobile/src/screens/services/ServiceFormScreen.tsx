@@ -5,7 +5,6 @@ import {
   type ServiceOrderInput,
   serviceOrderRoutes,
 } from '@pargar/contract';
-import { tehranDay } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { Button, Form, Row, Screen, useToast } from '../../components/common';
 import { type Attachment, withAttachedUrls } from '../../components/uploads/attachment';
@@ -16,6 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { describeFailure } from '../../strings/errors';
 import { languageOptions, serviceStrings as words } from '../../strings/services';
 import { formResolver } from '../../utils/formResolver';
+import { tehranToday } from '../../utils/today';
 
 interface Values extends Record<'fromLang' | 'toLang' | 'field' | 'description' | 'deadline', string | null> {
   kind: ServiceKind;
@@ -73,7 +73,7 @@ export function ServiceFormScreen({ navigation, route }: ScreenProps<'ServiceFor
         max={limits.serviceFiles}
         optional={!isTranslation}
       />
-      <Form.Date control={control} name="deadline" label={words.deadline} min={tehranDay(Date.now())} />
+      <Form.Date control={control} name="deadline" label={words.deadline} min={tehranToday()} />
       <Form.Text
         control={control}
         name="field"

@@ -9,7 +9,7 @@ export interface LoanTerms {
   months: number;
 }
 
-export interface LoanRow {
+interface LoanRow {
   month: number;
   payment: bigint;
   /** Interest, or the fee of a qarz al-hasaneh loan. */

@@ -3,6 +3,7 @@ import { abs, total } from '../maths/exact';
 import { bracketed } from '../maths/notation';
 import { f, num } from '../model';
 import type { Block, Context, FigureBlock, ResultRow, SeriesBlock, Step, WarningBlock } from '../model';
+import { info, warning } from '../model/notes';
 import { annuityLoan, oldFormulaLoan, qarzLoan, trueMonthlyRate } from './loan';
 import type { FeeLayout, Loan, LoanTerms } from './loan';
 
@@ -131,10 +132,9 @@ export function annuityResult(terms: LoanTerms, writers: Writers): Block[] {
   const drifts = 100n * abs(loan.lastInstallment - loan.installment) > loan.installment;
   const notes: WarningBlock[] = drifts
     ? [
-        {
-          kind: 'warning',
-          text: `با این مبلغ، نرخ و مدت، اثر گرد کردن قسط‌ها به ریال روی هم جمع می‌شود و قسط آخر ${money(loan.lastInstallment)} است.`,
-        },
+        warning(
+          `با این مبلغ، نرخ و مدت، اثر گرد کردن قسط‌ها به ریال روی هم جمع می‌شود و قسط آخر ${money(loan.lastInstallment)} است.`,
+        ),
       ]
     : [];
   return blocksOf(
@@ -199,13 +199,7 @@ export function qarzResult(terms: LoanTerms, layout: FeeLayout, writers: Writers
   ];
   const notes: WarningBlock[] =
     loan.layout !== layout && fees.length > 0
-      ? [
-          {
-            kind: 'warning',
-            tone: 'info',
-            text: 'ماه آخر این وام، ماه کارمزد است؛ برای همین کارمزد همراه قسط حساب شد.',
-          },
-        ]
+      ? [info('ماه آخر این وام، ماه کارمزد است؛ برای همین کارمزد همراه قسط حساب شد.')]
       : [];
   return blocksOf({ loan, chargeName: 'کارمزد', monthlyRate, rows, steps, notes }, writers);
 }

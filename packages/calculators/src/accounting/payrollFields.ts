@@ -2,6 +2,7 @@ import { toPersianDigits } from '@pargar/persian';
 import Fraction from 'fraction.js';
 import { blame, field } from '../model';
 import type { Context, Input, Today, WarningBlock } from '../model';
+import { warning } from '../model/notes';
 import { PAYROLL_YEARS, payrollFigures } from './payrollYears';
 import type { PayrollFigures } from './payrollYears';
 
@@ -98,7 +99,7 @@ export function figuresOf(input: EditedFigures & { year: string }): PayrollFigur
 export function missingYearWarning(figures: PayrollFigures, today: Today): WarningBlock[] {
   if (payrollFigures(today.year).year === today.year) return [];
   const text = `ارقام سال ${yearText(today.year)} در این نسخه نیست و مبنای محاسبه سال ${yearText(figures.year)} است. ارقام تازه را می‌توانید در «گزینه‌های بیشتر» وارد کنید.`;
-  return [{ kind: 'warning', text }];
+  return [warning(text)];
 }
 
 export function lowWageWarning(
@@ -109,7 +110,7 @@ export function lowWageWarning(
   const { minDailyWage, year } = figures;
   if (dailyWage.gte(minDailyWage)) return [];
   const text = `این مزد از حداقل مزد سال ${yearText(year)} کمتر است: روزانه ${money(minDailyWage)} یا ماهانه ${money(30n * minDailyWage)}. مبلغ و واحد آن را بررسی کنید.`;
-  return [{ kind: 'warning', text }];
+  return [warning(text)];
 }
 
 export const PAYROLL_SOURCE =

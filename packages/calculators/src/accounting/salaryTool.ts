@@ -2,6 +2,7 @@ import { JALALI_MONTHS } from '@pargar/persian';
 import { least } from '../maths/exact';
 import { blame, defineTool, field, num, shown } from '../model';
 import type { Block, Context, Input, WarningBlock } from '../model';
+import { info, warning } from '../model/notes';
 import {
   allowanceFields,
   dailyWageOf,
@@ -156,11 +157,7 @@ function fromWage(input: SalaryInput, period: PayPeriod, { money, amount }: Writ
   const pay = payslip(work, period);
   const warnings = lowWageWarning(dailyWage, figures, money);
   if (input.shiftPercent !== '0' && Number(input.nightHours) > 0) {
-    warnings.push({
-      kind: 'warning',
-      tone: 'info',
-      text: 'نوبت‌کار فوق‌العادهٔ شب‌کاری جداگانه نمی‌گیرد، پس ساعت‌های شب‌کاری حساب نشد.',
-    });
+    warnings.push(info('نوبت‌کار فوق‌العادهٔ شب‌کاری جداگانه نمی‌گیرد، پس ساعت‌های شب‌کاری حساب نشد.'));
   }
   const earnings = { rows: earningRows(pay), steps: earningSteps(pay, work, period, amount) };
   return { pay, warnings, details: settlementTabs(pay, period, amount, earnings) };
@@ -185,7 +182,7 @@ function fromTotal(input: SalaryInput, period: PayPeriod, { money, amount }: Wri
       : [];
   return {
     pay,
-    warnings: pay.gross < minimum ? [{ kind: 'warning', text }] : [],
+    warnings: pay.gross < minimum ? [warning(text)] : [],
     details: settlementTabs(pay, period, amount, { rows: [], steps }),
   };
 }

@@ -1,7 +1,7 @@
 import { ltr } from '@pargar/persian';
 import { unitChoices } from '../converter';
-import { info, present } from '../engineering/notes';
 import { blame, defineTool, f, field, num, type ResultRow } from '../model';
+import { info, present } from '../model/notes';
 import { barListWeight, STOCK_BAR_LENGTH } from './barWeight';
 import { readSteelName } from './steelSearch';
 import type { SteelSection } from './steelSections';

@@ -1,4 +1,3 @@
-import { ESTIMATE_NOTICE, info, present } from '../engineering/notes';
 import {
   blame,
   defineTool,
@@ -10,6 +9,7 @@ import {
   type Step,
   type TableBlock,
 } from '../model';
+import { ESTIMATE_NOTICE, info, present } from '../model/notes';
 import {
   adequateSections,
   lightestByFamily,

@@ -2,6 +2,7 @@ import { ltr } from '@pargar/persian';
 import { bracketed } from '../maths/notation';
 import { f, num, sample } from '../model';
 import type { Block, GraphBlock, ResultRow, Step, WarningBlock } from '../model';
+import { warning } from '../model/notes';
 import type { Appraisal } from './investment';
 import { AMOUNT } from './limits';
 
@@ -54,7 +55,7 @@ function measures({
 }
 
 function rateWarnings({ irr, signChanges }: Appraisal, { flows }: Plan): WarningBlock[] {
-  const warn = (message: string): WarningBlock[] => [{ kind: 'warning', text: message }];
+  const warn = (message: string): WarningBlock[] => [warning(message)];
   if (signChanges === 0)
     return warn(
       'همهٔ جریان‌ها هم‌علامت‌اند، پس نرخ بازده وجود ندارد. سرمایه‌گذاری و هزینه‌ها را منفی بنویسید.',

@@ -1,5 +1,5 @@
-import { ESTIMATE_NOTICE, info, present } from '../engineering/notes';
 import { f, shown, type Block, type FigureBlock, type ResultRow, type Step, type TableBlock } from '../model';
+import { ESTIMATE_NOTICE, info, present } from '../model/notes';
 import {
   CABLE_REACTANCE,
   TEMPERATURE_COEFFICIENTS,

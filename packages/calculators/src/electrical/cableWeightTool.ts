@@ -1,7 +1,7 @@
 import { unitChoices } from '../converter';
 import { METRES } from '../engineering/fields';
-import { info } from '../engineering/notes';
 import { blame, defineTool, f, field, shown, type Step } from '../model';
+import { info } from '../model/notes';
 import { conductorArea, conductorWeight, METAL_DENSITIES } from './cableWeight';
 import { METALS } from './fields';
 

@@ -1,9 +1,9 @@
 import { atLeast } from '../engineering/limits';
 
 export type CableMetal = 'Cu' | 'Al';
-export type Metal = CableMetal | 'steel';
+type Metal = CableMetal | 'steel';
 export type Insulation = 'PVC' | 'XLPE';
-export type Arrangement = 'core' | 'separate' | 'bare' | 'bareRestricted' | 'bareFireRisk';
+type Arrangement = 'core' | 'separate' | 'bare' | 'bareRestricted' | 'bareFireRisk';
 
 export interface Conductor {
   metal: Metal;

@@ -1,5 +1,4 @@
 import { atLeast } from '../engineering/limits';
-import { ESTIMATE_NOTICE, info, present, warning } from '../engineering/notes';
 import {
   defineTool,
   f,
@@ -12,6 +11,7 @@ import {
   type Step,
   type WarningBlock,
 } from '../model';
+import { ESTIMATE_NOTICE, info, present, warning } from '../model/notes';
 import {
   CT_BURDENS,
   CT_TRADE_PRIMARIES,

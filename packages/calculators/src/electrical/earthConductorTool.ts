@@ -1,5 +1,5 @@
-import { ESTIMATE_NOTICE, info, present } from '../engineering/notes';
 import { defineTool, f, field, type Block, type ResultRow, type Step } from '../model';
+import { ESTIMATE_NOTICE, info, present } from '../model/notes';
 import { sizeEarthConductor, type EarthingCheck } from './earthConductor';
 import { adiabaticStep, INSULATIONS, KILOAMPERES, METALS, SECONDS, slowFaultWarning } from './fields';
 

@@ -1,5 +1,5 @@
-import { warning } from '../engineering/notes';
 import { f, field, type FieldUnit, type Step, type WarningBlock } from '../model';
+import { warning } from '../model/notes';
 import { ADIABATIC_TIME_LIMIT, type Fault } from './conductors';
 
 const scaled = (id: string, factor = 1): FieldUnit => ({ id, label: id, factor });

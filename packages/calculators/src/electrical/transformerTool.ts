@@ -1,6 +1,5 @@
 import { altitudeField, CITY_OPTIONS, cityById } from '../engineering/fields';
 import { nextStandard } from '../engineering/limits';
-import { ESTIMATE_NOTICE, info, present, warning } from '../engineering/notes';
 import {
   defineTool,
   f,
@@ -13,6 +12,7 @@ import {
   type Step,
   type WarningBlock,
 } from '../model';
+import { ESTIMATE_NOTICE, info, present, warning } from '../model/notes';
 import { KILOVOLT_AMPERES, KILOVOLTS, KILOWATTS, supplyField, VOLTS } from './fields';
 import { apparentPower, lineCurrent, type Phases } from './power';
 import {

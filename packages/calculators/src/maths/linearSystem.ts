@@ -1,13 +1,6 @@
 import Fraction from 'fraction.js';
-import { exact, toNumber } from './exact';
 
 export type Matrix = readonly (readonly Fraction[])[];
-
-export interface LinearSystemSolution {
-  kind: 'unique' | 'no-unique-solution';
-  /** Empty unless the solution is unique. */
-  x: number[];
-}
 
 export type ExactSystemSolution = { determinant: Fraction; numerators: Fraction[] } & (
   | { kind: 'unique'; x: Fraction[] }
@@ -73,18 +66,4 @@ export function solveSystemExactly(matrix: Matrix, constants: readonly Fraction[
   return reduced.some((row) => pivotColumn(row) === size)
     ? { kind: 'inconsistent', determinant, numerators }
     : { kind: 'infinitely-many', determinant, numerators, reduced };
-}
-
-/** Solves A·x = b, given as decimal strings. */
-export function solveLinearSystem(
-  A: readonly (readonly string[])[],
-  b: readonly string[],
-): LinearSystemSolution {
-  const solution = solveSystemExactly(
-    A.map((row) => row.map(exact)),
-    b.map(exact),
-  );
-  return solution.kind === 'unique'
-    ? { kind: 'unique', x: solution.x.map(toNumber) }
-    : { kind: 'no-unique-solution', x: [] };
 }

@@ -22,12 +22,6 @@ export type PolynomialKind =
   | 'triple'
   | 'one-real-and-complex-pair';
 
-export interface PolynomialRoot {
-  re: number;
-  im: number;
-  multiplicity: number;
-}
-
 /** (re + i·im) / denominator, good to far more digits than a double holds. */
 export interface PreciseRoot {
   re: bigint;
@@ -39,9 +33,9 @@ export interface PreciseRoot {
 }
 
 /** Real roots come in ascending order, then the complex pair with its positive imaginary part first. */
-export interface PolynomialSolution<Root = PolynomialRoot> {
+export interface PolynomialSolution {
   kind: PolynomialKind;
-  roots: Root[];
+  roots: PreciseRoot[];
 }
 
 function real(re: bigint, denominator: bigint, multiplicity = 1, rational = true): PreciseRoot {
@@ -55,7 +49,7 @@ function conjugates(re: bigint, im: bigint, denominator: bigint): PreciseRoot[] 
 const ascending = (p: PreciseRoot, q: PreciseRoot): number =>
   signOf(p.re * q.denominator - q.re * p.denominator);
 
-function solveQuadratic(a: bigint, b: bigint, c: bigint): PolynomialSolution<PreciseRoot> {
+function solveQuadratic(a: bigint, b: bigint, c: bigint): PolynomialSolution {
   const discriminant = b * b - 4n * a * c;
   if (discriminant === 0n) return { kind: 'double', roots: [real(-b, 2n * a, 2)] };
 
@@ -110,7 +104,7 @@ function isolatedRoot({ p, q, discriminant }: DepressedCubic, places: number): b
   return y;
 }
 
-function solveCubic(a: bigint, b: bigint, c: bigint, d: bigint): PolynomialSolution<PreciseRoot> {
+function solveCubic(a: bigint, b: bigint, c: bigint, d: bigint): PolynomialSolution {
   const cubic = depressCubic(a, b, c, d);
   const { p, q, discriminant } = cubic;
   if (discriminant === 0n) {
@@ -144,8 +138,11 @@ function solveCubic(a: bigint, b: bigint, c: bigint, d: bigint): PolynomialSolut
   };
 }
 
-/** As solvePolynomial, with each root left as a quotient of integers. */
-export function solvePolynomialPrecisely(coefficients: readonly string[]): PolynomialSolution<PreciseRoot> {
+/**
+ * Solves an equation of degree three or less, given as decimal strings with the highest power first.
+ * The degree, the kind and the multiplicities are decided exactly.
+ */
+export function solvePolynomialPrecisely(coefficients: readonly string[]): PolynomialSolution {
   const { integers } = toIntegers(coefficients.map(exact));
   const leading = integers.find((value) => value !== 0n);
   if (leading === undefined) return { kind: 'every-x', roots: [] };
@@ -157,20 +154,4 @@ export function solvePolynomialPrecisely(coefficients: readonly string[]): Polyn
   if (b === undefined) return { kind: 'no-solution', roots: [] };
   if (c === undefined) return { kind: 'linear', roots: [real(-b, a)] };
   return d === undefined ? solveQuadratic(a, b, c) : solveCubic(a, b, c, d);
-}
-
-/**
- * Solves an equation of degree three or less, given as decimal strings with the highest power first.
- * The degree, the kind and the multiplicities are decided exactly.
- */
-export function solvePolynomial(coefficients: readonly string[]): PolynomialSolution {
-  const { kind, roots } = solvePolynomialPrecisely(coefficients);
-  return {
-    kind,
-    roots: roots.map(({ re, im, denominator, multiplicity }) => ({
-      re: ratioToNumber(re, denominator),
-      im: ratioToNumber(im, denominator),
-      multiplicity,
-    })),
-  };
 }

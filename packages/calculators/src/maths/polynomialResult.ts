@@ -2,6 +2,7 @@ import { ltr } from '@pargar/persian';
 import Fraction from 'fraction.js';
 import { sample } from '../model';
 import type { Block, GraphBlock, Point, ResultRow } from '../model';
+import { info } from '../model/notes';
 import { exact, ratioToNumber, toNumber } from './exact';
 import { ROOT_DIGITS } from './notation';
 import { solvePolynomialPrecisely } from './polynomial';
@@ -98,7 +99,7 @@ export function polynomialResult(typed: readonly string[]): Block[] {
   ];
   if (start > 0) {
     const text = `ضریب بزرگ‌ترین توان صفر است، پس معادله از درجهٔ ${degree === 1 ? 'یک' : 'دو'} حل شد.`;
-    blocks.push({ kind: 'warning', tone: 'info', text });
+    blocks.push(info(text));
   }
   blocks.push(steps, graphOf(toNumber(a), roots, centre, degree === 2));
   if (degree > 1) blocks.push({ kind: 'rows', rows });

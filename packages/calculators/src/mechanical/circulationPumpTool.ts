@@ -1,7 +1,7 @@
 import { convertUnit, unitChoices } from '../converter';
 import { CELSIUS } from '../engineering/fields';
-import { ESTIMATE_NOTICE, info } from '../engineering/notes';
 import { blame, defineTool, f, field, num, sample } from '../model';
+import { ESTIMATE_NOTICE, info } from '../model/notes';
 import { circulationPump, GRAVITY } from './circulationPump';
 import { GPM } from './flowUnits';
 import { WATER_RANGE } from './water';

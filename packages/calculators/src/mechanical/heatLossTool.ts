@@ -1,8 +1,8 @@
 import { ltr } from '@pargar/persian';
 import { convertUnit } from '../converter';
 import { altitudeField, CELSIUS, CITY_OPTIONS, cityById } from '../engineering/fields';
-import { ESTIMATE_NOTICE, info, present } from '../engineering/notes';
 import { blame, defineTool, f, field, num, type Block, type Step, type TableBlock } from '../model';
+import { ESTIMATE_NOTICE, info, present } from '../model/notes';
 import { CONSTRUCTIONS, U_UNITS, type Construction } from './buildingFabric';
 import { AIR_SPECIFIC_HEAT, heatLoss, surfaceLoss, type HeatedSpace, type HeatLoss } from './heatLoss';
 

@@ -1,4 +1,3 @@
-import { ESTIMATE_NOTICE, present, warning } from '../engineering/notes';
 import {
   f,
   num,
@@ -9,6 +8,7 @@ import {
   type Step,
   type WarningBlock,
 } from '../model';
+import { ESTIMATE_NOTICE, present, warning } from '../model/notes';
 import {
   orificeFlow,
   pressureRatio,

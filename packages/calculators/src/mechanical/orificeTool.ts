@@ -1,7 +1,7 @@
 import { unitChoices } from '../converter';
 import { CELSIUS } from '../engineering/fields';
-import { info } from '../engineering/notes';
 import { blame, defineTool, f, field, shown, type Input, type Preset } from '../model';
+import { info } from '../model/notes';
 import { MASS_FLOWS, VOLUME_FLOWS } from './flowUnits';
 import { GAS_CONSTANT, gasDensity, orificeBore, WIDEST_BETA, type OrificeLine } from './orifice';
 import { orificeResult, type FluidNotes } from './orificeResult';

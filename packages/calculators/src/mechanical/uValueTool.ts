@@ -1,6 +1,6 @@
 import { unitChoices } from '../converter';
-import { ESTIMATE_NOTICE, info, present } from '../engineering/notes';
 import { defineTool, f, field, type Block } from '../model';
+import { ESTIMATE_NOTICE, info, present } from '../model/notes';
 import { MATERIALS, U_UNITS, type Material } from './buildingFabric';
 import { INSIDE_RESISTANCES, OUTSIDE_RESISTANCE, uValue } from './heatLoss';
 

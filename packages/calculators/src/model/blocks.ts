@@ -35,13 +35,13 @@ export interface ResultRow extends Reading {
   tone?: Tone;
 }
 
-export interface RowsBlock {
+interface RowsBlock {
   kind: 'rows';
   title?: string;
   rows: readonly ResultRow[];
 }
 
-export interface TableColumn extends Precision {
+interface TableColumn extends Precision {
   label: string;
   unit?: string;
 }
@@ -81,7 +81,7 @@ export interface Point {
   y: number;
 }
 
-export interface Series {
+interface Series {
   label: string;
   values: readonly (number | bigint)[];
 }

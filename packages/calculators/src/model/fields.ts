@@ -18,7 +18,7 @@ export interface FieldUnit {
   offset?: number;
 }
 
-export interface FieldBase {
+interface FieldBase {
   label: string;
   hint?: string;
   /** Folded away under «گزینه‌های بیشتر». */

@@ -3,7 +3,7 @@ import type { Precision, Value } from './blocks';
 import { finite } from './errors';
 import type { Currency } from './fields';
 
-export const CURRENCY_NAMES: Record<Currency, string> = { rial: 'ریال', toman: 'تومان' };
+const CURRENCY_NAMES: Record<Currency, string> = { rial: 'ریال', toman: 'تومان' };
 
 const DEFAULT_DIGITS = 5;
 

@@ -6,7 +6,7 @@ import type { FieldError } from './errors';
 import type { DecimalField, Field, Fields, FieldUnit, ListField, NumericField } from './fields';
 import { formatValue, num, typedText } from './format';
 
-export const MAX_NUMBER_LENGTH = 40;
+const MAX_NUMBER_LENGTH = 40;
 export const MAX_TEXT_LENGTH = 60;
 
 /** The sizes that each kind of field takes, zero aside. They keep every formula far from overflow. */

@@ -10,7 +10,7 @@ import type { Layout } from './readRows';
 import { endsInTotal, inListOrder, isLabelledTotal, isUnitsLine, refuseBareLabels } from './rows';
 import { layOutSentences } from './sentences';
 
-export const MAX_PASTE_LENGTH = 50_000;
+const MAX_PASTE_LENGTH = 50_000;
 /** Room for titles, headings, totals and footnotes. */
 const SPARE_LINES = 30;
 const MAX_COLUMNS = 50;

@@ -2,6 +2,7 @@ import { exact } from '../maths/exact';
 import { perHundred, sum } from '../maths/ratio';
 import { blame, defineTool, f, field, num } from '../model';
 import type { Block, ResultRow, Step, Tone } from '../model';
+import { info } from '../model/notes';
 import { landUseBalance } from './landUse';
 import type { LandUseBalance, LandUseStatus } from './landUse';
 import { LAND_USES, residentialCeiling } from './landUseStandards';
@@ -66,11 +67,9 @@ function landUseResult(uses: readonly Assessed[], population: number): Block[] {
           ? `${num(sum(shortfalls) / 10_000, { digits: 3 })} هکتار، در ${num(shortfalls.length)} کاربری`
           : 'با این معیارها هیچ کاربری‌ای کمبود ندارد',
     },
-    {
-      kind: 'warning',
-      tone: 'info',
-      text: 'سرانه‌های پیش‌فرض، مقادیر پیشنهادی و قابل ویرایش‌اند، نه ضابطهٔ رسمی. برای کار رسمی، سرانهٔ مصوب طرح خود را بنویسید.',
-    },
+    info(
+      'سرانه‌های پیش‌فرض، مقادیر پیشنهادی و قابل ویرایش‌اند، نه ضابطهٔ رسمی. برای کار رسمی، سرانهٔ مصوب طرح خود را بنویسید.',
+    ),
     {
       kind: 'rows',
       rows: [

@@ -3,5 +3,5 @@ export { nameByKey, skillsStartingWith } from './names';
 export * from './phrases';
 export * from './query';
 export * from './respelling';
-export { joinWords, splitWords, type TextRange, type Word } from './words';
+export { joinWords, splitWords, type TextRange } from './words';
 export { OPTIONAL_WORDS } from './wordForms';

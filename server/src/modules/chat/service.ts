@@ -1,5 +1,4 @@
 export { eitherHasBlocked, hasBlocked } from './blocks';
-export { getConversation } from './conversations';
 export {
   addMembers,
   createConversation,

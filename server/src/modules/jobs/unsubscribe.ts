@@ -3,7 +3,7 @@ import { id, pathOf } from '@pargar/contract';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { type Html, html, htmlPage } from '../../http/html';
+import { html, type Html, htmlPage, sendPage } from '../../http/html';
 import { type ServedRoute, serveRaw } from '../../http/serve';
 import { keyedHash } from '../../keyedHash';
 
@@ -18,13 +18,13 @@ const sign = (ctx: Context, userId: string): string => keyedHash(ctx.settings, '
 export const unsubscribeUrl = (ctx: Context, userId: string): string =>
   ctx.settings.publicUrl + pathOf({ ...link, method: 'GET' }, { id: userId, signature: sign(ctx, userId) });
 
-function sendPage(reply: FastifyReply, title: string, body: Html): FastifyReply {
+function sendNotice(reply: FastifyReply, title: string, body: Html): FastifyReply {
   const page = htmlPage({
     title,
     body: html`<h1>${title}</h1>
       ${body}`,
   });
-  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page);
+  return sendPage(reply, page);
 }
 
 function serveSigned(
@@ -36,14 +36,14 @@ function serveSigned(
     if (given.length === expected.length && timingSafeEqual(given, expected))
       return answer(ctx, params.id, reply);
     const advice = html`<p>پیوند را کامل از ایمیل باز کنید، یا ایمیل روزانه را در برنامه خاموش کنید.</p>`;
-    return sendPage(reply.code(404), 'این پیوند درست نیست', advice);
+    return sendNotice(reply.code(404), 'این پیوند درست نیست', advice);
   });
 }
 
 /** Mail scanners open every link, so opening it only asks. The button, like a mail program's own, posts. */
 export const unsubscribeRoutes = [
   serveSigned('GET', async (_ctx, _userId, reply) =>
-    sendPage(
+    sendNotice(
       reply,
       'ایمیل روزانهٔ آگهی‌ها لغو شود؟',
       html`<p>جست‌وجوهای ذخیره‌شده‌تان می‌مانند و آگهی‌های تازه را در خود برنامه می‌بینید.</p>
@@ -53,6 +53,6 @@ export const unsubscribeRoutes = [
   serveSigned('POST', async ({ db }, userId, reply) => {
     await db.updateTable('jobAlerts').set({ email: false }).where('userId', '=', userId).execute();
     const undo = html`<p>هر وقت خواستید، آن را در «جست‌وجوهای ذخیره‌شده» دوباره روشن کنید.</p>`;
-    return sendPage(reply, 'ایمیل روزانه لغو شد', undo);
+    return sendNotice(reply, 'ایمیل روزانه لغو شد', undo);
   }),
 ];

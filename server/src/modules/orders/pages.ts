@@ -1,12 +1,11 @@
 import { hash } from 'node:crypto';
 import { idParams, type PaymentStatus } from '@pargar/contract';
 import { formatToman, toPersianDigits } from '@pargar/persian';
-import type { FastifyReply } from 'fastify';
 import { HOUR } from '../../clock';
 import type { Context } from '../../context';
 import type { BankPage } from '../../gateways/payment';
 import { found } from '../../http/errors';
-import { html, htmlPage, outwardPageOptions } from '../../http/html';
+import { html, htmlPage, outwardPageOptions, sendPage } from '../../http/html';
 import { limitRate, type RateLimit } from '../../http/rateLimit';
 import { type ServedRoute, serveRaw } from '../../http/serve';
 import { openPayment } from './payments';
@@ -81,9 +80,6 @@ async function resultPage({ db }: Context, id: string): Promise<string> {
       <a class="button" href="pargar://orders/${orderId}/result">بازگشت به پرگار</a>`,
   });
 }
-
-const sendPage = (reply: FastifyReply, page: string): FastifyReply =>
-  reply.header('cache-control', 'no-store').type('text/html; charset=utf-8').send(page);
 
 /** Gateways check the Referer, so the browser must leave for the bank from our own domain. */
 const toTheBank = serveRaw(

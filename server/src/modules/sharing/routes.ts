@@ -2,6 +2,7 @@ import { id, itemPaths, linkedTypes } from '@pargar/contract';
 import { z } from 'zod';
 import { DAY, SECOND } from '../../clock';
 import type { Context } from '../../context';
+import { sendPage } from '../../http/html';
 import { serveRaw } from '../../http/serve';
 import { itemKindOf } from '../../itemKind';
 import type { Module } from '../../module';
@@ -25,10 +26,7 @@ export const sharingModule: Module = {
       { method: 'GET', path: '/s/:path/:id', access: 'guest', params: address },
       async (ctx, { params }, _request, reply) => {
         const page = await pageAt(ctx, params);
-        return reply
-          .code(page ? 200 : 404)
-          .headers({ 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-store' })
-          .send(page ?? missingPage);
+        return sendPage(reply.code(page ? 200 : 404), page ?? missingPage);
       },
     ),
     serveRaw({ method: 'GET', path: '/s/logo.png', access: 'guest' }, async (_ctx, _input, _request, reply) =>

@@ -3,9 +3,18 @@ import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { toolStrings } from '../../../strings/tools';
 import { useTheme } from '../../../theme';
-import { Text } from '../../common';
 import { upright } from '../result/Formula';
-import { FOOT, labelWidth, Legend, linePath, Plot, seriesHue, valueFrame, type Label } from './Plot';
+import {
+  AxisName,
+  FOOT,
+  type Label,
+  labelWidth,
+  Legend,
+  linePath,
+  Plot,
+  seriesHue,
+  valueFrame,
+} from './Plot';
 import { axisOf, scaleOf, shortTicks } from './scale';
 
 /** Points all along a line, which may have been given by its ends alone. */
@@ -63,11 +72,7 @@ export function GraphChart({ block, width }: { block: GraphBlock; width: number 
 
   return (
     <>
-      {caption ? (
-        <Text variant="caption" tone="muted" align="end">
-          {caption}
-        </Text>
-      ) : null}
+      <AxisName name={caption} align="end" />
       <Plot
         name={block.title ?? toolStrings.chart.name}
         width={width}
@@ -98,11 +103,7 @@ export function GraphChart({ block, width }: { block: GraphBlock; width: number 
           />
         ))}
       </Plot>
-      {block.xLabel ? (
-        <Text variant="caption" tone="muted" align="center">
-          {upright(block.xLabel)}
-        </Text>
-      ) : null}
+      <AxisName name={block.xLabel && upright(block.xLabel)} align="center" />
       {curves.length > 1 && (
         <Legend
           items={curves.map((curve, index) => ({ label: upright(curve.label ?? ''), hue: seriesHue(index) }))}

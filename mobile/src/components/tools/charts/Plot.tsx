@@ -7,7 +7,7 @@ import { useTheme, type Hue, type Tone } from '../../../theme';
 import { Row, Text } from '../../common';
 import { scaleOf, type Axis, type Scale } from './scale';
 
-export const PLOT_HEIGHT = 190;
+const PLOT_HEIGHT = 190;
 /** The middle of the labels under a plot. */
 export const FOOT = PLOT_HEIGHT - 10;
 const LABEL_HEIGHT = 20;
@@ -58,6 +58,15 @@ function withoutOverlaps(labels: Label[], width: number): Label[] {
     if (!kept.some(covers)) kept.push({ ...label, x });
   }
   return kept;
+}
+
+/** What an axis measures, written above or below the plot. */
+export function AxisName({ name, align }: { name?: string; align: 'center' | 'end' }): ReactElement | null {
+  return name ? (
+    <Text variant="caption" tone="muted" align={align}>
+      {name}
+    </Text>
+  ) : null;
 }
 
 interface PlotProps {

@@ -4,7 +4,7 @@ import { Path, Rect } from 'react-native-svg';
 import { toolStrings } from '../../../strings/tools';
 import { useTheme, type Hue } from '../../../theme';
 import { Text } from '../../common';
-import { FOOT, labelWidth, Legend, Plot, valueFrame, type Label } from './Plot';
+import { AxisName, FOOT, type Label, labelWidth, Legend, Plot, valueFrame } from './Plot';
 import { axisOf, scaleOf, shortTicks } from './scale';
 
 /** A chart's data, ready to draw. */
@@ -75,11 +75,7 @@ export function SeriesChart({
 
   return (
     <>
-      {caption ? (
-        <Text variant="caption" tone="muted" align="end">
-          {caption}
-        </Text>
-      ) : null}
+      <AxisName name={caption} align="end" />
       <Plot
         {...{ name, width, grid }}
         axes={`M${from} ${y(0)}H${to}`}

@@ -1,5 +1,6 @@
 import { nextStandard } from '../../engineering/limits';
-import { check, close, same, type Case } from '../../model/testing/cases';
+import { sum } from '../../maths/ratio';
+import { type Case, check, close, eachClose, same } from '../../model/testing/cases';
 import { sizeBuriedCable, type CableRun } from '../buriedCable';
 import { AMPACITIES, GROUND_TEMPERATURE_FACTORS, GROUPING_FACTORS, SOIL_FACTORS } from '../cableTables';
 import { conductorArea, conductorWeight } from '../cableWeight';
@@ -9,15 +10,12 @@ import { sizeEarthConductor } from '../earthConductor';
 import { apparentPower, lineCurrent } from '../power';
 import { sizeTransformer, TRANSFORMER_RATINGS, transformerCurrents } from '../transformer';
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 const factorSum = (table) =>
   sum(
     Object.values(table)
       .flat()
       .map((row) => row[1]),
   );
-const allClose = (actual, expected) =>
-  expected.forEach((value, index) => close(actual[index], value, 1e-12, `figure ${index}`));
 
 export const FEEDER: CableRun = {
   phases: 3,
@@ -62,11 +60,11 @@ export const cases: Case[] = [
         .flatMap((row) => row.slice(1));
       const ks = (arrangement, insulation, size) =>
         sum(['Cu', 'Al', 'steel'].map((metal) => faultFactor({ metal, insulation, arrangement }, size)));
-      allClose([cells.length, sum(cells)], [216, 36244]);
-      allClose([factorSum(GROUND_TEMPERATURE_FACTORS), factorSum(SOIL_FACTORS)], [20.57, 17.07]);
+      eachClose([cells.length, sum(cells)], [216, 36244]);
+      eachClose([factorSum(GROUND_TEMPERATURE_FACTORS), factorSum(SOIL_FACTORS)], [20.57, 17.07]);
       close(factorSum(GROUPING_FACTORS.D1) + factorSum(GROUPING_FACTORS.D2), 97.22);
-      allClose([sum(Object.values(RESISTANCES.Cu)), sum(Object.values(RESISTANCES.Al))], [32.7906, 6.23]);
-      allClose([sum(CT_PRIMARIES), sum(TRANSFORMER_RATINGS)], [40943.5, 11780]);
+      eachClose([sum(Object.values(RESISTANCES.Cu)), sum(Object.values(RESISTANCES.Al))], [32.7906, 6.23]);
+      eachClose([sum(CT_PRIMARIES), sum(TRANSFORMER_RATINGS)], [40943.5, 11780]);
       const insulated = ['core', 'separate'].map(
         (how) => ks(how, 'PVC', 300) + ks(how, 'PVC', 400) + ks(how, 'XLPE', 1),
       );
@@ -101,8 +99,11 @@ export const cases: Case[] = [
         cooling: 'oil',
       } as const;
       const sizing = sizeTransformer(load);
-      allClose([sizing.load, sizing.altitudeFactor, sizing.ambientFactor], [444.44444444444446, 0.976, 0.95]);
-      allClose(
+      eachClose(
+        [sizing.load, sizing.altitudeFactor, sizing.ambientFactor],
+        [444.44444444444446, 0.976, 0.95],
+      );
+      eachClose(
         [sizing.required, sizing.chosen?.rating, sizing.chosen?.loading],
         [599.1755344645768, 630, 0.7608578215423198],
       );
@@ -113,7 +114,7 @@ export const cases: Case[] = [
         secondaryVoltage: 400,
         impedance: 6,
       });
-      allClose(Object.values(currents), [18.186533479473212, 909.3266739736606, 15155.4445662277]);
+      eachClose(Object.values(currents), [18.186533479473212, 909.3266739736606, 15155.4445662277]);
       close(sizeTransformer({ ...load, cooling: 'dry' }).altitudeFactor, 0.982);
       close(sizeTransformer({ ...load, altitude: -12, ambient: 10 }).required, (400 / 0.9) * 1.25);
     },
@@ -124,10 +125,10 @@ export const cases: Case[] = [
       const { temperature, soil, grouping, smallest, chosen, decidedBy } = cable({
         fault: { current: 10000, seconds: 0.2 },
       });
-      allClose([FEEDER.current, temperature[1], soil[1], grouping[1]], [127.35667702712334, 0.89, 1, 0.9]);
+      eachClose([FEEDER.current, temperature[1], soil[1], grouping[1]], [127.35667702712334, 0.89, 1, 0.9]);
       same([smallest, chosen?.size, decidedBy], [{ current: 70, drop: 50, fault: 50 }, 70, ['current']]);
-      allClose([chosen?.tabulated, chosen?.ampacity, chosen?.resistance], [162, 129.762, 0.320662]);
-      allClose([chosen?.drop, chosen?.dropPercent], [8.330434809125585, 2.082608702281396]);
+      eachClose([chosen?.tabulated, chosen?.ampacity, chosen?.resistance], [162, 129.762, 0.320662]);
+      eachClose([chosen?.drop, chosen?.dropPercent], [8.330434809125585, 2.082608702281396]);
     },
   },
   {
@@ -142,10 +143,10 @@ export const cases: Case[] = [
         insulation: 'XLPE',
         allowedDrop: 5,
       });
-      allClose([load.current, temperature[1], soil[1], grouping[1]], [33.81642512077295, 0.93, 1.1, 1]);
+      eachClose([load.current, temperature[1], soil[1], grouping[1]], [33.81642512077295, 0.93, 1.1, 1]);
       same([smallest.current, smallest.drop, chosen?.size, decidedBy], [16, 35, 35, ['drop']]);
-      allClose([chosen?.tabulated, chosen?.ampacity, chosen?.resistance], [108, 110.484, 1.1128628]);
-      allClose([chosen?.drop, chosen?.dropPercent], [10.514686928751127, 4.57160301250049]);
+      eachClose([chosen?.tabulated, chosen?.ampacity, chosen?.resistance], [108, 110.484, 1.1128628]);
+      eachClose([chosen?.drop, chosen?.dropPercent], [10.514686928751127, 4.57160301250049]);
     },
   },
   {
@@ -175,7 +176,7 @@ export const cases: Case[] = [
     name: 'parallel cables share the current and each counts as a circuit',
     run() {
       const { grouping, chosen } = cable({ current: 2 * FEEDER.current, parallel: 2, circuits: 1 });
-      allClose([grouping[0], chosen?.size, chosen?.drop], [2, 70, 8.330434809125585]);
+      eachClose([grouping[0], chosen?.size, chosen?.drop], [2, 70, 8.330434809125585]);
     },
   },
   {
@@ -195,9 +196,9 @@ export const cases: Case[] = [
     name: 'an earthing conductor takes the larger of the two methods',
     run() {
       const first = earth(95, { arrangement: 'separate' }, { fault: { current: 10000, seconds: 0.4 } });
-      allClose([first.tableArea, first.adiabatic?.area, first.size], [47.5, 44.227659582774535, 50]);
+      eachClose([first.tableArea, first.adiabatic?.area, first.size], [47.5, 44.227659582774535, 50]);
       const second = earth(35, {}, { fault: { current: 6000, seconds: 0.2 } });
-      allClose([second.tableArea, second.adiabatic?.area, second.size], [16, 23.332883243476065, 25]);
+      eachClose([second.tableArea, second.adiabatic?.area, second.size], [16, 23.332883243476065, 25]);
       same([first.decidedBy, second.decidedBy], ['table', 'adiabatic']);
     },
   },
@@ -229,7 +230,7 @@ export const cases: Case[] = [
         leadSize: 2.5,
         deviceBurden: 2.5,
       };
-      allClose(Object.values(selectCurrentTransformer(circuit)), [384, 400, 4, 0.18, 7, 10]);
+      eachClose(Object.values(selectCurrentTransformer(circuit)), [384, 400, 4, 0.18, 7, 10]);
       const relay = selectCurrentTransformer({
         ...circuit,
         loadCurrent: 160,
@@ -237,7 +238,7 @@ export const cases: Case[] = [
         leadLength: 50,
         deviceBurden: 0.5,
       });
-      allClose(Object.values(relay), [192, 200, 0.8, 0.9, 1.4]);
+      eachClose(Object.values(relay), [192, 200, 0.8, 0.9, 1.4]);
       close(
         effectiveLimitFactor(
           { limitFactor: 20, ratedBurden: 10, windingResistance: 2, secondary: 1 },
@@ -252,8 +253,8 @@ export const cases: Case[] = [
   {
     name: 'conductor area to weight and back',
     run() {
-      allClose(Object.values(conductorWeight('Cu', 245, 250)), [2178.05, 544.5125, 0.4591262826840522]);
-      allClose(Object.values(conductorWeight('Al', 480, 500)), [1296, 648, 0.7716049382716049]);
+      eachClose(Object.values(conductorWeight('Cu', 245, 250)), [2178.05, 544.5125, 0.4591262826840522]);
+      eachClose(Object.values(conductorWeight('Al', 480, 500)), [1296, 648, 0.7716049382716049]);
       close(conductorArea('Cu', 544.5125, 250), 245);
     },
   },

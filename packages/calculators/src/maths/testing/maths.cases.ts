@@ -3,10 +3,10 @@ import { check, same } from '../../model/testing/cases';
 import type { Case } from '../../model/testing/cases';
 import { resultOf } from '../../model/testing/typeInto';
 import { exact, ratioToNumber, toNumber } from '../exact';
-import { solveLinearSystem, solveSystemExactly } from '../linearSystem';
-import { solvePolynomial } from '../polynomial';
+import { solveSystemExactly } from '../linearSystem';
 import { cubicTool, quadraticTool } from '../polynomialTools';
 import { threeUnknownsTool, twoUnknownsTool } from '../systemTools';
+import { solveLinearSystem, solvePolynomial } from './inDoubles';
 import { EQUATIONS, SYSTEMS } from './references';
 import { allClose, casesOf, rowsIn } from './rowsIn';
 

@@ -1,4 +1,4 @@
-import { close, same, type Case } from '../../model/testing/cases';
+import { type Case, close, eachClose, same } from '../../model/testing/cases';
 import { CONSTRUCTIONS, MATERIALS } from '../buildingFabric';
 import { circulationPump } from '../circulationPump';
 import { DESIGN_CITIES } from '../../engineering/designCities';
@@ -8,8 +8,6 @@ import { waterAt } from '../water';
 import { ORIFICE_FLOWS, orificeInput, ORIFICES_OUT_OF_RANGE } from './orificeFigures';
 
 const sumOf = (rows, key) => rows.reduce((total, row) => total + row[key], 0);
-const allClose = (actual, expected, tolerance = 1e-12) =>
-  expected.forEach((value, index) => close(actual[index], value, tolerance, `figure ${index}`));
 const surfaces = (...rows) => rows.map(([u, area, beyond]) => ({ u, area, beyond }));
 
 const HEATING = {
@@ -33,15 +31,15 @@ export const cases: Case[] = [
     name: 'the mechanical tables keep their sums',
     run() {
       const water = Array.from({ length: 24 }, (_, row) => waterAt(5 + 5 * row));
-      allClose(
+      eachClose(
         ['density', 'specificHeat', 'viscosity'].map((key) => sumOf(water, key)),
         [23480.12, 100738.5, 0.0139257],
       );
-      allClose(
+      eachClose(
         ['altitude', 'winter99', 'winterDesign'].map((key) => sumOf(DESIGN_CITIES, key)),
         [50761, -165.2, -340],
       );
-      allClose([sumOf(CONSTRUCTIONS, 'u'), sumOf(MATERIALS, 'conductivity')], [48.4, 7.58]);
+      eachClose([sumOf(CONSTRUCTIONS, 'u'), sumOf(MATERIALS, 'conductivity')], [48.4, 7.58]);
       same(new Set(DESIGN_CITIES.map(({ id }) => id)).size, 50);
     },
   },
@@ -49,13 +47,13 @@ export const cases: Case[] = [
     name: 'heat loss of a room in Tehran and a house in Tabriz',
     run() {
       const room = { inside: 20, outside: -5, altitude: 1208, volume: 60, airChanges: 1, margin: 0.1 };
-      allClose(
+      eachClose(
         Object.values(heatLoss({ ...room, surfaces: surfaces([2.2, 23, -5], [5.8, 4, -5], [0.7, 20, -5]) })),
         [2195, 1.0378095452977019, 435.0151677372867, 2893.0166845110157],
       );
       const house = { inside: 21, outside: -13, altitude: 1359, volume: 280, airChanges: 0.75, margin: 0.1 };
       const fabric = surfaces([0.6, 70, -13], [2.9, 14, -13], [0.7, 100, -13], [2.2, 15, 8]);
-      allClose(
+      eachClose(
         Object.values(heatLoss({ ...house, surfaces: fabric })),
         [5617.4, 1.0188512476242424, 2032.8459709681422, 8415.270568064956],
       );
@@ -75,12 +73,12 @@ export const cases: Case[] = [
   {
     name: 'pumps for heating and for chilled water',
     run() {
-      allClose(
+      eachClose(
         pumpFigures({}),
         [974.015, 4193.85, 9.317748672518183, 4.5, 111.2518715716845, 222.503743143369],
       );
       const chilled = { load: 302400 * 1.163, supplyTemperature: 7, returnTemperature: 12, length: 70 };
-      allClose(
+      eachClose(
         pumpFigures({ ...chilled, friction: 3, equipmentHead: 9, efficiency: 0.7 }),
         [999.83, 4195.38, 60.3665742607618, 15.3, 2515.5462126979687, 3593.637446711384],
       );
@@ -96,7 +94,7 @@ export const cases: Case[] = [
       const input = orificeInput(given);
       const flow = orificeFlow(input);
       const { massFlow, dischargeCoefficient, expansibility, reynolds, volumeFlow, permanentLoss } = flow;
-      allClose(
+      eachClose(
         [massFlow, dischargeCoefficient, expansibility, reynolds, volumeFlow, permanentLoss],
         expected,
         1e-8,

@@ -27,3 +27,7 @@ export function close(actual: unknown, expected: number, tolerance = 1e-9, what 
     `${what}: expected ${expected} ± ${allowed}, got ${String(actual)}`,
   );
 }
+
+export function eachClose(actual: readonly unknown[], expected: readonly number[], tolerance = 1e-12): void {
+  expected.forEach((value, index) => close(actual[index], value, tolerance, `figure ${index}`));
+}

@@ -1,4 +1,4 @@
-import type { WarningBlock } from '../model';
+import type { WarningBlock } from './blocks';
 
 export const warning = (text: string): WarningBlock => ({ kind: 'warning', text });
 export const info = (text: string): WarningBlock => ({ kind: 'warning', tone: 'info', text });
