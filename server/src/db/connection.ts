@@ -1,8 +1,10 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../clock';
 import type { Settings } from '../settings';
 import type { Tables } from './tables';
+import { createDialect } from './dialect';
+import { isoInstant } from './instants';
 
 export type Db = Kysely<Tables>;
 
@@ -17,13 +19,14 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, isoInstant);
 
 const sessionSettings = [
   // PostgreSQL compiles a query by its estimated cost, even of parts that never run. That takes longer than any of ours.
   'jit=off',
   // A machine that dies without closing its connections would keep its locks for hours.
   'idle_in_transaction_session_timeout=60s',
+  'timezone=UTC',
 ];
 
 export function openPool({ databaseUrl }: Settings, config: Pick<pg.PoolConfig, 'max' | 'types'>): pg.Pool {
@@ -43,7 +46,7 @@ export function openPool({ databaseUrl }: Settings, config: Pick<pg.PoolConfig, 
 export function openDatabase(settings: Settings): Database {
   const pool = openPool(settings, { types, max: settings.databaseConnections });
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const db = new Kysely<Tables>({ dialect: createDialect(pool) });
   return { db, pool };
 }
 

@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 import type { Access, Role } from '@pargar/contract';
 import type { Context } from '../context';
+import type { Db } from '../db/connection';
+import { fixedQuery, type Slots } from '../db/fixedQuery';
 import { ApiError } from './errors';
 
 export interface SignedInUser {
@@ -13,15 +15,18 @@ export interface SignedInUser {
 
 export const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
-/** Asks the database each time, so that a sign-out or a suspension holds at once in every process. */
-export async function userOfToken({ db }: Context, token: string): Promise<SignedInUser | null> {
-  const tokenHash = hashToken(token);
-  const row = await db
+const sessionUsers = fixedQuery((db: Db, slot: Slots<{ tokenHash: string }>) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'users.role', 'users.suspendedAt'])
-    .where('sessions.tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('sessions.tokenHash', '=', slot('tokenHash')),
+);
+
+/** Asks the database each time, so that a sign-out or a suspension holds at once in every process. */
+export async function userOfToken({ db }: Context, token: string): Promise<SignedInUser | null> {
+  const tokenHash = hashToken(token);
+  const [row] = await sessionUsers(db, { tokenHash });
   return row ? { id: row.id, role: row.role, suspended: row.suspendedAt !== null, tokenHash } : null;
 }
 

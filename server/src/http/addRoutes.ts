@@ -1,10 +1,9 @@
-import compress from '@fastify/compress';
-import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import type { Route } from '@pargar/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { checkAccess, type SignedInUser, userOfToken } from './access';
+import { tagAndCompress } from './compression';
 import type { ServedRoute } from './serve';
 
 declare module 'fastify' {
@@ -43,8 +42,7 @@ function addRoute(scope: FastifyInstance, ctx: Context, served: ServedRoute): vo
 export async function addRoutes(app: FastifyInstance, ctx: Context, routes: ServedRoute[]): Promise<void> {
   app.decorateRequest('user', null);
   await app.register(async (json) => {
-    await json.register(etag, { weak: true });
-    await json.register(compress, { encodings: ['gzip', 'identity'], globalDecompression: false });
+    await tagAndCompress(json);
     for (const served of routes) if (!served.rawOptions) addRoute(json, ctx, served);
   });
   await app.register(async (raw) => {

@@ -1,9 +1,14 @@
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
+import pino from 'pino';
 import type { Settings } from '../settings';
+
+// Lines go out in batches, not with a system call each. Pino writes what is left when the process exits.
+const standardOutput = pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
 
 export function loggerOptions({ logLevel }: Settings): FastifyServerOptions['logger'] {
   return {
     level: logLevel,
+    stream: standardOutput,
     serializers: {
       // Not the error's other fields: PostgreSQL's `detail` quotes the row.
       err: ({ name, message, code, stack = '' }) => ({ type: name, message, code, stack }),

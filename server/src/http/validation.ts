@@ -12,7 +12,7 @@ function compiled<Schema extends z.ZodType>(schema: Schema): Schema {
 
 /** The cleaned input, or a refusal that names each faulty field. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = validate(schema, input ?? {});
+  const result = validate(compiled(schema), input ?? {});
   if (result.ok) return result.value;
   const faults = Object.entries(result.fields).slice(0, 50);
   const message = faults.map(([field, reason]) => `${field}: ${reason}`).join(', ');

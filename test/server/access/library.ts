@@ -6,9 +6,10 @@ import type { Person } from '../support/testServer';
 
 /** Inspecting a PDF or a video takes a process, so one upload is passed from person to person. */
 function reused(upload: (person: Person) => Promise<MediaFile>) {
-  let file: MediaFile | undefined;
+  const files = new WeakMap<Scene['server'], MediaFile>();
   return async ({ server }: Scene, person: Person) => {
-    file ??= await upload(person);
+    const file = files.get(server) ?? (await upload(person));
+    files.set(server, file);
     await server.db.updateTable('media').set({ ownerId: person.id }).where('id', '=', file.id).execute();
     return file.url;
   };

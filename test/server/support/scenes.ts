@@ -1,12 +1,15 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Route } from '@pargar/contract';
 import { modules } from '../../../server/src/modules';
 import type { Caller, Expectation } from './access';
 import type { TestServer } from './testServer';
 
+const folder = join(import.meta.dirname, '../access');
+const areas = await Promise.all(readdirSync(folder).map((file) => import(join(folder, file))));
+
 /** Each area states its own in access/<area>.ts. */
-export const expectations = Object.values(
-  import.meta.glob<Expectation[]>('../access/*.ts', { eager: true, import: 'expectations' }),
-).flat();
+export const expectations: Expectation[] = areas.flatMap((area) => area.expectations);
 
 /** The server refuses to start with a route that is not in this table. */
 export const servedRoutes = modules.flatMap((module) => module.routes.map(({ route }) => route));

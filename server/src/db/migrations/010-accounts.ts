@@ -12,7 +12,7 @@ export const accounts = `
     deletion_requested_at timestamptz
   );
   create index on users (deletion_requested_at) where deletion_requested_at is not null;
-  create index on users (id) where role = 'moderator';
+  create index on users (role, id) where role <> 'member';
 
   create table sessions (
     token_hash text collate "C" primary key,

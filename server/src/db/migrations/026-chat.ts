@@ -16,7 +16,8 @@ export const chat = `
     joined_at timestamptz not null,
     primary key (conversation_id, user_id)
   );
-  create index on conversation_members (user_id);
+  create index on conversation_members (user_id, joined_at, conversation_id);
+  create index on conversation_members (conversation_id, joined_at, user_id);
 
   create table messages (
     conversation_id uuid not null references conversations on delete cascade,
@@ -39,5 +40,6 @@ export const chat = `
     created_at timestamptz not null,
     primary key (blocker_id, blocked_id)
   );
+  create index on blocks (blocker_id, created_at, blocked_id);
   create index on blocks (blocked_id);
 `;

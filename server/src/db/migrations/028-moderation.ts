@@ -31,7 +31,7 @@ export const moderation = `
     created_at timestamptz not null,
     unique (case_id, reporter_id)
   );
-  create index on reports (reporter_id);
+  create index on reports (reporter_id, created_at);
 
   create table suspensions (
     id uuid primary key default gen_random_uuid(),

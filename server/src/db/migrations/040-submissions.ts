@@ -34,5 +34,5 @@ create table ${table} (
 ) inherits (submissions);
 alter table ${table} alter submission_kind set default '${kind}';
 create index on ${table} (owner_id, turn);
-create index on ${table} (turn) where status = 'pending';
+create index on ${table} (turn) include (submission_kind) where status = 'pending';
 `;

@@ -58,6 +58,7 @@ create table magazines (
   unique (field, issue_no)
 );
 ${searchable('magazines', 'magazine')}
+create index on magazines (published_by);
 create index on magazines (date, seq);
 create index on magazines (field, date, seq);
 `;

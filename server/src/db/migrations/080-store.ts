@@ -98,6 +98,7 @@ create table refunds (
   settled_at timestamptz
 );
 create index on refunds (order_id);
+create index on refunds (payment_id);
 create index on refunds (settled_by);
 create index on refunds (try_at) where status = 'due';
 create index on refunds (created_at, id) where status = 'manual';

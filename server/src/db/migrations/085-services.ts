@@ -37,6 +37,7 @@ create table service_orders (
   created_at timestamptz not null
 );
 create index on service_orders (user_id, number);
+create index on service_orders (team_id, number);
 create index on service_orders (team_id, is_open, number);
 create index on service_orders (number) where is_open;
 create index on service_orders (assigned_by);

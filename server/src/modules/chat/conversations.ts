@@ -1,7 +1,8 @@
 import { type Conversation, limits, type Page, type PageQuery } from '@pargar/contract';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
+import type { Tables } from '../../db/tables';
 import { found } from '../../http/errors';
 import { keysetPage } from '../../http/paging';
 import { toUserSummary } from '../accounts/service';
@@ -56,16 +57,20 @@ async function describe(ctx: Context, readerId: string, ids: string[]): Promise<
   const lastMessageOf = new Map(lastMessages.map((row) => [row.conversationId, toMessage(ctx, row)]));
 
   return rows.map(({ peer, pairKey, lastMessageId, ...row }) => ({
-    ...row,
     peer: peer && toUserSummary(peer),
     canSend: pairKey === null || peer?.blocked === false,
     lastMessage: lastMessageOf.get(row.id) ?? null,
+    ...row,
   }));
 }
 
 export async function getConversation(ctx: Context, readerId: string, id: string): Promise<Conversation> {
   return found((await describe(ctx, readerId, [id]))[0], 'conversation');
 }
+
+/** For a lateral join. The offset keeps the planner from reading everyone's conversations for a member of many. */
+const conversationOfMember = sql<Selectable<Tables['conversations']>>`(
+  select * from conversations where id = conversation_members.conversation_id offset 0)`.as('conversations');
 
 /** The most recently active first. */
 export async function listConversations(
@@ -75,7 +80,7 @@ export async function listConversations(
 ): Promise<Page<Conversation>> {
   const own = ctx.db
     .selectFrom('conversationMembers')
-    .innerJoin('conversations', 'conversations.id', 'conversationId')
+    .crossJoinLateral(conversationOfMember)
     .select('conversations.id')
     .where('userId', '=', readerId)
     .where('activeAt', 'is not', null);
@@ -93,7 +98,7 @@ export async function listConversations(
 export function countUnreadConversations({ db }: Context, readerId: string): Promise<{ count: number }> {
   const unread = db
     .selectFrom('conversationMembers')
-    .innerJoin('conversations', 'conversations.id', 'conversationId')
+    .crossJoinLateral(conversationOfMember)
     .select('conversations.id')
     .where('userId', '=', readerId)
     .whereRef('lastSeq', '>', 'readSeq')

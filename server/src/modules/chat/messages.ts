@@ -31,9 +31,9 @@ const photos = defineMediaHolder({
 
 export function toMessage(ctx: Context, { mediaId, ...row }: MessageRow): ChatMessage {
   return {
-    ...row,
     mediaUrl: mediaId && signedMediaUrl(ctx, mediaId),
     thumbUrl: mediaId && signedMediaUrl(ctx, mediaId, 'thumb'),
+    ...row,
   };
 }
 

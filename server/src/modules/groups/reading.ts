@@ -66,7 +66,7 @@ export function listOwnGroups(ctx: Context, userId: string, page: PageQuery): Pr
   const own = selectGroups(ctx, userId)
     .innerJoin('conversationMembers as own', 'own.conversationId', 'groups.conversationId')
     .where('own.userId', '=', userId);
-  return keysetPage(own, page, ['own.joinedAt', 'groups.id']);
+  return keysetPage(own, page, ['own.joinedAt', 'own.conversationId']);
 }
 
 export async function listMembers(

@@ -53,9 +53,9 @@ export async function listApplicants(
   const applicants = mapPage(await keysetPage(query, page, ['applications.seq']), (row) => {
     const seen = asEmployerSees(row);
     return {
-      ...seen,
       hasCv: seen.cv !== null,
       sharedSkills: sharedSkills(job.skills, seen.profile.skills).length,
+      ...seen,
     };
   });
   return { ...applicants, job, wantedSkills: job.skills.length };

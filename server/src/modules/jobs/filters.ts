@@ -94,8 +94,10 @@ export const allOf = (conditions: Expression<boolean>[]): Condition =>
 
 /** Spelt as the indexes spell it. */
 export const isPublished: Condition = sql`jobs.status = 'published'`;
-export const hasDaysLeft = (ctx: Context): Condition => sql`jobs.expires_at >= ${today(ctx)}`;
-export const isOpen = (ctx: Context): Condition => allOf([isPublished, hasDaysLeft(ctx)]);
+const lastsUntil = (day: IsoDay | Expression<IsoDay>): Condition => sql`jobs.expires_at >= ${day}`;
+export const hasDaysLeft = (ctx: Context): Condition => lastsUntil(today(ctx));
+export const isOpenOn: typeof lastsUntil = (day) => allOf([isPublished, lastsUntil(day)]);
+export const isOpen = (ctx: Context): Condition => isOpenOn(today(ctx));
 
 export const withinBounds = (bounds: Partial<Bounds>): Condition[] =>
   boundNames

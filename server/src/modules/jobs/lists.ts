@@ -13,9 +13,11 @@ import {
 } from '@pargar/contract';
 import { type SelectQueryBuilder, type Simplify, sql } from 'kysely';
 import type { Context } from '../../context';
+import type { Db } from '../../db/connection';
+import type { Slots } from '../../db/fixedQuery';
 import type { Tables } from '../../db/tables';
 import type { JobRow } from '../../db/tables/jobs';
-import { keysetPage, mapPage } from '../../http/paging';
+import { fixedList, keysetPage, mapPage } from '../../http/paging';
 import { categoryTrees } from '../categories/service';
 import {
   boundsOf,
@@ -23,8 +25,10 @@ import {
   hasDaysLeft,
   inCategory,
   isOpen,
+  isOpenOn,
   isPublished,
   publishedWithin,
+  today,
 } from './filters';
 import { amongFirst, conditionOf, keysOf, leadingAds, type Selection } from './picking';
 import { LISTED, toSummary } from './replies';
@@ -34,22 +38,42 @@ import { jobSearch } from './search';
 const OTHER_FIELDS = '~';
 const SIMILAR = { shown: 3, considered: 40 };
 
+/** Ads with certain columns: all of them, and the page of the newest open ones that most requests ask for. */
+interface AdList<Row> {
+  all(db: Db): SelectQueryBuilder<Tables, 'jobs', Row>;
+  newest(db: Db, page: PageQuery, values: { day: string }): Promise<Page<Simplify<Row>>>;
+}
+
+function adList<Row>(all: AdList<Row>['all']): AdList<Row> {
+  const newest = fixedList(
+    (db: Db, slot: Slots<{ day: string }>) => all(db).where(isOpenOn(slot('day'))),
+    ['seq'],
+  );
+  return { all, newest };
+}
+
+const shownAds = adList((db) => db.selectFrom('jobs').select(LISTED));
+const countedAds = adList((db) => db.selectFrom('jobs').select('seq'));
+
 async function pageOfAds<Row>(
   ctx: Context,
-  ads: SelectQueryBuilder<Tables, 'jobs', Row>,
+  list: AdList<Row>,
   query: JobQuery,
   also: Condition[] = [],
 ): Promise<SearchedPage<Simplify<Row>>> {
   const { q, days, sort, cursor, limit } = query;
   const bounds = await boundsOf(ctx, query);
   const narrowing = days === undefined ? also : [...also, publishedWithin(ctx, days)];
+  const isFiltered = narrowing.length > 0 || Object.values(bounds).some((bound) => bound !== null);
+  if (!isFiltered && !q && sort !== 'pay') return list.newest(ctx.db, query, { day: today(ctx) });
+
+  const ads = list.all(ctx.db);
   const selection: Selection = {
     bounds,
     conditions: [...narrowing, hasDaysLeft(ctx)],
     byPay: sort === 'pay',
   };
   const keys = keysOf(selection);
-  const isFiltered = narrowing.length > 0 || Object.values(bounds).some((bound) => bound !== null);
   if (q) {
     const filtered = ads.where(isPublished).where(conditionOf(selection));
     return jobSearch.page(ctx, filtered, query, selection.byPay ? keys : ['seq'], {
@@ -69,7 +93,7 @@ async function summaries(
   query: JobQuery,
   also?: Condition[],
 ): Promise<SearchedPage<JobSummary>> {
-  return mapPage(await pageOfAds(ctx, ctx.db.selectFrom('jobs').select(LISTED), query, also), toSummary);
+  return mapPage(await pageOfAds(ctx, shownAds, query, also), toSummary);
 }
 
 async function ownFieldFirst(ctx: Context, query: JobQuery, categoryId: string): Promise<Page<JobSummary>> {
@@ -100,7 +124,7 @@ export async function newestJobs(ctx: Context, criteria: JobCriteria, limit: num
 /** One more than `jobLimits.counted` stands for any larger number. */
 export async function countJobs(ctx: Context, criteria: JobCriteria): Promise<number> {
   const query = { ...criteria, sort: 'newest', limit: jobLimits.counted } as const;
-  const { items, nextCursor } = await pageOfAds(ctx, ctx.db.selectFrom('jobs').select('seq'), query);
+  const { items, nextCursor } = await pageOfAds(ctx, countedAds, query);
   return items.length + (nextCursor ? 1 : 0);
 }
 

@@ -64,6 +64,7 @@ async function loadJob(ctx: Context, viewer: Viewer, id: string): Promise<Viewed
       }
     : stored;
   return {
+    ...row,
     ...toSummary(row),
     state: approved && row.running ? 'paused' : stateOf(ctx, row),
     application: row.application ?? null,
@@ -132,8 +133,9 @@ function ownJobs({ db }: Context, posterId: string): SelectQueryBuilder<Tables, 
 }
 
 const toOwnJob = (ctx: Context, row: OwnRow): OwnRow & OwnJob => ({
-  ...toSummary(row),
   state: stateOf(ctx, row),
+  ...row,
+  ...toSummary(row),
 });
 
 export async function listOwnJobs(ctx: Context, posterId: string, page: PageQuery): Promise<Page<OwnJob>> {

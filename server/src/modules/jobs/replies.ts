@@ -13,13 +13,31 @@ export const LISTED = [
 ] as const;
 export type ListedRow = Pick<JobRow, (typeof LISTED)[number]>;
 
-/** Completes the row in place: lists are the server's hottest path. */
-export function toSummary<Row extends ListedRow>(row: Row): Row & JobSummary {
-  return Object.assign(row, {
+/** Spelt out, since adding fields to a row is slow, and this is the server's hottest path. */
+export function toSummary(row: ListedRow): JobSummary {
+  return {
+    id: row.id,
+    title: row.title,
+    status: row.status,
+    version: row.version,
+    rejectReason: row.rejectReason,
+    publishedAt: row.publishedAt,
+    categoryId: row.categoryId,
+    employer: row.employer,
+    city: row.city,
+    kind: row.kind,
+    salaryText: row.salaryText,
+    expiresAt: row.expiresAt,
+    otherKinds: row.otherKinds,
+    internship: row.internship,
+    amrieh: row.amrieh,
+    minExperience: row.minExperience,
+    licence: row.licence,
+    pay: row.pay,
     posterId: row.ownerId,
     forStudents: isForStudents(row.traits),
     logoUrl: row.logoId && mediaUrl(row.logoId, 'thumb'),
-  });
+  };
 }
 
 export function stateOf(

@@ -49,8 +49,8 @@ function toSummary(
   const { id, title, field, issueNo, date, publishedAt, coverId, fileId } = row;
   const categoryId = magazineCategoryId(field);
   return {
-    ...toReadable(ctx, row, 'plain'),
     id,
+    ...toReadable(ctx, row, 'plain'),
     title,
     field,
     categoryId,

@@ -39,13 +39,13 @@ type ListedRow = Pick<Selectable<Tables['materials']>, (typeof LISTED)[number]>;
 
 function toSummary(ctx: Context, categories: CategoryTrees, row: ListedRow): MaterialSummary {
   return {
-    ...toSubmitted(row),
-    ...toReadable(ctx, row, addressingOf(row)),
     categoryId: row.categoryId,
     categoryName: categories.nameOf(row.categoryId),
     type: row.type,
     author: row.author,
     submitterId: row.ownerId,
+    ...toSubmitted(row),
+    ...toReadable(ctx, row, addressingOf(row)),
   };
 }
 

@@ -3,6 +3,8 @@ import { tehranDay } from '@pargar/persian';
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
+import type { Db } from '../../db/connection';
+import { fixedQuery, type Slots } from '../../db/fixedQuery';
 import type { Tables } from '../../db/tables';
 import type { OrderItemRow, OrderRow } from '../../db/tables/store';
 import { found } from '../../http/errors';
@@ -87,13 +89,19 @@ export async function listOrders(ctx: Context, buyerId: string, page: PageQuery)
   return mapPage(await keysetPage(ordersOf(ctx, buyerId), page, ['number']), (row) => toOrder(row, buyerId));
 }
 
-/** The newest order that can still be paid. */
-export async function unpaidOrderOf(ctx: Context, buyerId: string): Promise<Order | null> {
-  const row = await ordersOf(ctx, buyerId)
-    .where('status', '=', 'pending_payment')
-    .where('expiresAt', '>', ctx.clock.iso())
+const newestUnpaid = fixedQuery((db: Db, slot: Slots<{ buyerId: string; now: string }>) =>
+  db
+    .selectFrom('orders')
+    .select('id')
+    .where('buyerId', '=', slot('buyerId'))
+    .where('status', '=', sql.lit('pending_payment'))
+    .where('expiresAt', '>', slot('now'))
     .orderBy('expiresAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row ? toOrder(row, buyerId) : null;
+    .limit(sql.lit(1)),
+);
+
+/** The newest order that can still be paid. Every Home asks, and there is seldom one. */
+export async function unpaidOrderOf(ctx: Context, buyerId: string): Promise<Order | null> {
+  const [unpaid] = await newestUnpaid(ctx.db, { buyerId, now: ctx.clock.iso() });
+  return unpaid ? getOrder(ctx, buyerId, unpaid.id) : null;
 }

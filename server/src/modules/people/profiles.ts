@@ -28,9 +28,9 @@ export function selectPeople(
 }
 
 export const toPerson = (row: PersonRow): PersonSummary => ({
-  ...toUserSummary(row),
   bio: row.bio,
   following: row.following,
+  ...toUserSummary(row),
 });
 
 export async function getProfile(ctx: Context, viewer: SignedInUser | null, id: string): Promise<Profile> {

@@ -22,12 +22,12 @@ export function visiblePosts({ db }: Context, viewer: SignedInUser | null): Post
 }
 
 const toPost = (row: PostRow): Post => ({
-  ...row,
   author: toUserSummary({ ...row, id: row.authorId }),
   mediaUrls: row.mediaIds.map((id) => mediaUrl(id)),
   thumbUrls: (row.mediaType === 'photo' ? row.mediaIds : [row.coverId]).flatMap((id) =>
     id ? mediaUrl(id, 'thumb') : [],
   ),
+  ...row,
 });
 
 async function newestFirst(posts: Posts, page: PageQuery): Promise<Page<Post>> {

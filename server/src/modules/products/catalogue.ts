@@ -35,12 +35,12 @@ function toSummary(
 ): ProductSummary {
   const [imageId] = row.imageIds;
   return {
-    ...toSubmitted(row),
-    ...termsOf(row),
     categoryId: row.categoryId,
     categoryName: categories.nameOf(row.categoryId),
     thumbUrl: imageId ? addressOf(ctx, imageId, 'thumb', addressingOf(row)) : null,
     sellerId: row.ownerId,
+    ...toSubmitted(row),
+    ...termsOf(row),
   };
 }
 

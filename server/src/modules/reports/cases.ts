@@ -38,7 +38,6 @@ async function summariser({ db }: Context, rows: CaseRow[]): Promise<(row: CaseR
     const moderator = people.find(({ id }) => id === row.decidedBy);
     const tally = tallies.find(({ caseId }) => caseId === row.id);
     return {
-      ...row,
       owner: owner
         ? {
             ...toUserSummary(owner),
@@ -52,6 +51,7 @@ async function summariser({ db }: Context, rows: CaseRow[]): Promise<(row: CaseR
         decidedAt && decisionReason
           ? { by: moderator ? toUserSummary(moderator) : null, at: decidedAt, reason: decisionReason }
           : null,
+      ...row,
     };
   };
 }

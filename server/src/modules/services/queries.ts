@@ -14,7 +14,7 @@ import { countRows } from '../../db/countRows';
 import type { Tables } from '../../db/tables';
 import type { SignedInUser } from '../../http/access';
 import { found } from '../../http/errors';
-import { keysetPage } from '../../http/paging';
+import { beyondCursor, keysetPage } from '../../http/paging';
 import { loadMedia, toMediaFile } from '../media/service';
 import { isAnyParty, isParty, type Party } from './access';
 
@@ -80,9 +80,9 @@ export async function waitingQuoteOf(ctx: Context, userId: string): Promise<Serv
 }
 
 /** It has no team, or all of its team have left, been suspended or been erased. */
-const HAS_NOBODY = sql`status <> 'delivered' and not exists (
-  select from team_members join users on users.id = team_members.user_id
-  where team_members.team_id = service_orders.team_id and users.role = 'team' and users.suspended_at is null)`;
+const HAS_NOBODY = sql`status <> 'delivered' and team_id in (
+  select team_id from team_members join users on users.id = team_members.user_id
+  where users.role = 'team' and users.suspended_at is null) is not true`;
 
 function isInStage(staff: Staff, stage: ServiceStage): Expression<SqlBool> {
   if (stage === 'finished') return sql`not is_open`;
@@ -97,21 +97,32 @@ export function listQueue(
   staff: Staff,
   { stage, ...page }: ServiceQueueQuery,
 ): Promise<Page<ServiceOrderSummary>> {
-  let query = summaries(ctx, user.id).where(isParty(user, staff));
-  if (stage) query = query.where(isInStage(staff, stage));
-  return keysetPage(query, page, ['number'], stage && stage !== 'finished' ? 'asc' : 'desc');
+  const direction = stage && stage !== 'finished' ? 'asc' : 'desc';
+  const inStage = stage ? isInStage(staff, stage) : sql<boolean>`true`;
+  const remaining = page.cursor ? beyondCursor(page.cursor, [sql`number`], direction) : sql`true`;
+  // A page from each of their teams, or the planner sorts all that a busy team ever did.
+  const amongFirstOfTeams = sql<boolean>`number = any(array(
+    select number from team_members own, lateral (
+      select number from service_orders where team_id = own.team_id and ${inStage} and ${remaining}
+      order by number ${sql.raw(direction)} limit ${page.limit + 1}) first
+    where own.user_id = ${user.id}))`;
+  const queue = summaries(ctx, user.id)
+    .where(isParty(user, staff))
+    .where(staff === 'team' ? amongFirstOfTeams : inStage);
+  return keysetPage(queue, page, ['number'], direction);
 }
 
-export function countQueue({ db }: Context, user: SignedInUser, staff: Staff): Promise<ServiceCounts> {
-  return db
+export async function countQueue({ db }: Context, user: SignedInUser, staff: Staff): Promise<ServiceCounts> {
+  const { open, waiting } = await db
     .selectFrom('serviceOrders')
     .select(({ fn }) => [
+      fn.countAll<number>().as('open'),
       fn.countAll<number>().filterWhere(isInStage(staff, 'waiting')).as('waiting'),
-      fn.countAll<number>().filterWhere(isInStage(staff, 'ongoing')).as('ongoing'),
     ])
     .where('isOpen', '=', true)
     .where(isParty(user, staff))
     .executeTakeFirstOrThrow();
+  return { waiting, ongoing: open - waiting };
 }
 
 export function countUnassigned({ db }: Context): Promise<number> {

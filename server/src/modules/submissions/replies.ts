@@ -10,7 +10,7 @@ export function toSubmitted({ id, title, status, version, rejectReason, publishe
 }
 
 export function toSubmission(row: SubmissionRow): Submission {
-  return { ...toSubmitted(row), kind: row.submissionKind, submittedAt: row.submittedAt };
+  return { kind: row.submissionKind, submittedAt: row.submittedAt, ...toSubmitted(row) };
 }
 
 /** Only its owner and moderators can read an unpublished item, so its files' addresses are signed. */

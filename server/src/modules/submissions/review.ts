@@ -115,9 +115,9 @@ export async function listQueue(
   const rows = await keysetPage(query, page, ['turn'], 'asc');
   const flags = await flagsOf(ctx, rows.items);
   return mapPage(rows, (row) => ({
-    ...toSubmission(row),
     submitter: { id: row.ownerId, displayName: row.displayName },
     flags: flags.get(row.id) ?? [],
+    ...toSubmission(row),
   }));
 }
 

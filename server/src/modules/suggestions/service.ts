@@ -36,7 +36,7 @@ export async function listSuggestionQueue(
   const rows = await (decided
     ? keysetPage(query, page, ['reviewedAt', 'suggestions.seq'])
     : keysetPage(query, page, ['suggestions.seq'], 'asc'));
-  return mapPage(rows, (row) => ({ ...row, author: toUserSummary({ ...row, id: row.userId }) }));
+  return mapPage(rows, (row) => ({ author: toUserSummary({ ...row, id: row.userId }), ...row }));
 }
 
 export function countUnreadSuggestions({ db }: Context): Promise<number> {

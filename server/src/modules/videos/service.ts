@@ -31,13 +31,13 @@ function toSummary(
   row: Pick<VideoRow, (typeof LISTED)[number]>,
 ): VideoSummary {
   return {
-    ...toSubmitted(row),
     categoryId: row.categoryId,
     categoryName: categories.nameOf(row.categoryId),
     streamUrl: addressOf(ctx, row.fileId, 'view', addressingOf(row)),
     durationSec: row.durationSec,
     thumbUrl: row.coverId && addressOf(ctx, row.coverId, 'thumb', addressingOf(row)),
     submitterId: row.ownerId,
+    ...toSubmitted(row),
   };
 }
 
