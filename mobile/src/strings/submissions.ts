@@ -21,7 +21,7 @@ export const submissionStrings = {
     category: 'دسته',
     description: 'توضیح',
     send: 'ارسال برای بررسی',
-    incomplete: 'فرم هنوز کامل نیست. پیام زیر هر بخش را ببینید.',
+    incomplete: 'فرم کامل نیست. پیام هر بخش را ببینید.',
     hidesWhileReviewed: 'با ارسال تغییرها، این مورد تا تأیید دوبارهٔ ناظر نمایش داده نمی‌شود.',
   },
   sent: {

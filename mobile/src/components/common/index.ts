@@ -23,7 +23,7 @@ export {
 } from './display/Badge';
 export { Card } from './display/Card';
 export { Collapsible } from './display/Collapsible';
-export { FactTiles, KeyValueRows, ShortcutTile, type Fact } from './display/Facts';
+export { FactTiles, KeyValueRows, ShortcutTiles, type Fact } from './display/Facts';
 export { FeatureBanner } from './display/FeatureBanner';
 export { FigureCard } from './display/FigureCard';
 export { joinFacts, ListCard, type ListCardProps } from './display/ListCard';
@@ -40,6 +40,7 @@ export { Header, LargeHeader, TabHeader } from './frame/Headers';
 export { useKeyboardOpen } from './frame/keyboard';
 export { Screen, ScreenBanner, type ScreenProps } from './frame/Screen';
 export { TabBar, type TabItem } from './frame/TabBar';
+export { useCramped } from './frame/useCramped';
 export { useMeasured } from './frame/useMeasured';
 export { useScreenFocused } from './frame/useScreenFocused';
 
@@ -51,6 +52,7 @@ export type { ListState, QueryState } from './states/remoteState';
 export { Skeleton } from './states/Skeleton';
 
 export { ChoiceChips, MultiChoiceChips, toggled } from './fields/ChipFields';
+export { ChoiceTiles, type TileOption } from './fields/ChoiceTiles';
 export { CodeField } from './fields/CodeField';
 export { DateField } from './fields/DateField';
 export { FieldFrame, type FieldProps } from './fields/FieldFrame';

@@ -59,7 +59,11 @@ export const HomeShelves = memo(function HomeShelves({ home }: { home: Home }): 
   const shelves: ShelfProps[] = [
     { title: words.fieldJobs, onAll: () => openJobs(jobsWithin({ field })), cards: fieldJobs.map(cardOf) },
     { title: words.fieldMaterials, onAll: library('materials'), cards: fieldMaterials.map(cardOf) },
-    { title: words.newest, onAll: library('materials'), cards: newest.map(cardOf) },
+    {
+      title: words.newest,
+      onAll: newest[0] === home.jobs[0] ? () => openJobs() : library('materials'),
+      cards: newest.map(cardOf),
+    },
     {
       rail: true,
       title: words.magazines,

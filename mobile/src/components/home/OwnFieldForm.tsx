@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useAppDispatch, usePreferences } from '../../hooks/useStore';
 import { type OwnField, ownFieldChosen } from '../../store/slices/preferences';
 import { welcomeStrings as words } from '../../strings/home';
-import { ChoiceChips, type Option, PlaceField } from '../common';
+import { ChoiceTiles, PlaceField, type TileOption } from '../common';
+import { fieldLooks } from '../jobs/looks';
 
-const fields = FIELDS.map(({ id, name }) => ({ value: id, label: name }));
-const standings: Option<'student' | 'engineer'>[] = [
-  { value: 'student', label: words.standings.student, icon: 'school-outline' },
-  { value: 'engineer', label: words.standings.engineer, icon: 'construct-outline' },
+const fields = FIELDS.map(({ id, name }) => ({ value: id, label: name, ...fieldLooks[id] }));
+const standings: TileOption<'student' | 'engineer'>[] = [
+  { value: 'student', label: words.standings.student, icon: 'school-outline', hue: 'emerald' },
+  { value: 'engineer', label: words.standings.engineer, icon: 'ribbon-outline', hue: 'amber' },
 ];
 
 interface OwnFieldDraft {
@@ -31,7 +32,7 @@ export function useOwnFieldDraft(): OwnFieldDraft {
 export function OwnFieldForm({ draft, change }: OwnFieldDraft): ReactElement {
   return (
     <>
-      <ChoiceChips
+      <ChoiceTiles
         label={words.standing}
         options={standings}
         value={draft.standing}
@@ -44,7 +45,7 @@ export function OwnFieldForm({ draft, change }: OwnFieldDraft): ReactElement {
         onChange={(placeCode) => change({ placeCode })}
         onClear={() => change({ placeCode: null })}
       />
-      <ChoiceChips
+      <ChoiceTiles
         label={words.field}
         options={fields}
         value={draft.field}

@@ -8,7 +8,7 @@ interface Look {
   hue: Hue;
 }
 
-const fieldLooks: Record<FieldId, Look> = {
+export const fieldLooks: Record<FieldId, Look> = {
   electrical: { icon: 'flash-outline', hue: 'amber' },
   mechanical: { icon: 'cog-outline', hue: 'orange' },
   civil: { icon: 'business-outline', hue: 'blue' },

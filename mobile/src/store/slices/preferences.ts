@@ -1,6 +1,7 @@
 import { FIELD_IDS } from '@pargar/persian';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { accountCleared } from '../actions';
 
 export const preferencesState = z.object({
   theme: z.enum(['system', 'light', 'dark']),
@@ -41,6 +42,9 @@ export const preferencesSlice = createSlice({
       ...payload,
     }),
   },
+  // What one account chose must not replace the next one's answers.
+  extraReducers: (builder) =>
+    builder.addCase(accountCleared, (state) => ({ ...state, ownFieldUnsent: false })),
 });
 
 export const { ownFieldChosen, preferencesChanged } = preferencesSlice.actions;

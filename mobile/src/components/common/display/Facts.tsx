@@ -2,8 +2,9 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import type { Hue, Tone } from '../../../theme';
 import { IconTile, type IconName } from '../base/Icon';
-import { Column, Divider, inRows, Row } from '../base/Layout';
+import { Column, Divider, Grid, inRows, Row } from '../base/Layout';
 import { Text } from '../base/Text';
+import { useCramped } from '../frame/useCramped';
 import { Card } from './Card';
 
 export interface Fact {
@@ -91,22 +92,30 @@ export function KeyValueRows({ rows, bare }: KeyValueRowsProps): ReactElement {
   );
 }
 
-interface ShortcutTileProps {
+interface Shortcut {
   label: string;
   icon: IconName;
   hue?: Hue;
   onPress: () => void;
 }
 
-/** An icon over a word, for a Grid of shortcuts. */
-export function ShortcutTile({ label, icon, hue, onPress }: ShortcutTileProps): ReactElement {
+/** Four to a row, each an icon over a word; where words would not fit, two, with the icon beside. */
+export function ShortcutTiles({ shortcuts }: { shortcuts: readonly Shortcut[] }): ReactElement {
+  const cramped = useCramped();
+  const Stack = cramped ? Row : Column;
   return (
-    <Shortcut align="center" gap={6} padX={2} padY={10} onPress={onPress}>
-      <IconTile icon={icon} hue={hue} />
-      <Text variant="caption" weight="semibold" align="center">
-        {label}
-      </Text>
-    </Shortcut>
+    <Grid columns={cramped ? 2 : 4} gap={8}>
+      {shortcuts.map(({ label, icon, hue, onPress }) => (
+        <ShortcutCard key={label} padX={cramped ? 6 : 2} padY={10} onPress={onPress}>
+          <Stack align="center" gap={6}>
+            <IconTile icon={icon} hue={hue} size={cramped ? 30 : 40} />
+            <Text variant="caption" weight="semibold" align={cramped ? 'start' : 'center'}>
+              {label}
+            </Text>
+          </Stack>
+        </ShortcutCard>
+      ))}
+    </Grid>
   );
 }
 
@@ -120,7 +129,7 @@ const Note = styled(Text)`
   margin-bottom: 8px;
 `;
 
-const Shortcut = styled(Card)`
+const ShortcutCard = styled(Card)`
   flex-grow: 1;
   justify-content: flex-start;
 `;

@@ -5,6 +5,7 @@ import type { Hue } from '../../../theme';
 import { IconTile, type IconName } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
 import { Text } from '../base/Text';
+import { useCramped } from '../frame/useCramped';
 import { Tag, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Picture } from './Picture';
@@ -55,6 +56,30 @@ export function ListCard(props: ListCardProps): ReactElement {
     ) : (
       <Picture uri={picture} icon={icon} hue={hue} width={68} />
     );
+  // Beside the tile, an amount would break in two.
+  const detailsBelow = useCramped() && Boolean(highlight);
+  const details = (
+    <>
+      {tags.length > 0 && (
+        <Row gap={6} wrap>
+          {tags.map((tag, index) => (
+            <Tag key={index} {...tag} />
+          ))}
+        </Row>
+      )}
+      {children}
+      {highlight || note ? (
+        <Row gap={8}>
+          <Text variant="label" weight="bold" tone="blue" flex>
+            {highlight}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {note}
+          </Text>
+        </Row>
+      ) : null}
+    </>
+  );
   return (
     <View>
       <Card pad={12} onPress={onPress}>
@@ -71,26 +96,10 @@ export function ListCard(props: ListCardProps): ReactElement {
                 </Text>
               ) : null}
             </Heading>
-            {tags.length > 0 && (
-              <Row gap={6} wrap>
-                {tags.map((tag, index) => (
-                  <Tag key={index} {...tag} />
-                ))}
-              </Row>
-            )}
-            {children}
-            {highlight || note ? (
-              <Row gap={8}>
-                <Text variant="label" weight="bold" tone="blue" flex>
-                  {highlight}
-                </Text>
-                <Text variant="caption" tone="muted">
-                  {note}
-                </Text>
-              </Row>
-            ) : null}
+            {!detailsBelow && details}
           </Lines>
         </Row>
+        {detailsBelow && details}
       </Card>
       {action ? <Corner>{action}</Corner> : null}
     </View>

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { kitStrings } from '../../../strings/kit';
 import { layout } from '../../../theme';
@@ -12,6 +12,7 @@ import type { Action } from '../controls/Button';
 import { Chip } from '../controls/Chip';
 import { Dot, IconButton } from '../controls/IconButton';
 import { Avatar, type AvatarProps } from '../display/Picture';
+import { useCramped } from './useCramped';
 import { useMeasured } from './useMeasured';
 
 export interface HeaderProps {
@@ -30,8 +31,9 @@ export function Header({
 }: HeaderProps & { onBack?: () => void }): ReactElement {
   const navigation = useContext(NavigationContext);
   const [actionsWidth, measureActions] = useMeasured('width');
+  const longTitle = title.length > (useCramped() ? 14 : 24);
   return (
-    <Bar padX={4}>
+    <Bar pad={4}>
       <Row style={{ minWidth: Math.min(actionsWidth, 2 * layout.touch) }}>
         <IconButton
           icon="chevron-back"
@@ -43,7 +45,7 @@ export function Header({
       <Column flex>
         <Text
           role="heading"
-          variant={subtitle || title.length > 24 ? 'row' : 'header'}
+          variant={subtitle || longTitle ? 'row' : 'header'}
           align="center"
           numberOfLines={subtitle ? 1 : 2}
         >
@@ -87,13 +89,13 @@ interface TabHeaderProps {
 
 /** The header of a tab's first screen. */
 export function TabHeader({ pill, actions, account }: TabHeaderProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= 360;
+  // The pill's words matter more than the logo and the icon.
+  const cramped = useCramped();
   return (
     <TabRootBar>
-      <Logo />
-      <Row flex padX={8}>
-        {pill && <Chip {...pill} icon={roomy ? pill.icon : undefined} tinted />}
+      <Row flex gap={8}>
+        {!cramped && <Logo />}
+        {pill && <Chip {...pill} icon={cramped ? undefined : pill.icon} tinted />}
       </Row>
       {actions}
       <AccountButton

@@ -8,6 +8,7 @@ import { IconTile, type IconName } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
 import { Text } from '../base/Text';
 import { Button } from '../controls/Button';
+import { useCramped } from '../frame/useCramped';
 import { Overlay } from './layers';
 import { Scrim, usePresence } from './Scrim';
 
@@ -51,6 +52,8 @@ function DialogPanel(props: Omit<DialogProps, 'open'>): ReactElement {
     hue = destructive ? 'red' : 'blue',
     icon = destructive ? 'warning-outline' : 'information-circle-outline',
   } = props;
+  const sideBySide = !useCramped();
+  const Buttons = sideBySide ? Row : Column;
   const presence = usePresence();
   const pop = useAnimatedStyle(() => ({
     opacity: presence.get(),
@@ -75,18 +78,24 @@ function DialogPanel(props: Omit<DialogProps, 'open'>): ReactElement {
             </Column>
             {children}
           </ScrollView>
-          <Row gap={10}>
+          <Buttons gap={10}>
             <Button
-              flex
+              flex={sideBySide}
               label={confirmLabel}
               variant={destructive ? 'danger' : 'primary'}
               loading={loading}
               onPress={onConfirm}
             />
             {cancelLabel !== null && (
-              <Button flex label={cancelLabel} variant="secondary" disabled={loading} onPress={onClose} />
+              <Button
+                flex={sideBySide}
+                label={cancelLabel}
+                variant="secondary"
+                disabled={loading}
+                onPress={onClose}
+              />
             )}
-          </Row>
+          </Buttons>
         </Panel>
       </Animated.View>
     </Centre>

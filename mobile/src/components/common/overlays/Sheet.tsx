@@ -15,7 +15,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { styled } from 'styled-components/native';
 import { kitStrings } from '../../../strings/kit';
 import { layout, motion, radius, useTheme, type Space } from '../../../theme';
-import { Column, Row } from '../base/Layout';
+import { Row } from '../base/Layout';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
 import { useKeyboardOpen } from '../frame/keyboard';
@@ -141,18 +141,16 @@ function SheetPanel({
         <Head onLayout={measureHead}>
           <Grip />
           <TitleLine>
-            <Column flex>
-              <Text role="heading" variant="header">
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="secondary" tone="muted">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Column>
+            <Text role="heading" variant="header" flex>
+              {title}
+            </Text>
             <IconButton icon="close" label={kitStrings.close} onPress={onClose} />
           </TitleLine>
+          {subtitle ? (
+            <Subtitle variant="secondary" tone="muted">
+              {subtitle}
+            </Subtitle>
+          ) : null}
           {sticky}
         </Head>
         <BottomSheetScrollView ref={scroll} {...scrollProps} keyboardShouldPersistTaps="handled">
@@ -188,6 +186,11 @@ const Grip = styled(View)`
 
 const TitleLine = styled(Row)`
   margin-inline-end: -12px;
+`;
+
+const Subtitle = styled(Text)`
+  margin-top: -8px;
+  pointer-events: none;
 `;
 
 const Body = styled(View)`

@@ -38,7 +38,11 @@ export function EmptyState({
           </Text>
         ) : null}
       </Words>
-      {action && <Button {...action} small />}
+      {action && (
+        <Wide>
+          <Button {...action} small />
+        </Wide>
+      )}
       {children}
     </Column>
   );
@@ -74,6 +78,10 @@ export function ErrorState({
     <EmptyState icon="alert-circle-outline" hue="red" title={title} hint={message} action={retry} />
   );
 }
+
+const Wide = styled(Column)`
+  min-width: 168px;
+`;
 
 const Words = styled(Column)`
   max-width: 300px;

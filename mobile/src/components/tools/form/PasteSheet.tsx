@@ -1,7 +1,8 @@
 import { inputSummary, isBlank, readPastedTable, rowTitle } from '@pargar/calculators';
 import type { Entries, ListField, Preset } from '@pargar/calculators';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useDevice } from '../../../device';
+import { useDraftText } from '../../../hooks/useDraftText';
 import { toolStrings } from '../../../strings/tools';
 import { Button, Notice, Sheet, TextField } from '../../common';
 
@@ -17,7 +18,7 @@ interface PasteSheetProps {
 export function PasteSheet({ spec, open, onClose, toRow, onRows }: PasteSheetProps): ReactElement {
   const strings = toolStrings.paste;
   const { clipboard } = useDevice();
-  const [text, setText] = useState('');
+  const { value: text, onChange: setText } = useDraftText(`paste:${spec.label}`);
   const table = useMemo(() => (isBlank(text) ? undefined : readPastedTable(spec, text)), [spec, text]);
   const rows = table?.kind === 'rows' ? table.rows : [];
   const columns = Object.values(spec.columns).map(({ label }) => label);
