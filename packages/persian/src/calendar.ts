@@ -1,4 +1,9 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
 import { isValidJalaaliDate, jalaaliMonthLength, toGregorian, toJalaali } from 'jalaali-js';
+
+// Days are counted in UTC, so that the zone of the phone or the server never matters.
+dayjs.extend(utc);
 
 /** A calendar day as the API and database spell it: Gregorian `YYYY-MM-DD`. */
 export type IsoDay = string;
@@ -30,7 +35,6 @@ export const WEEKDAYS = ['شنبه', 'یکشنبه', 'دوشنبه', 'سه‌ش�
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const STANDARD_OFFSET_MS = 3.5 * HOUR_MS;
 const SUMMER_TIME_ERA = { from: Date.UTC(2008, 0), to: Date.UTC(2023, 0) };
 
@@ -60,11 +64,11 @@ export function jalaliMonthLength(year: number, month: number): number {
 
 /** 0 is Saturday, 6 is Friday. */
 export function weekday(day: IsoDay): number {
-  return (new Date(day).getUTCDay() + 1) % 7;
+  return (dayjs.utc(day).day() + 1) % 7;
 }
 
 export function addDays(day: IsoDay, days: number): IsoDay {
-  return utcDay(toMillis(day) + days * DAY_MS);
+  return utcDay(dayjs.utc(day).add(days, 'day').valueOf());
 }
 
 /** A day that the new month lacks becomes its last. */
@@ -77,7 +81,7 @@ export function addJalaliMonths(day: IsoDay, months: number): IsoDay {
 
 /** Positive when `to` is later. */
 export function daysBetween(from: IsoDay, to: IsoDay): number {
-  return Math.round((toMillis(to) - toMillis(from)) / DAY_MS);
+  return dayjs.utc(to).diff(dayjs.utc(from), 'day');
 }
 
 /** Worked out here because many phones still hold zone data with the summer time that ended in 2022. */

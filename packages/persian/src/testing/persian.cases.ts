@@ -26,6 +26,12 @@ export const cases = [
   gives('typed money', () => persian.parseMoney('۲۵/۰۰۰/۰۰۰/۰۰۰').rials, 250_000_000_000),
   gives('a date', () => persian.formatDate('2027-01-08'), '۱۸ دی ۱۴۰۵'),
   gives('a time', () => persian.formatTime('2027-06-01T08:00:00Z'), '۱۱:۳۰'),
+  gives(
+    'a later day',
+    () => persian.formatDate(persian.addDays('2027-01-08', 72), 'full'),
+    'یکشنبه ۱ فروردین ۱۴۰۶',
+  ),
+  gives('days between', () => persian.daysBetween('2027-03-21', '2027-01-08'), -72),
   gives('a typed date', () => persian.parseDate('۱۸ام دی‌ماه ۱۴۰۵').day, '2027-01-08'),
   gives('a place', () => persian.resolvePlace('كرج')?.provinceId, 'alborz'),
   gives('sorting', () => ['کرج', 'پاوه', 'تبریز'].sort(persian.comparePersian).join(), 'پاوه,تبریز,کرج'),
