@@ -5,9 +5,9 @@ import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ErrorState, Skeleton } from '../../mobile/src/components/common';
-import { today } from '../../mobile/src/components/tools/form/useToolForm';
 import { screens } from '../../mobile/src/navigation/stacks';
 import { TabsWithSearch } from '../../mobile/src/navigation/tabs/TabsWithSearch';
+import { jalaliToday } from '../../mobile/src/utils/today';
 import { nativeFaults } from './support/nativeFaults';
 import { renderApp, signedInDevice, user } from './support/renderApp';
 import { pass } from './support/renderKit';
@@ -48,7 +48,7 @@ const searchVisits = [{}, { q: 'تیرآهن' }, { q: 'بتن', scope: 'job' }].
 ]);
 const toolVisits = TOOLS.flatMap((tool): Visit[] =>
   tool.kind === 'form'
-    ? [['Tool', { id: tool.id, preset: makeEntries(tool.fields, today(), tool.example) }]]
+    ? [['Tool', { id: tool.id, preset: makeEntries(tool.fields, jalaliToday(), tool.example) }]]
     : [],
 );
 

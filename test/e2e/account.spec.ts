@@ -79,8 +79,7 @@ test('a deletion request shows everywhere, can be withdrawn, and otherwise ends 
   await tap(page, 'درخواست حذف اطلاعات');
   await tap(page, 'ثبت درخواست');
   await expect(button(page, 'لغو درخواست حذف')).toBeVisible();
-  server.clock.advance(14 * DAY);
-  await server.runDueTasks();
+  await server.pass(14 * DAY);
   await expect(button(page, 'دریافت کد ورود')).toBeVisible();
   expect(await server.db.selectFrom('users').select('id').execute()).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { loadModeration } from '../../dev/sample/moderation';
 import { createStage } from '../../dev/sample/stage';
 import { setRole } from '../../server/src/modules/accounts/service';
 import { approve, submitMaterial, uploadPdf } from '../server/support/content';
-import { button, caughtCode, expect, field, inspect, openTab, tap, test, text } from './support';
+import { button, expect, field, inspect, openLink, openTab, signInByEmail, tap, test, text } from './support';
 
 async function decide(page: Page, opener: string, preset: string, submit: string) {
   await tap(page, opener);
@@ -50,10 +50,7 @@ test('a guest shares a material and reports it, and a moderator takes it down', 
   await field(page, /توضیح/).fill('این جزوه را من نوشته‌ام.');
   await inspect(page, 'report-sheet');
   await tap(page, 'ارسال گزارش');
-  await tap(page, 'ورود با ایمیل');
-  await field(page, 'ایمیل').fill(reader.user.email!);
-  await tap(page, 'دریافت کد ورود');
-  await field(page, 'کد ورود').fill(await caughtCode(standIns, reader.user.email!));
+  await signInByEmail(page, standIns, reader.user.email!);
   await expect.poll(async () => (await moderator.call(reportRoutes.queue)).items).toHaveLength(1);
   await expect(text(page, title)).toBeVisible();
 
@@ -68,7 +65,7 @@ test('a guest shares a material and reports it, and a moderator takes it down', 
   await expect(text(desk, 'ناظر پرگار')).toBeVisible();
   await inspect(desk, 'report-decided');
 
-  await page.evaluate("phone.openLink('pargar://inbox')");
+  await openLink(page, 'pargar://inbox');
   await expect(text(page, 'ممنون که خبر دادید')).toBeVisible();
   await browser.reload();
   await expect(browser.getByRole('heading')).toContainText('در دسترس نیست');
@@ -125,7 +122,7 @@ test('a fraudulent message goes first in the queue, and its sender is suspended 
   await decide(desk, 'رد گزارش', 'تخلفی دیده نشد', 'رد و بستن گزارش');
   await expect(text(desk, 'همکار زودتر دید')).toBeVisible();
 
-  await desk.evaluate("phone.openLink('pargar://moderation/suspensions')");
+  await openLink(desk, 'pargar://moderation/suspensions');
   await expect(text(desk, 'شرکت موهوم')).toBeVisible();
   await inspect(desk, 'suspensions');
   await decide(desk, 'رفع تعلیق', 'مدت تعلیق تمام شد', 'بازگرداندن حساب');

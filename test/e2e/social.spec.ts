@@ -4,7 +4,7 @@ import { loadSocial } from '../../dev/sample/social';
 import { type Drawing, photoOf, turningGears } from '../../dev/sample/social/pictures';
 import { createStage } from '../../dev/sample/stage';
 import type { TestServer } from '../server/support/testServer';
-import { button, expect, field, inspect, openTab, setOnline, tap, test, text } from './support';
+import { button, expect, field, inspect, openLink, openTab, setOnline, tap, test, text } from './support';
 import { pickFiles } from './support/forms';
 
 const people = (server: TestServer) =>
@@ -116,7 +116,7 @@ test("two photos reach the top of a follower's feed, past a failed upload and ev
   await inspect(author, 'social-followers');
 
   const [video] = (await sara.call(postRoutes.feed)).items;
-  await author.evaluate((id) => window.phone.openLink(`pargar://posts/${id}`), video!.id);
+  await openLink(author, `pargar://posts/${video!.id}`);
   await choose(author, 'گزینه‌های پست رضا کاویانی', 'حذف پست', 'این پست حذف شود؟', 'حذف');
   await expect(text(author, 'پست حذف شد.')).toBeVisible();
   expect((await sara.call(postRoutes.feed)).items.map(({ mediaType }) => mediaType)).toEqual([
@@ -217,7 +217,7 @@ test('a guest looks around, and a newcomer follows, joins, writes, blocks and un
   await expect(text(page, 'شما این شخص را مسدود کرده‌اید')).toBeVisible();
   await inspect(page, 'social-profile-blocked');
 
-  await page.evaluate(() => window.phone.openLink('pargar://social/groups'));
+  await openLink(page, 'pargar://social/groups');
   await tap(page, 'حساب من');
   await tap(page, /مسدودشده‌ها/);
   await expect(button(page, 'رفع مسدودی معمار نمونه')).toBeVisible();
@@ -225,7 +225,7 @@ test('a guest looks around, and a newcomer follows, joins, writes, blocks and un
   await tap(page, 'رفع مسدودی معمار نمونه');
   await expect(text(page, 'کسی را مسدود نکرده‌اید')).toBeVisible();
 
-  await page.evaluate(() => window.phone.openLink('pargar://social/groups'));
+  await openLink(page, 'pargar://social/groups');
   await expect(button(page, /آزمون نظام مهندسی/)).toBeVisible();
   await inspect(page, 'groups');
   await tap(page, /آزمون نظام مهندسی/);

@@ -22,11 +22,6 @@ function withKeys(person: Person): Person {
   return { ...person, call };
 }
 
-async function pass(ms: number) {
-  server.clock.advance(ms);
-  await server.runDueTasks();
-}
-
 const exists = async (person: Person) => (await person.send(accountRoutes.me)).ok;
 
 test('an erasure leaves the name, contacts, address and words in no table, and the files nowhere', async () => {
@@ -37,7 +32,7 @@ test('an erasure leaves the name, contacts, address and words in no table, and t
   await person.call(accountRoutes.requestDeletion);
 
   // They are active to the last minute, so that no sweep of expired rows can do the erasure's work.
-  await pass(14 * DAY - 2 * MINUTE);
+  await server.pass(14 * DAY - 2 * MINUTE);
   const outliving: string[] = [];
   const checks = [];
   for (const footprint of footprints) {
@@ -59,7 +54,7 @@ test('an erasure leaves the name, contacts, address and words in no table, and t
     ),
   );
 
-  await pass(2 * MINUTE);
+  await server.pass(2 * MINUTE);
   expect(await exists(person)).toBe(false);
   expect(await columnsWithTraces(server)).toEqual([]);
   expect(await onDisk(server, theirs)).toEqual(outliving.sort());
@@ -92,16 +87,16 @@ test('a request can be withdrawn for 14 days, and asking twice does not move its
   expect((Date.parse(asked.erasesAt!) - server.clock.now().getTime()) / DAY).toBeCloseTo(14);
   await stayer.call(accountRoutes.requestDeletion);
 
-  await pass(14 * DAY - 10 * MINUTE);
+  await server.pass(14 * DAY - 10 * MINUTE);
   expect(await leaver.call(accountRoutes.requestDeletion)).toEqual(asked);
   expect(await stayer.call(accountRoutes.withdrawDeletion)).toEqual(stayer.user);
 
-  await pass(10 * MINUTE);
+  await server.pass(10 * MINUTE);
   expect([await exists(leaver), await exists(stayer)]).toEqual([false, true]);
   expect((await server.signIn('member', { email: leaver.user.email! })).id).not.toBe(leaver.id);
 
   await stayer.call(accountRoutes.requestDeletion);
-  await pass(13 * DAY);
+  await server.pass(13 * DAY);
   expect((await stayer.call(accountRoutes.withdrawDeletion)).deletionRequested).toBe(false);
 });
 
@@ -113,11 +108,11 @@ test('an erasure that fails part of the way changes nothing, and is tried again'
   await server.pool.query(`create table obstacle as select '${person.id}'::uuid as id;
     alter table obstacle add foreign key (id) references users`);
 
-  await expect(pass(15 * DAY)).rejects.toThrow('obstacle');
+  await expect(server.pass(15 * DAY)).rejects.toThrow('obstacle');
   expect((await server.guest.fetch(picture.url)).status).toBe(200);
 
   await server.pool.query('drop table obstacle');
-  await pass(MINUTE);
+  await server.pass(MINUTE);
   expect(await exists(person)).toBe(false);
   expect(await onDisk(server, [picture.id])).toEqual([]);
 });
@@ -130,7 +125,7 @@ test('a sold picture that was also posted stays open to its buyer alone', async 
   ]);
   await publishPost(seller, '', [url]);
   await seller.call(accountRoutes.requestDeletion);
-  await pass(15 * DAY);
+  await server.pass(15 * DAY);
   expect([(await buyer.fetch(url)).status, (await server.guest.fetch(url)).status]).toEqual([200, 404]);
 });
 
@@ -145,11 +140,11 @@ test("a moderator's decisions and magazines outlive them, and a suspension ends 
     (await colleague.call(moderationRoutes.suspensions)).items.find(({ user }) => user.id === offender.id);
 
   await leaver.call(accountRoutes.requestDeletion);
-  await pass(15 * DAY);
+  await server.pass(15 * DAY);
   expect(await suspension()).toMatchObject({ decision: { by: null, reason: 'تخلف مکرر' } });
   expect((await server.guest.fetch(issue.readUrl!)).status).toBe(200);
 
   await offender.call(accountRoutes.requestDeletion);
-  await pass(15 * DAY);
+  await server.pass(15 * DAY);
   expect(await suspension()).toBeUndefined();
 });

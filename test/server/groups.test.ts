@@ -118,7 +118,7 @@ test('the 501st member is refused, when several join and are invited at once', a
      insert into conversation_members (conversation_id, user_id, joined_at) select $1, id, now() from added`,
     [conversationId, limits.groupMembers - 3],
   );
-  const hopefuls = await Promise.all(Array.from({ length: 6 }, () => server.signIn()));
+  const hopefuls = await server.signInMany(6);
   const outcomes = await Promise.all(
     hopefuls.map(async (person, index) => {
       const response = await (index % 2
@@ -132,7 +132,7 @@ test('the 501st member is refused, when several join and are invited at once', a
 });
 
 test('a group passes to its oldest member who is not suspended, and ends when the rest leave at once', async () => {
-  const [owner, ...others] = await Promise.all(Array.from({ length: 4 }, () => server.signIn()));
+  const [owner, ...others] = await server.signInMany(4);
   const group = await foundGroup(owner!, { isPublic: true });
   const { params } = group;
   for (const person of others) {

@@ -93,7 +93,7 @@ test('the queue has one case an item: suspected fraud first, then the oldest, ac
 
 test('people who report at once share one case, and of moderators who decide at once one wins', async () => {
   const material = await publish();
-  const crowd = await Promise.all(Array.from({ length: 6 }, () => server.signIn('moderator')));
+  const crowd = await server.signInMany(6, 'moderator');
   const cases = await Promise.all(crowd.map((person) => report(material, {}, person)));
   expect(new Set(cases.map(({ id }) => id)).size).toBe(1);
 
@@ -136,8 +136,7 @@ test('editing or deleting an item destroys no evidence, and its files go after t
   const params = await report(material);
   await owner.call(materialRoutes.update, { params: material, body: { title: 'عنوان بی‌آزار' } });
   await owner.call(materialRoutes.remove, { params: material });
-  server.clock.advance(2 * DAY);
-  await server.runDueTasks();
+  await server.pass(2 * DAY);
 
   const { title, files } = await moderator.call(reportRoutes.get, { params });
   const address = `/media/${files[0]!.id}`;

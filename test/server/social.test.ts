@@ -81,7 +81,7 @@ describe('a post', () => {
 
 describe('the feed', () => {
   test("pages through exactly the followed people's posts and one's own, however they interleave", async () => {
-    const people = await Promise.all(Array.from({ length: 8 }, () => server.signIn()));
+    const people = await server.signInMany(8);
     const reader = people[0]!;
     for (const person of people.slice(1, 6)) await follow(reader, person);
 

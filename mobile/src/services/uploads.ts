@@ -8,7 +8,7 @@ import type { Session } from './session';
 // The last bytes may still sit in the phone's buffers, and the server then inspects the file.
 const FINISH_TIMEOUT_MS = 90_000;
 
-export interface UploadOptions {
+interface UploadOptions {
   signal?: AbortSignal;
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;

@@ -50,7 +50,7 @@ export const applicationSummary = z.object({
 export type ApplicationSummary = z.infer<typeof applicationSummary>;
 
 /** `message` is what the employer wrote to the seeker with that step. */
-export const applicationStep = z.object({ status, at: timestamp, message: z.string().nullish() });
+const applicationStep = z.object({ status, at: timestamp, message: z.string().nullish() });
 export type ApplicationStep = z.infer<typeof applicationStep>;
 
 /** The profile and the CV are as they were when it was sent. */

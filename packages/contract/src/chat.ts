@@ -9,7 +9,7 @@ import { defineRoute } from './route';
 import { id, idParams, optionalText, timestamp } from './values';
 
 /** `direct` and `job` are between two people. The others have whatever members their group or order gives. */
-export const conversationKinds = ['direct', 'job', 'group', 'service'] as const;
+const conversationKinds = ['direct', 'job', 'group', 'service'] as const;
 export type ConversationKind = (typeof conversationKinds)[number];
 
 export const chatMessage = z.object({

@@ -5,10 +5,10 @@ import { defineRoute } from './route';
 import { id, idParams } from './values';
 
 /** A saved search. Each new ad that matches reaches the inbox once, and with `email` the next morning's e-mail. */
-export const jobAlert = z.object({ id, criteria: jobCriteria, email: z.boolean() });
+const jobAlert = z.object({ id, criteria: jobCriteria, email: z.boolean() });
 export type JobAlert = z.infer<typeof jobAlert>;
 
-export const jobAlertInput = z.object({
+const jobAlertInput = z.object({
   criteria: jobCriteria
     .omit({ days: true })
     .refine((given) => activeFilters(given).length > 0, because('too_few')),

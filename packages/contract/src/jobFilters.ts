@@ -69,7 +69,7 @@ const filterParts = {
 } satisfies Record<string, (keyof JobCriteria)[]>;
 
 export type JobFilter = keyof typeof filterParts;
-export const jobFilterNames = Object.keys(filterParts) as JobFilter[];
+const jobFilterNames = Object.keys(filterParts) as JobFilter[];
 
 /** One spelling for criteria that mean the same: nothing idle, and lists in order. */
 export function tidyCriteria(criteria: JobCriteria): JobCriteria {

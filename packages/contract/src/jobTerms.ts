@@ -43,7 +43,7 @@ export const benefits = [
 export type Benefit = (typeof benefits)[number];
 
 export const payKinds = ['range', 'floor', 'negotiable', 'statutory'] as const;
-export const payBases = ['net', 'gross'] as const;
+const payBases = ['net', 'gross'] as const;
 
 const stated = { min: rials.min(1), basis: z.enum(payBases) };
 

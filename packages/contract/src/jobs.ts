@@ -127,7 +127,7 @@ export const job = jobSummary.extend({
 });
 export type Job = z.infer<typeof job>;
 
-export const jobPage = job.extend({
+const jobPage = job.extend({
   similar: z.array(jobSummary),
   /** The viewer's own. */
   application: z.object({ id, status: z.enum(applicationStatuses) }).nullable(),
@@ -137,7 +137,7 @@ export const jobPage = job.extend({
 export type JobPage = z.infer<typeof jobPage>;
 
 /** An ad as its poster follows it. */
-export const ownJob = jobSummary.extend({
+const ownJob = jobSummary.extend({
   state: jobState.exclude(['paused']),
   /** Members, and guests' network addresses, each counted once. */
   views: z.int(),

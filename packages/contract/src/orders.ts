@@ -35,7 +35,7 @@ export const orderTransitions = defineTransitions<OrderStatus>({
  * far. `doubtful`: a moderator must look it up. `dropped`: its order has no use for it, so it is never verified, and
  * the bank sends back whatever was paid.
  */
-export const paymentStatuses = [
+const paymentStatuses = [
   'created',
   'opened',
   'checking',
@@ -50,7 +50,7 @@ export type PaymentStatus = (typeof paymentStatuses)[number];
 export const refundStatuses = ['due', 'manual', 'returned', 'dismissed'] as const;
 export type RefundStatus = (typeof refundStatuses)[number];
 
-export const refundReasons = [
+const refundReasons = [
   'order_failed',
   'order_cancelled',
   'paid_twice',
@@ -61,7 +61,7 @@ export const refundReasons = [
 ] as const;
 export type RefundReason = (typeof refundReasons)[number];
 
-export const parcelStatuses = ['waiting', 'shipped', 'cancelled'] as const;
+const parcelStatuses = ['waiting', 'shipped', 'cancelled'] as const;
 export type ParcelStatus = (typeof parcelStatuses)[number];
 
 const postalCode = line(30)
@@ -85,7 +85,7 @@ const orderedItem = z.object({
   unitPrice: rials,
 });
 
-export const orderInput = z.object({
+const orderInput = z.object({
   items: z
     .array(orderedItem)
     .min(1)
@@ -110,7 +110,7 @@ export type SoldItem = z.infer<typeof soldItem>;
 export const totalOf = (items: readonly Pick<SoldItem, 'qty' | 'unitPrice'>[]): number =>
   items.reduce((sum, { qty, unitPrice }) => sum + qty * unitPrice, 0);
 
-export const orderItem = soldItem.extend({
+const orderItem = soldItem.extend({
   file: fileFacts.nullable(),
   /** Set once the order is paid. It needs the buyer's bearer token. */
   fileUrl: z.string().nullable(),
@@ -177,7 +177,7 @@ export type Sale = z.infer<typeof sale>;
 export const shipmentInput = z.object({ trackingCode: optionalLine(limits.nameLength) });
 export type ShipmentInput = z.infer<typeof shipmentInput>;
 
-export const queuedRefund = refund.extend({
+const queuedRefund = refund.extend({
   orderNumber: z.int(),
   buyerId: id.nullable(),
   buyerName: z.string().nullable(),
@@ -189,7 +189,7 @@ export const queuedRefund = refund.extend({
 });
 export type QueuedRefund = z.infer<typeof queuedRefund>;
 
-export const refundDecision = z.object({
+const refundDecision = z.object({
   /** Only an `unconfirmed` one can be dismissed. */
   status: z.enum(['returned', 'dismissed']),
   /** The buyer sees it. */

@@ -65,7 +65,7 @@ export const offer = product.pick({
 });
 export type Offer = z.infer<typeof offer>;
 
-export const productFilters = searchableQuery.extend({ categoryId: categoryId.optional() });
+const productFilters = searchableQuery.extend({ categoryId: categoryId.optional() });
 export type ProductFilters = z.infer<typeof productFilters>;
 
 export const productRoutes = {

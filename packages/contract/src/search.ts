@@ -27,7 +27,7 @@ export function searchedPageOf<Item extends z.ZodType>(
 }
 
 /** A result from any section. */
-export const searchHit = z.object({
+const searchHit = z.object({
   id,
   title: z.string(),
   /** Short facts for the line under the title, such as an employer and a city. */
@@ -39,14 +39,14 @@ export const searchHit = z.object({
 });
 export type SearchHit = z.infer<typeof searchHit>;
 
-export const searchQuery = pageQuery.extend({ q: queryText, section: z.enum(searchSections).optional() });
+const searchQuery = pageQuery.extend({ q: queryText, section: z.enum(searchSections).optional() });
 export type SearchQuery = z.infer<typeof searchQuery>;
 
-export const searchGroup = pageOf(searchHit).extend({ section: z.enum(searchSections) });
+const searchGroup = pageOf(searchHit).extend({ section: z.enum(searchSections) });
 export type SearchGroup = z.infer<typeof searchGroup>;
 
 /** A section with no results has no group. A group's cursor is followed with its `section`. */
-export const searchResults = z.object({ groups: z.array(searchGroup), correctedQuery });
+const searchResults = z.object({ groups: z.array(searchGroup), correctedQuery });
 export type SearchResults = z.infer<typeof searchResults>;
 
 export const searchRoutes = {

@@ -72,7 +72,7 @@ export type QuoteInput = z.infer<typeof quoteInput>;
 export const deliveryInput = z.object({ deliverableUrls: files.min(1) });
 export type DeliveryInput = z.infer<typeof deliveryInput>;
 
-export const assignment = z.object({
+const assignment = z.object({
   teamId: id,
   /** The team that the moderator saw on the order, or `null` for none. If it differs now, nothing changes. */
   fromTeamId: id.nullish(),
@@ -100,7 +100,7 @@ export const serviceOrderSummary = z.object({
 export type ServiceOrderSummary = z.infer<typeof serviceOrderSummary>;
 
 /** Its files need the bearer token of the customer, a member of its team or a moderator. */
-export const serviceOrder = serviceOrderSummary.extend({
+const serviceOrder = serviceOrderSummary.extend({
   description: z.string(),
   quoteNote: z.string().nullable(),
   fileUrls: z.array(z.string()),
@@ -126,10 +126,10 @@ export function mayWithdraw(
 export const serviceStages = ['waiting', 'ongoing', 'finished'] as const;
 export type ServiceStage = (typeof serviceStages)[number];
 
-export const serviceQueueQuery = pageQuery.extend({ stage: z.enum(serviceStages).optional() });
+const serviceQueueQuery = pageQuery.extend({ stage: z.enum(serviceStages).optional() });
 export type ServiceQueueQuery = z.infer<typeof serviceQueueQuery>;
 
-export const serviceCounts = z.object({ waiting: z.int(), ongoing: z.int() });
+const serviceCounts = z.object({ waiting: z.int(), ongoing: z.int() });
 export type ServiceCounts = z.infer<typeof serviceCounts>;
 
 const step = { method: 'POST', params: idParams, reply: serviceOrder } as const;

@@ -20,7 +20,7 @@ export const suggestion = z.object({
 });
 export type Suggestion = z.infer<typeof suggestion>;
 
-export const queuedSuggestion = suggestion.extend({
+const queuedSuggestion = suggestion.extend({
   author: userSummary,
   reviewerName: z.string().nullable(),
 });

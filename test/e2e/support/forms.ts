@@ -29,3 +29,15 @@ export async function chooseCategory(page: Page, name: string, label = 'دسته
   await page.getByRole('searchbox', { name: 'جست‌وجوی دسته' }).fill(name);
   await page.getByRole('dialog').getByRole('radio', { name }).first().click();
 }
+
+export const tick = (page: Page, name: string | RegExp) =>
+  page.getByRole('checkbox', { name }).last().click();
+export const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).last().click();
+export const flip = (page: Page, name: string) => page.getByRole('switch', { name }).last().click();
+
+export async function addSkill(page: Page, typed: string, name: string) {
+  await tap(page, /^مهارت‌ها: /);
+  await page.getByRole('searchbox', { name: 'نام نرم‌افزار یا مهارت' }).fill(typed);
+  await page.getByRole('dialog').getByRole('checkbox', { name }).first().click();
+  await tap(page, 'تأیید');
+}

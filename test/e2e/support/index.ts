@@ -1,4 +1,16 @@
 export { expect } from '@playwright/test';
 export { inspect } from './inspect';
-export { button, caughtCode, field, openLink, openTab, setOnline, signInByEmail, tap, text } from './phone';
+export {
+  button,
+  card,
+  caughtCode,
+  field,
+  openLink,
+  openTab,
+  setOnline,
+  signInByEmail,
+  tap,
+  tapNotification,
+  text,
+} from './phone';
 export { test } from './test';

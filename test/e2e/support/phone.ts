@@ -31,6 +31,19 @@ export async function signInByEmail(page: Page, standIns: StandIns, email: strin
   await field(page, 'کد ورود').fill(await caughtCode(standIns, email));
 }
 
+export const card = (page: Page, title: string) =>
+  page.getByRole('button', { name: new RegExp(`^${title}`) }).last();
+
+export async function tapNotification(page: Page, title: string) {
+  const find = () =>
+    page.evaluate(
+      (wanted) => window.phone.notifications.find((each) => each.title.includes(wanted))?.id,
+      title,
+    );
+  await expect.poll(find).toBeDefined();
+  await page.evaluate((id) => window.phone.tapNotification(id!), await find());
+}
+
 /** As when another app opens a `pargar://` link. */
 export const openLink = (page: Page, link: string) =>
   page.evaluate((address) => window.phone.openLink(address), link);

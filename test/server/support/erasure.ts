@@ -14,7 +14,7 @@ export const personal = {
 
 const needles = ['ژاوین', 'خرمدژپور', '9127654321', 'zhavin', 'سپیدارکوهی', '1939537713', 'واژهراز'];
 
-export interface Life {
+interface Life {
   server: TestServer;
   /** Will be erased. All three send an Idempotency-Key with each call, as the app does. */
   person: Person;

@@ -1,6 +1,6 @@
 import { findTool, withHandOver, type Preset } from '@pargar/calculators';
 import { useServices } from '../../hooks/useServices';
-import { today } from './form/useToolForm';
+import { jalaliToday } from '../../utils/today';
 import { useOpenTool } from './useOpenTool';
 
 /** Opens a tool with some values added to what was last typed there. */
@@ -10,6 +10,6 @@ export function useHandOver(): (id: string, preset: Preset) => void {
   return (id, preset) => {
     const tool = findTool(id);
     const typed = store.getState().tools.typed[id];
-    openTool(id, tool?.kind === 'form' ? withHandOver(tool.fields, typed, preset, today()) : preset);
+    openTool(id, tool?.kind === 'form' ? withHandOver(tool.fields, typed, preset, jalaliToday()) : preset);
   };
 }

@@ -1,8 +1,8 @@
 import { fillsOf, type ChoiceField, type Field, type Fields } from '@pargar/calculators';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { jalaliToday } from '../../../utils/today';
 import { ChoiceChips, FieldFrame, Segments, SelectField } from '../../common';
-import { today } from './useToolForm';
 
 /** As many letters as fit across a small phone. */
 const LINE_LETTERS = 36;
@@ -35,7 +35,7 @@ export function ChoiceInput({ spec, name, fields, prefix, heads }: ChoiceInputPr
   function choose(value: string): void {
     field.onChange(value);
     const entries = prefix ? getValues(prefix.slice(0, -1)) : getValues();
-    for (const [other, entry] of Object.entries(fillsOf(fields, name, entries, today()))) {
+    for (const [other, entry] of Object.entries(fillsOf(fields, name, entries, jalaliToday()))) {
       setValue(prefix + other, entry);
       clearErrors(prefix + other);
     }

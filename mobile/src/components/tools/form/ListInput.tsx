@@ -4,11 +4,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { get, useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { kitStrings } from '../../../strings/kit';
 import { toolStrings } from '../../../strings/tools';
+import { jalaliToday } from '../../../utils/today';
 import { Button, Column, Notice, Row, Text, useToast } from '../../common';
 import { Pager, usePage } from '../Pager';
 import { CardRow, GridHeadings, GridRow } from './ListRows';
 import { PasteSheet } from './PasteSheet';
-import { today } from './useToolForm';
 
 export function ListInput({ spec, name }: { spec: ListField; name: string }): ReactElement {
   const { columns } = spec;
@@ -28,7 +28,7 @@ export function ListInput({ spec, name }: { spec: ListField; name: string }): Re
   }, [firstInvalid, submitCount, showRow]);
 
   const newRow = (preset?: Preset): Entries =>
-    nextRow(columns, getValues(`${name}.${rows.length - 1}`) ?? {}, today(), preset);
+    nextRow(columns, getValues(`${name}.${rows.length - 1}`) ?? {}, jalaliToday(), preset);
 
   function removeRow(index: number, title: string): void {
     const row: Entries = { ...getValues(`${name}.${index}`) };

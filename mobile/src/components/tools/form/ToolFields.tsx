@@ -2,10 +2,10 @@ import { makeEntries, unitKey, type Entries, type Fields, type ListField } from 
 import { memo, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { toolStrings } from '../../../strings/tools';
+import { jalaliToday } from '../../../utils/today';
 import { Collapsible } from '../../common';
 import { FieldSet, useShownFields, type NamedField } from './FieldSet';
 import { ListInput } from './ListInput';
-import { today } from './useToolForm';
 
 const renderList = (spec: ListField, name: string): ReactElement => <ListInput spec={spec} name={name} />;
 
@@ -16,7 +16,7 @@ function countChanges(fields: Fields, folded: NamedField[], entries: Entries): n
   );
   const usual = makeEntries(
     fields,
-    today(),
+    jalaliToday(),
     Object.fromEntries(choices.map(([name]) => [name, entries[name]])),
   );
   const differs = (key: string): boolean => JSON.stringify(entries[key]) !== JSON.stringify(usual[key]);

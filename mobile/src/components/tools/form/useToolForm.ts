@@ -1,15 +1,13 @@
 import { makeEntries, readFields, runTool } from '@pargar/calculators';
-import type { Entries, FieldError, FormTool, Outcome, Preset, Today } from '@pargar/calculators';
-import { tehranDay, toJalali } from '@pargar/persian';
+import type { Entries, FieldError, FormTool, Outcome, Preset } from '@pargar/calculators';
 import { useEffect, useState } from 'react';
 import { set, useForm, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { toolTyped } from '../../../store/slices/tools';
 import { toolStrings } from '../../../strings/tools';
+import { jalaliToday } from '../../../utils/today';
 import { useToast, vibrate } from '../../common';
-
-export const today = (): Today => toJalali(tehranDay(Date.now()));
 
 /** An outcome, with the entries that gave it. */
 export interface Answer {
@@ -41,8 +39,8 @@ const resolverOf =
 export function useToolForm(tool: FormTool, preset: Preset | undefined): ToolForm {
   const { store } = useServices();
   const toast = useToast();
-  const entriesOf = (values?: Preset): Entries => makeEntries(tool.fields, today(), values);
-  const run = (entries: Entries): Answer => ({ entries, outcome: runTool(tool, entries, today()) });
+  const entriesOf = (values?: Preset): Entries => makeEntries(tool.fields, jalaliToday(), values);
+  const run = (entries: Entries): Answer => ({ entries, outcome: runTool(tool, entries, jalaliToday()) });
 
   const [start] = useState(() => entriesOf(preset ?? store.getState().tools.typed[tool.id]));
   const [answer, setAnswer] = useState(() => preset && run(start));
