@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -27,6 +28,30 @@ const layers = (names) =>
 const moduleInternals = refuse(
   '^\\.\\./[^./][^/]*/(?!service$)',
   'Reach another module through its service.ts.',
+);
+
+// The modules that others build on. Each imports only those before it, so there is no cycle.
+const sharedModules = ['media', 'accounts', 'inbox', 'chat', 'categories', 'search', 'submissions'];
+const importedFeatures = [
+  'materials',
+  'videos',
+  'magazines',
+  'jobs',
+  'products',
+  'orders',
+  'services',
+  'people',
+];
+const importedModules = [...sharedModules, ...importedFeatures];
+const modulesBeyond = (names) =>
+  refuse(
+    `^\\.\\./(?!\\.|(${names.join('|')})/)`,
+    'A module imports only those that come before it in eslint.config.js.',
+  );
+const areas = readdirSync(`${import.meta.dirname}/mobile/src/components`).filter((name) => name !== 'common');
+const features = refuse(
+  `^(\\.\\./)+(hooks|strings(?!/kit$)|${areas.join('|')})/`,
+  'The kit knows no feature.',
 );
 
 const importRule = (files, patterns) => ({
@@ -109,12 +134,18 @@ export default defineConfig(
   ),
   importRule(['packages/persian/**'], [platforms, refuse('^@pargar/', 'persian imports nothing of ours.')]),
   importRule(['server/**'], [theApp]),
-  importRule(['server/src/modules/*/*.ts'], [theApp, moduleInternals]),
+  importRule(['server/src/modules/*/*.ts'], [theApp, moduleInternals, modulesBeyond(importedModules)]),
+  importedModules.map((name, index) =>
+    importRule(
+      [`server/src/modules/${name}/*.ts`],
+      [theApp, moduleInternals, modulesBeyond(importedModules.slice(0, index))],
+    ),
+  ),
   importRule(['mobile/App.tsx', 'mobile/src/**'], appImports),
   importRule(['mobile/src/{components,hooks}/**'], [...appImports, layers('screens')]),
   importRule(
     ['mobile/src/components/common/**'],
-    [...appImports, layers('screens|navigation|services|store')],
+    [...appImports, layers('screens|navigation|services|store'), features],
   ),
   importRule(
     ['mobile/src/{services,store}/**'],

@@ -3,12 +3,17 @@ import pg from 'pg';
 import { connectionFault } from '../server/src/db/connection';
 import { loadEnvironment, SetupError } from '../server/src/settings';
 
+const EXAMPLE_URL = 'postgres://user:password@host:5432/pargar_dev';
+
 /** The development database. Tests and benchmarks make their own beside it, on the same server. */
 export function devDatabaseUrl(): string {
-  return loadEnvironment().DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/pargar_dev';
+  const url = loadEnvironment().DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/pargar_dev';
+  if (!URL.canParse(url) || !url.startsWith('postgres') || !nameOf(url))
+    throw new SetupError(`DATABASE_URL must be an address such as ${EXAMPLE_URL}`);
+  return url;
 }
 
-const nameOf = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
+export const nameOf = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
 
 function siblingOf(url: string, name: string): string {
   const sibling = new URL(url);
@@ -16,15 +21,12 @@ function siblingOf(url: string, name: string): string {
   return sibling.href;
 }
 
-async function onServerOf<T>(url: string, work: (client: pg.Client) => Promise<T>): Promise<T> {
-  const client = new pg.Client({
-    connectionString: siblingOf(url, 'postgres'),
-    connectionTimeoutMillis: 30_000,
-  });
+export async function inDatabase<T>(url: string, work: (client: pg.Client) => Promise<T>): Promise<T> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 30_000 });
   await client.connect().catch((error: unknown) => {
     throw new SetupError(
       `Cannot use PostgreSQL at ${new URL(url).host} (${connectionFault(error)}): ` +
-        'start it, or set DATABASE_URL=postgres://user:password@host:5432/pargar_dev',
+        `start it, or set DATABASE_URL=${EXAMPLE_URL}`,
     );
   });
   try {
@@ -34,20 +36,24 @@ async function onServerOf<T>(url: string, work: (client: pg.Client) => Promise<T
   }
 }
 
-/** Creates the database that `url` names, unless it exists. Resolves to whether it is new. */
-export function ensureDatabase(url: string): Promise<boolean> {
-  return onServerOf(url, async (client) => {
-    const { rowCount } = await client.query('select from pg_database where datname = $1', [nameOf(url)]);
-    if (rowCount) return false;
-    await client.query(
-      `create database ${pg.escapeIdentifier(nameOf(url))} template template0 encoding 'UTF8' locale 'C'`,
-    );
-    return true;
+/** Creates the database that `url` names, unless it exists. */
+export function ensureDatabase(url: string): Promise<void> {
+  const name = nameOf(url);
+  return inDatabase(siblingOf(url, 'postgres'), async (client) => {
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
+    if (rowCount) return;
+    await client
+      .query(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8' locale 'C'`)
+      .catch((error: Error) => {
+        throw new SetupError(
+          `Cannot create ${name} (${error.message}): name a user who may in DATABASE_URL.`,
+        );
+      });
   });
 }
 
 export async function dropDatabase(url: string): Promise<void> {
-  await onServerOf(url, (client) =>
+  await inDatabase(siblingOf(url, 'postgres'), (client) =>
     client.query(`drop database if exists ${pg.escapeIdentifier(nameOf(url))} with (force)`),
   );
 }

@@ -20,14 +20,13 @@ const samples: Record<string, (stage: Stage) => Promise<unknown>> = {
   moderation: loadModeration,
 };
 
-/** Loads each area's sample content into a database once. */
-export async function loadSamples(server: Pick<RunningServer, 'url' | 'ctx' | 'pool'>): Promise<void> {
-  const { pool } = server;
-  await pool.query('create table if not exists loaded_samples (name text primary key)');
+/** Loads the test logins and each area's sample content into a server that has none of it. */
+export async function loadSamples(
+  server: Pick<RunningServer, 'url' | 'ctx'>,
+  onArea?: (name: string) => void,
+): Promise<void> {
   for (const [name, load] of Object.entries(samples)) {
-    const { rowCount } = await pool.query('select from loaded_samples where name = $1', [name]);
-    if (rowCount) continue;
+    onArea?.(name);
     await load(createStage(server));
-    await pool.query('insert into loaded_samples values ($1)', [name]);
   }
 }

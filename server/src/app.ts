@@ -21,6 +21,14 @@ export interface AppParts extends Database {
   modules: Module[];
 }
 
+// Many clients call every request JSON, even one without a body.
+function allowEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : void parseJson(request, text, done),
+  );
+}
+
 /** Puts the server together from its parts. It does not listen. */
 export async function buildApp(parts: AppParts): Promise<{ app: FastifyInstance; ctx: Context }> {
   const { settings, db, pool, gateways, clock, modules } = parts;
@@ -52,6 +60,7 @@ export async function buildApp(parts: AppParts): Promise<{ app: FastifyInstance;
   );
   refuseUnguardedRoutes(app);
   logRequests(app);
+  allowEmptyJson(app);
   await app.register(formBody);
   await describeRoutes(app, settings.publicUrl);
 

@@ -52,11 +52,17 @@ test('a new member signs in by phone in Persian digits, gives a name, and signs 
   await inspect(page, 'sign-out');
   await tap(page, 'انصراف');
   expect(await tokenStatus()).toBe(200);
+  await tap(page, /^ارسال‌های من/);
+  await expect(text(page, 'هنوز چیزی نفرستاده‌اید')).toBeVisible();
+  await page.evaluate(() => window.phone.openLink('pargar://account'));
   await tap(page, 'خروج از حساب');
   await tap(page, 'خروج');
   await expect(button(page, 'ورود یا ثبت‌نام')).toBeVisible();
   await expect.poll(tokenStatus).toBe(401);
   await expect.poll(() => page.evaluate(() => localStorage.getItem('keychain'))).toBeNull();
+  // The member's screens that lay beneath are gone too.
+  await tap(page, 'بازگشت');
+  await expect(page.getByRole('tab', { name: 'خانه', exact: true })).toBeVisible();
 });
 
 test('without SMS a member signs in by e-mail, after an outage and with a second code', async ({

@@ -254,6 +254,15 @@ describe('bad input', async () => {
   });
 });
 
+test('an empty value in a query, and an empty JSON body, count as left out', async () => {
+  const member = await server.signIn();
+  for (const path of ['/materials?cursor=&limit=', '/jobs?city=&categoryId=', '/search?q=beam&section='])
+    expect([path, (await member.fetch(path)).status]).toEqual([path, 200]);
+  const headers = { 'content-type': 'application/json' };
+  expect((await member.refusal(routes.add, { headers })).fields).toMatchObject({ title: 'required' });
+  expect((await member.send(accountRoutes.signOut, { headers })).status).toBe(204);
+});
+
 test('the OpenAPI document describes each route from its schemas', async () => {
   const document = await (await server.guest.fetch('/openapi.json')).json();
   const { get, post } = document.paths['/notes'];

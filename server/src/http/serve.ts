@@ -5,7 +5,7 @@ import { type Context, transaction } from '../context';
 import type { SignedInUser } from './access';
 import { writeOnce } from './idempotency';
 import { limitRate, type RateLimit } from './rateLimit';
-import { parseInput, shapeReply } from './validation';
+import { parseInput, parseQuery, shapeReply } from './validation';
 
 /** A request that has passed its route's access rule and schemas. */
 export interface Input<R extends Route> {
@@ -49,7 +49,7 @@ const utf8Of = (json: string): Buffer => transcode(Buffer.from(json, 'utf16le'),
 function inputOf<R extends Route>(route: R, request: FastifyRequest): Input<R> {
   return {
     params: route.params && parseInput(route.params, request.params),
-    query: route.query && parseInput(route.query, request.query),
+    query: route.query && parseQuery(route.query, request.query),
     body: route.body && parseInput(route.body, request.body),
     user: request.user,
     ip: request.ip,

@@ -19,6 +19,14 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   throw new ApiError('invalid_input', message, { fields: Object.fromEntries(faults) });
 }
 
+/** The same, where an empty value that the schema has no use for counts as left out: `?cursor=&limit=`. */
+export function parseQuery<Schema extends z.ZodType>(schema: Schema, query: unknown): z.output<Schema> {
+  const result = validate(schema, query);
+  if (result.ok) return result.value;
+  const given = Object.entries(query ?? {}).filter(([, value]) => value !== '');
+  return parseInput(schema, Object.fromEntries(given));
+}
+
 /** Only the fields that `schema` declares, so that a column selected by mistake never leaves the server. */
 export function shapeReply<Schema extends z.ZodType>(schema: Schema, reply: unknown): z.output<Schema> {
   return compiled(schema).parse(reply);

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useRead } from '../../hooks/useRead';
-import { Loaded, Screen } from '../common';
+import { describeFailure } from '../../strings/errors';
+import { ErrorState, Screen, Skeleton } from '../common';
 import type { ItemRoute } from './kinds';
 
 interface Props<Item> {
@@ -12,13 +13,27 @@ interface Props<Item> {
   children: (item?: Item) => ReactElement;
 }
 
-/** Holds a form back until the item that gives its first values has arrived. */
+/**
+ * Holds a form back until the server has given the item. The phone's saved copy may predate an edit, which
+ * sending the form would undo.
+ */
 export function NewOrEdited<Item>({ title, route, id = '', children }: Props<Item>): ReactElement {
   const edited = useRead<ItemRoute<unknown>>(route, { params: { id } }, { skip: !id });
-  if (!id || edited.data) return children(edited.data as Item | undefined);
+  const { data, savedAt, failure, offline, refused, refresh } = edited;
+  const [savedBefore] = useState(savedAt);
+  if (!id || (data && savedAt !== savedBefore)) return children(data as Item | undefined);
   return (
     <Screen title={title} scroll>
-      <Loaded query={edited}>{() => null}</Loaded>
+      {failure ? (
+        <ErrorState
+          message={describeFailure(failure)}
+          offline={offline}
+          refused={refused}
+          onRetry={refresh}
+        />
+      ) : (
+        <Skeleton shape="detail" />
+      )}
     </Screen>
   );
 }
