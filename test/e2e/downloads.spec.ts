@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, caughtCode, expect, field, inspect, setOnline, tap, test, text } from './support';
+import { button, expect, field, inspect, setOnline, signInByEmail, tap, test, text } from './support';
 import { printPersianPdf } from './support/persianPdf';
 import { publishFile } from './support/publishFile';
 
@@ -15,10 +15,7 @@ test('a guest signs in to download, and then reads the file with no network', as
   const page = await openApp({ link });
 
   await tap(page, /^دانلود جزوهٔ/);
-  await tap(page, 'ورود با ایمیل');
-  await field(page, 'ایمیل').fill('reader@example.com');
-  await tap(page, 'دریافت کد ورود');
-  await field(page, 'کد ورود').fill(await caughtCode(standIns, 'reader@example.com'));
+  await signInByEmail(page, standIns, 'reader@example.com');
   await field(page, 'نام و نام خانوادگی').fill('نگار کریمی');
   await tap(page, 'ادامه');
   await expect(button(page, `باز کردن ${title}`)).toBeVisible();

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { makeColourMp4 } from '../../dev/files/mp4';
-import { makePdf } from '../../dev/files/pdf';
 import { loadLibrary } from '../../dev/sample/library';
 import { createStage } from '../../dev/sample/stage';
 import { plainPicture } from '../server/support/content';
-import { button, expect, field, inspect, openTab, setOnline, tap, test, text } from './support';
-import { chooseCategory, pickFiles } from './support/forms';
+import { button, expect, field, inspect, openLink, openTab, setOnline, tap, test, text } from './support';
+import { chooseCategory, pdfFile, pickFiles } from './support/forms';
 
 const chip = (page: Page, name: string) => page.getByRole('checkbox', { name }).first();
 
@@ -49,7 +48,7 @@ test('a guest browses the sample library, and a moderator publishes a magazine',
   await inspect(page, 'video');
   await tap(page, /^مدل‌سازی قاب بتنی/);
   await expect(button(page, /^پخش مدل‌سازی قاب بتنی/)).toBeVisible();
-  await page.evaluate(() => window.phone.openLink('pargar://library/videos'));
+  await openLink(page, 'pargar://library/videos');
   await expect(text(page, 'توان سه‌فاز و بانک خازنی')).toBeVisible();
   await inspect(page, 'library-videos');
 
@@ -64,11 +63,7 @@ test('a guest browses the sample library, and a moderator publishes a magazine',
 
   const desk = await openApp({ as: await server.signIn('moderator'), link: 'pargar://moderation' });
   await tap(desk, /^انتشار مجله/);
-  await pickFiles(desk, /^فایل مجله/, {
-    name: 'عمران ۲۵.pdf',
-    mimeType: 'application/pdf',
-    buffer: makePdf(),
-  });
+  await pickFiles(desk, /^فایل مجله/, pdfFile('عمران ۲۵.pdf'));
   await tap(desk, /^رشته: /);
   await desk.getByRole('radio', { name: 'عمران' }).click();
   await field(desk, 'شماره').fill('۲۴');

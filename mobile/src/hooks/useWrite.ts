@@ -20,7 +20,7 @@ interface WriteOptions<Values extends FieldValues> {
   refetch?: false;
 }
 
-export type WriteOutcome<Reply> = { ok: true; reply: Reply } | { ok: false; failure: Failure };
+type WriteOutcome<Reply> = { ok: true; reply: Reply } | { ok: false; failure: Failure };
 
 export interface Writer<R extends Route> {
   /** Never rejects. A guest signs in first. */

@@ -1,6 +1,6 @@
 export type Hue = 'blue' | 'emerald' | 'amber' | 'orange' | 'red' | 'violet' | 'grey';
 
-export interface HueShades {
+interface HueShades {
   /** The vivid shade, for charts and drawings. Never behind or as text. */
   base: string;
   /** A ground for white text. */

@@ -7,7 +7,7 @@ import { useOnline } from '../../hooks/useStore';
 import { chatStrings } from '../../strings/chat';
 import { describeReason } from '../../strings/errors';
 import { radius } from '../../theme';
-import { Column, Icon, IconButton, Input, Notice, Row, Tap, Text, useToast } from '../common';
+import { Column, FooterBar, Icon, IconButton, Input, Notice, Row, Tap, Text, useToast } from '../common';
 import type { Attachment } from '../uploads/attachment';
 import { AttachmentCard } from '../uploads/AttachmentCard';
 import { useAttachments } from '../uploads/useAttachments';
@@ -50,7 +50,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   }
 
   return (
-    <Bar padY={6} gap={6}>
+    <FooterBar padY={6} gap={6}>
       {denied && isEmpty && (
         <Tap onPress={() => device.permissions.openSettings()}>
           <Row gap={8} padX={16}>
@@ -96,14 +96,9 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
         </Well>
         <IconButton variant="filled" icon="send" label={chatStrings.send} disabled={!ready} onPress={send} />
       </Row>
-    </Bar>
+    </FooterBar>
   );
 }
-
-const Bar = styled(Column)`
-  border-top-width: 1px;
-  border-color: ${({ theme }) => theme.colors.border};
-`;
 
 const Well = styled(Row)`
   border-radius: ${radius.panel}px;

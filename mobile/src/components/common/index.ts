@@ -8,19 +8,11 @@ export { Text, type TextProps } from './base/Text';
 export { useDigits } from './base/useDigits';
 
 export { Button, LINK_PADDING, type Action, type ButtonProps } from './controls/Button';
-export { Chip, ChipRail, ChipWrap, type Option, type OptionValue } from './controls/Chip';
+export { Chip, ChipRail, ChipWrap, type Option } from './controls/Chip';
 export { IconButton, type IconButtonProps } from './controls/IconButton';
 export { Segments } from './controls/Segments';
 
-export {
-  Badge,
-  CountBubble,
-  StatusBadge,
-  statusLooks,
-  Tag,
-  type BadgeProps,
-  type Status,
-} from './display/Badge';
+export { Badge, CountBubble, StatusBadge, statusLooks, Tag, type BadgeProps } from './display/Badge';
 export { Card } from './display/Card';
 export { Collapsible } from './display/Collapsible';
 export { FactTiles, KeyValueRows, ShortcutTiles, type Fact } from './display/Facts';
@@ -33,12 +25,12 @@ export { Avatar, Picture } from './display/Picture';
 export { PictureCard } from './display/PictureCard';
 export { ProgressBar } from './display/ProgressBar';
 export { SectionTitle } from './display/SectionTitle';
-export { SettingsRow, type SettingsRowProps } from './display/SettingsRow';
+export { SettingsRow } from './display/SettingsRow';
 export { Timeline, type TimelineStep } from './display/Timeline';
 
 export { Header, LargeHeader, TabHeader } from './frame/Headers';
 export { useKeyboardOpen } from './frame/keyboard';
-export { Screen, ScreenBanner, type ScreenProps } from './frame/Screen';
+export { FooterBar, Screen, ScreenBanner } from './frame/Screen';
 export { TabBar, type TabItem } from './frame/TabBar';
 export { useCramped } from './frame/useCramped';
 export { useMeasured } from './frame/useMeasured';
@@ -48,7 +40,7 @@ export { EmptyState, ErrorState, type EmptyStateProps } from './states/EmptyStat
 export { ErrorBoundary } from './states/ErrorBoundary';
 export { Loaded } from './states/Loaded';
 export { localList, PagedList, type PagedListProps } from './states/PagedList';
-export type { ListState, QueryState } from './states/remoteState';
+export type { ListState } from './states/remoteState';
 export { Skeleton } from './states/Skeleton';
 
 export { ChoiceChips, MultiChoiceChips, toggled } from './fields/ChipFields';
@@ -60,17 +52,17 @@ export { FieldKey } from './fields/FieldKey';
 export { Form, formField } from './fields/Form';
 export { Input, type InputHandle } from './fields/Input';
 export { MoneyField } from './fields/MoneyField';
-export { NumberField, SignKey, type NumberFieldProps } from './fields/NumberField';
+export { NumberField, SignKey } from './fields/NumberField';
 export { PickerBox } from './fields/PickerBox';
-export { PlaceField, PlacesField, PlaceSheet, type PlaceChoice } from './fields/PlaceField';
+export { PlaceField, PlacesField, PlaceSheet } from './fields/PlaceField';
 export { SearchButton, SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { SwitchField } from './fields/SwitchField';
-export { TextField, type TextFieldProps } from './fields/TextField';
+export { TextField } from './fields/TextField';
 
 export { ActionSheet } from './overlays/ActionSheet';
 export { Dialog, type Question } from './overlays/Dialog';
 export { OptionRow, OptionSheet } from './overlays/OptionSheet';
 export { OverlayProvider, useConfirm, useToast } from './overlays/OverlayProvider';
 export { ReasonSheet } from './overlays/ReasonSheet';
-export { Sheet, type SheetProps } from './overlays/Sheet';
+export { Sheet } from './overlays/Sheet';

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { SearchRequest } from './search';
 
 export type LibrarySegment = 'materials' | 'videos' | 'magazines' | 'jobs';
-export type SocialSegment = 'feed' | 'chats' | 'groups';
+type SocialSegment = 'feed' | 'chats' | 'groups';
 
 export type TabRoutes = {
   Home: undefined;

@@ -6,7 +6,6 @@ import {
   type MagazineInput,
   magazineRoutes,
 } from '@pargar/contract';
-import { tehranDay } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { Button, Form, Screen } from '../../components/common';
 import { ModeratorOnly } from '../../components/moderation/ModeratorOnly';
@@ -23,6 +22,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { magazineStrings as words } from '../../strings/library';
 import { formResolver } from '../../utils/formResolver';
+import { tehranToday } from '../../utils/today';
 import { typedNumber } from '../../utils/typedNumber';
 
 type Values = WithAttachments<Omit<MagazineInput, 'issueNo'>, 'fileUrl' | 'coverUrl'> & { issueNo: string };
@@ -42,7 +42,7 @@ function valuesOf(issue?: Magazine): Values {
     return {
       field: null,
       issueNo: '',
-      date: tehranDay(Date.now()),
+      date: tehranToday(),
       description: '',
       fileUrl: null,
       coverUrl: null,

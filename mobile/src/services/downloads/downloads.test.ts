@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { hang, phoneWith, settle, signInReply, startOf, storedFile } from './testing/phone';
+import {
+  hang,
+  phoneWith,
+  settle,
+  signInReply,
+  startOf,
+  storedFile,
+} from '../../../../test/fakes/downloadingPhone';
 import { CHUNK_BYTES } from './transfer';
 
 const MB = 2 ** 20;

@@ -13,7 +13,7 @@ import { createNotifier } from './notifier';
 import { transfer } from './transfer';
 
 /** The waits between tries that bring nothing. Together they outlast a tunnel or a change of network. */
-export const RETRY_DELAYS_MS = [1_000, 3_000, 8_000, 20_000, 30_000];
+const RETRY_DELAYS_MS = [1_000, 3_000, 8_000, 20_000, 30_000];
 
 /** Ends early on an abort, or when the server is reachable again. */
 const pause = (store: AppStore, ms: number, signal: AbortSignal): Promise<void> =>

@@ -7,7 +7,7 @@ const PARALLEL_READS = 4;
 /** Small reads that had to wait share a request, up to about a second of a poor link. */
 const BATCH_BYTES = 64 * 1024;
 
-export interface Read extends FilePart {
+interface Read extends FilePart {
   id: number;
 }
 

@@ -23,7 +23,7 @@ export interface Action {
   icon?: IconName;
 }
 
-export type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'outline' | 'link' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'outline' | 'link' | 'danger';
 
 export interface ButtonProps extends Action {
   variant?: ButtonVariant;

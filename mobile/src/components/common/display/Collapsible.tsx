@@ -10,7 +10,6 @@ interface CollapsibleProps {
   /** Grey, at the end of the title's line: a count or a summary. */
   note?: string;
   icon?: IconName;
-  initiallyOpen?: boolean;
   /** Keeps it open, as while a field inside has an error. */
   forceOpen?: boolean;
   children: ReactNode;
@@ -20,11 +19,10 @@ export function Collapsible({
   title,
   note,
   icon,
-  initiallyOpen = false,
   forceOpen = false,
   children,
 }: CollapsibleProps): ReactElement {
-  const [open, setOpen] = useState(initiallyOpen);
+  const [open, setOpen] = useState(false);
   if (forceOpen && !open) setOpen(true);
   return (
     <Card pad={0} gap={0}>

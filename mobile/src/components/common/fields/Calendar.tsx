@@ -3,7 +3,6 @@ import {
   addJalaliMonths,
   formatDate,
   fromJalali,
-  tehranDay,
   toJalali,
   weekday,
   type IsoDay,
@@ -13,6 +12,7 @@ import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { kitStrings } from '../../../strings/kit';
 import { layout, radius } from '../../../theme';
+import { tehranToday } from '../../../utils/today';
 import type { IconName } from '../base/Icon';
 import { Column, Grid, Row } from '../base/Layout';
 import { Tap } from '../base/Tap';
@@ -42,7 +42,7 @@ interface CalendarProps extends DayRange {
 
 /** A Solar Hijri month, with weeks from Saturday. */
 export function Calendar({ value, onChange, ...range }: CalendarProps): ReactElement {
-  const today = tehranDay(Date.now());
+  const today = tehranToday();
   const [month, setMonth] = useState(() => firstOfMonth(clamp(value ?? today, range)));
   const nextMonth = addJalaliMonths(month, 1);
 

@@ -1,12 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
-import { createFakeDevice, rangeReply } from '../../../../../test/fakes/device';
-import type { FileRequest } from '../../../device';
-import { reachabilityChanged } from '../../../store/slices/connection';
-import { openCoreServices } from '../../coreServices';
-import { createDownloads, type Downloadable } from '../downloads';
+import { createFakeDevice, rangeReply } from './device';
+import type { FileRequest } from '../../mobile/src/device';
+import { reachabilityChanged } from '../../mobile/src/store/slices/connection';
+import { openCoreServices } from '../../mobile/src/services/coreServices';
+import { createDownloads, type Downloadable } from '../../mobile/src/services/downloads/downloads';
 
-export const API_URL = 'https://pargar.test';
+const API_URL = 'https://pargar.test';
 
 export const signInReply = (token = 'token') => ({
   token,
