@@ -52,7 +52,7 @@ export function ensureDatabase(url: string): Promise<void> {
   });
 }
 
-export async function dropDatabase(url: string): Promise<void> {
+async function dropDatabase(url: string): Promise<void> {
   await inDatabase(siblingOf(url, 'postgres'), (client) =>
     client.query(`drop database if exists ${pg.escapeIdentifier(nameOf(url))} with (force)`),
   );

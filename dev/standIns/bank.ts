@@ -22,7 +22,7 @@ interface Request {
   description: string;
 }
 
-export interface BankPayment extends Request {
+interface BankPayment extends Request {
   token: string;
   reference: string;
   state: 'open' | 'declined' | 'paid' | 'verified' | 'refunded';

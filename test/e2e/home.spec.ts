@@ -1,16 +1,7 @@
 import { accountRoutes, careerRoutes } from '@pargar/contract';
-import type { Page } from '@playwright/test';
 import { loadSamples } from '../../dev/sample';
-import type { StandIns } from '../../dev/standIns';
 import { codeOf } from '../server/support/jobs';
-import { button, caughtCode, expect, field, inspect, openTab, setOnline, tap, test, text } from './support';
-
-async function signInByEmail(page: Page, standIns: StandIns, email: string) {
-  await tap(page, 'ورود با ایمیل');
-  await field(page, 'ایمیل').fill(email);
-  await tap(page, 'دریافت کد ورود');
-  await field(page, 'کد ورود').fill(await caughtCode(standIns, email));
-}
+import { button, expect, inspect, openTab, setOnline, signInByEmail, tap, test, text } from './support';
 
 test('a first launch asks for the field, which then leads everywhere and joins the career profile', async ({
   openApp,

@@ -1,6 +1,18 @@
 import { accountRoutes } from '@pargar/contract';
 import { toPersianDigits } from '@pargar/persian';
-import { button, caughtCode, expect, field, inspect, openTab, setOnline, tap, test, text } from './support';
+import {
+  button,
+  caughtCode,
+  expect,
+  field,
+  inspect,
+  openLink,
+  openTab,
+  setOnline,
+  tap,
+  test,
+  text,
+} from './support';
 
 test('a new member signs in by phone in Persian digits, gives a name, and signs out', async ({
   openApp,
@@ -54,7 +66,7 @@ test('a new member signs in by phone in Persian digits, gives a name, and signs 
   expect(await tokenStatus()).toBe(200);
   await tap(page, /^ارسال‌های من/);
   await expect(text(page, 'هنوز چیزی نفرستاده‌اید')).toBeVisible();
-  await page.evaluate(() => window.phone.openLink('pargar://account'));
+  await openLink(page, 'pargar://account');
   await tap(page, 'خروج از حساب');
   await tap(page, 'خروج');
   await expect(button(page, 'ورود یا ثبت‌نام')).toBeVisible();

@@ -3,10 +3,21 @@ import { limits, materialRoutes } from '@pargar/contract';
 import { toPersianDigits } from '@pargar/persian';
 import { makePdf } from '../../dev/files/pdf';
 import { approve, submitMaterial } from '../server/support/content';
-import { button, caughtCode, expect, field, inspect, openTab, setOnline, tap, test, text } from './support';
-import { chooseCategory, pickFiles } from './support/forms';
+import {
+  button,
+  caughtCode,
+  expect,
+  field,
+  inspect,
+  openLink,
+  openTab,
+  setOnline,
+  tap,
+  test,
+  text,
+} from './support';
+import { chooseCategory, pdfFile, pickFiles } from './support/forms';
 
-const pdf = (name: string, buffer: Buffer) => ({ name, mimeType: 'application/pdf', buffer });
 const CHOOSE_FILE = 'فایل: انتخاب فایل';
 const SEND = 'ارسال برای بررسی';
 
@@ -47,7 +58,7 @@ test('a new member submits a large PDF over a slow link, a moderator approves it
     uploadThroughput: book.length / 24,
   });
   const began = Date.now();
-  await pickFiles(member, CHOOSE_FILE, pdf('جزوهٔ بتن ۱۴۰۵.pdf', book));
+  await pickFiles(member, CHOOSE_FILE, pdfFile('جزوهٔ بتن ۱۴۰۵.pdf', book));
   await field(member, 'عنوان').fill(title);
   await member.getByRole('radio', { name: 'جزوه' }).click();
   await chooseCategory(member, 'بتن');
@@ -108,7 +119,7 @@ test('a failed upload loses nothing, and a rejected item is put right, withdrawn
   await truncate(huge, limits.fileBytes + 1);
   for (const [file, cause] of [
     [huge, 'حجم فایل بیش از'],
-    [pdf('رمزدار.pdf', makePdf({ locked: true })), 'این فایل رمز دارد'],
+    [pdfFile('رمزدار.pdf', makePdf({ locked: true })), 'این فایل رمز دارد'],
   ] as const) {
     await pickFiles(page, CHOOSE_FILE, file);
     await expect(text(page, cause)).toBeVisible();
@@ -118,7 +129,7 @@ test('a failed upload loses nothing, and a rejected item is put right, withdrawn
 
   // Leaving asks first while a file is on its way, and the draft is there on return.
   await page.route('**/uploads', () => {});
-  await pickFiles(page, CHOOSE_FILE, pdf('گزارش.pdf', makePdf()));
+  await pickFiles(page, CHOOSE_FILE, pdfFile('گزارش.pdf'));
   await expect(page.getByRole('progressbar', { name: /گزارش/ })).toBeVisible();
   await tap(page, 'بازگشت');
   await tap(page, 'لغو و خروج');
@@ -129,7 +140,7 @@ test('a failed upload loses nothing, and a rejected item is put right, withdrawn
   await tap(page, /^برداشتن/);
 
   await setOnline(page, false);
-  await pickFiles(page, CHOOSE_FILE, pdf('گزارش.pdf', makePdf()));
+  await pickFiles(page, CHOOSE_FILE, pdfFile('گزارش.pdf'));
   await expect(text(page, 'به سرور دسترسی نداریم')).toBeVisible();
   await expect(button(page, SEND)).toBeDisabled();
   await inspect(page, 'material-form-offline');
@@ -156,7 +167,7 @@ test('a failed upload loses nothing, and a rejected item is put right, withdrawn
 
   // An edit made while the moderator reads is not published unseen.
   await desk.reload();
-  await desk.evaluate(() => window.phone.openLink('pargar://moderation/submissions'));
+  await openLink(desk, 'pargar://moderation/submissions');
   await tap(desk, /^گزارش کارآموزی/);
   await expect(text(desk, 'اسکلت بتنی')).toBeVisible();
   const { id } = await server.db.selectFrom('materials').select('id').executeTakeFirstOrThrow();
@@ -182,6 +193,6 @@ test('a failed upload loses nothing, and a rejected item is put right, withdrawn
   await tap(page, 'حذف');
   await expect(text(page, 'هنوز چیزی نفرستاده‌اید')).toBeVisible();
 
-  await page.evaluate(() => window.phone.openLink('pargar://moderation'));
+  await openLink(page, 'pargar://moderation');
   await expect(text(page, 'این بخش ویژهٔ ناظران است')).toBeVisible();
 });

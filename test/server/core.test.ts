@@ -144,8 +144,7 @@ describe('a write', () => {
 
     await member.call(routes.add, input);
     expect(await countOf(code)).toBe(1);
-    server.clock.advance(HOUR);
-    await server.runDueTasks();
+    await server.pass(HOUR);
     expect(ran.filter((title) => title === code)).toHaveLength(1);
   });
 
@@ -172,16 +171,13 @@ describe('a write', () => {
 
 test('deferred and scheduled work runs when it is due', async () => {
   await (await server.signIn()).call(routes.add, { body: { title: 'later' } });
-  server.clock.advance(20 * MINUTE);
-  await server.runDueTasks();
+  await server.pass(20 * MINUTE);
   expect(ran).not.toContain('later');
-  server.clock.advance(10 * MINUTE);
-  await server.runDueTasks();
+  await server.pass(10 * MINUTE);
   expect(ran).toContain('later');
   expect(ran).not.toContain('daily');
 
-  server.clock.advance(DAY);
-  await server.runDueTasks();
+  await server.pass(DAY);
   expect(ran).toContain('daily');
   expect(await server.db.selectFrom('rateLimits').selectAll().execute()).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { type ChatMessage, limits } from '@pargar/contract';
+import { type ChatMessage, limits, nameOrUnnamed } from '@pargar/contract';
 import { formatNumber } from '@pargar/persian';
 
 export const chatStrings = {
@@ -13,7 +13,6 @@ export const chatStrings = {
   unread: (count: number): string => `${formatNumber(count)} پیام نخوانده`,
 
   you: 'شما',
-  unnamed: 'کاربر پرگار',
   erased: 'حساب حذف‌شده',
   photo: 'عکس',
   photoFailed: 'عکس باز نشد. دوباره تلاش کنید.',
@@ -45,8 +44,6 @@ export const chatStrings = {
   unsentAtSignOut: (count: number): string =>
     `${formatNumber(count)} پیام هنوز فرستاده نشده است و با خروج از بین می‌رود.`,
 };
-
-export const nameOrUnnamed = (name: string): string => name || chatStrings.unnamed;
 
 /** A message on one line. */
 export const excerptOf = ({ text }: Pick<ChatMessage, 'text'>): string =>

@@ -150,7 +150,6 @@ export const teamStrings = {
   addMemberTo: (team: string): string => `افزودن عضو به ${team}`,
   contact: 'ایمیل یا شمارهٔ همراه',
   contactHint: 'همان که این شخص با آن وارد پرگار می‌شود.',
-  unnamed: 'کاربر پرگار',
   removeMemberOf: (name: string): string => `برداشتن ${name} از تیم`,
   removeMember: {
     title: 'از تیم برداشته شود؟',

@@ -1,5 +1,4 @@
-import { itemLink } from '@pargar/contract';
-import { nameOrUnnamed } from './chat';
+import { itemLink, nameOrUnnamed } from '@pargar/contract';
 import type { EventNotes } from './inboxEvents';
 
 const GROUPS = 'pargar://social/groups';

@@ -1,4 +1,4 @@
-import type { ReviewFlag } from '@pargar/contract';
+import { nameOrUnnamed, type ReviewFlag } from '@pargar/contract';
 
 export const submissionStrings = {
   submit: {
@@ -64,7 +64,7 @@ export const reviewStrings = {
   emptyTitle: 'صف خالی است',
   emptyHint: 'همهٔ ارسال‌ها بررسی شده‌اند. موارد تازه همین‌جا می‌آیند.',
   title: 'بررسی',
-  from: (name: string): string => `از ${name || 'کاربر پرگار'}`,
+  from: (name: string): string => `از ${nameOrUnnamed(name)}`,
   edited: 'ویرایش‌شده',
   approve: 'تأیید و انتشار',
   approved: 'منتشر شد.',

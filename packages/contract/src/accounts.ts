@@ -21,7 +21,7 @@ export const email = line(254)
   .toLowerCase()
   .regex(z.regexes.email, because('invalid_email'));
 
-export const signInCode = line(20)
+const signInCode = line(20)
   .overwrite((typed) => asLatin(typed).replace(/[ -]/g, ''))
   .regex(/^\d{6}$/, because('invalid_code'));
 
@@ -57,10 +57,9 @@ export const profileChanges = z.object({
 export type ProfileChanges = z.infer<typeof profileChanges>;
 
 /** What the operator has set up. */
-export const serverConfig = z.object({ sms: z.boolean(), payment: z.boolean(), trustSeal: z.boolean() });
-export type ServerConfig = z.infer<typeof serverConfig>;
+const serverConfig = z.object({ sms: z.boolean(), payment: z.boolean(), trustSeal: z.boolean() });
 
-export const codeSent = z.object({ expiresInSec: z.int(), resendInSec: z.int() });
+const codeSent = z.object({ expiresInSec: z.int(), resendInSec: z.int() });
 export type CodeSent = z.infer<typeof codeSent>;
 
 const contact = z

@@ -14,10 +14,10 @@ export const groupInput = z.object({
 export type GroupInput = z.infer<typeof groupInput>;
 
 /** `isPublic` never changes: members wrote for the audience that it promised. */
-export const groupChanges = groupInput.omit({ isPublic: true }).partial();
+const groupChanges = groupInput.omit({ isPublic: true }).partial();
 export type GroupChanges = z.infer<typeof groupChanges>;
 
-export const groupSummary = z.object({
+const groupSummary = z.object({
   id,
   name: z.string(),
   description: z.string().nullable(),

@@ -15,7 +15,7 @@ import { serviceOrderSummary } from './serviceOrders';
 import { videoSummary } from './videos';
 
 /** A guest's field and city are on their phone alone, so the request carries them. */
-export const homeQuery = z.object({
+const homeQuery = z.object({
   field: z.enum(FIELD_IDS).optional(),
   standing: z.enum(standings).optional(),
   placeCode: queryInt.pipe(placeCode).optional(),

@@ -53,7 +53,7 @@ export type MagazineSummary = z.infer<typeof magazineSummary>;
 export const magazine = magazineSummary.extend({ description: z.string().nullable() });
 export type Magazine = z.infer<typeof magazine>;
 
-export const magazineFilters = searchableQuery.extend({
+const magazineFilters = searchableQuery.extend({
   categoryId: categoryId.optional(),
   field: z.enum(magazineFields).optional(),
 });

@@ -37,7 +37,7 @@ export type MaterialSummary = z.infer<typeof materialSummary>;
 export const material = materialSummary.extend({ description: z.string(), submitterName: z.string() });
 export type Material = z.infer<typeof material>;
 
-export const materialFilters = searchableQuery.extend({
+const materialFilters = searchableQuery.extend({
   categoryId: categoryId.optional(),
   /** Every category of one field of study. */
   field: z.enum(FIELD_IDS).optional(),

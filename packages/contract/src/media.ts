@@ -5,7 +5,7 @@ import { defineRoute } from './route';
 import { id } from './values';
 
 /** `document` is an Office file, a drawing or an archive. */
-export const mediaKinds = ['image', 'video', 'pdf', 'document'] as const;
+const mediaKinds = ['image', 'video', 'pdf', 'document'] as const;
 export type MediaKind = (typeof mediaKinds)[number];
 
 /** The most that a file of each kind may hold, and the refusal of a larger one. */

@@ -5,7 +5,7 @@ import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 import { id, idParams, text, timestamp } from './values';
 
-export const queueNames = ['submissions', 'reports', 'suggestions', 'serviceOrders', 'refunds'] as const;
+const queueNames = ['submissions', 'reports', 'suggestions', 'serviceOrders', 'refunds'] as const;
 export type QueueName = (typeof queueNames)[number];
 
 /** `fraudReports` are the part of `reports` that someone suspects of fraud. */

@@ -5,8 +5,11 @@ import { defineRoute } from './route';
 import { searchableQuery, searchedPageOf } from './search';
 import { id, idParams, timestamp } from './values';
 
+/** A new member's name is empty until they choose one. */
+export const nameOrUnnamed = (displayName: string): string => displayName || 'کاربر پرگار';
+
 /** Someone in a list of people. */
-export const personSummary = userSummary.extend({
+const personSummary = userSummary.extend({
   bio: z.string().nullable(),
   /** Whether the caller follows them. */
   following: z.boolean(),

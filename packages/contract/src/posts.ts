@@ -6,7 +6,7 @@ import { pageOf, pageQuery } from './paging';
 import { defineRoute } from './route';
 import { id, idParams, optionalText, timestamp } from './values';
 
-export const postMediaTypes = ['photo', 'video'] as const;
+const postMediaTypes = ['photo', 'video'] as const;
 export type PostMediaType = (typeof postMediaTypes)[number];
 
 export const postInput = z.object({
@@ -35,7 +35,7 @@ export const post = z.object({
 });
 export type Post = z.infer<typeof post>;
 
-export const postQuery = pageQuery.extend({ authorId: id.optional() });
+const postQuery = pageQuery.extend({ authorId: id.optional() });
 export type PostQuery = z.infer<typeof postQuery>;
 
 export const postRoutes = {

@@ -42,7 +42,7 @@ export const report = z.object({ ...complaint, ...target, reporterId: id, caseId
 export type Report = z.infer<typeof report>;
 
 /** All the reports on one item, which a moderator decides together. */
-export const caseSummary = z.object({
+const caseSummary = z.object({
   id,
   ...target,
   status,
@@ -56,7 +56,7 @@ export const caseSummary = z.object({
 });
 export type CaseSummary = z.infer<typeof caseSummary>;
 
-export const reportCase = caseSummary.extend({
+const reportCase = caseSummary.extend({
   facts: z.array(z.string()),
   text: z.string().nullable(),
   /** Kept only until the decision. */

@@ -37,13 +37,13 @@ export type Submitted = z.infer<typeof submitted>;
 export const submission = submitted.extend({ kind: z.enum(submissionKinds), submittedAt: timestamp });
 export type Submission = z.infer<typeof submission>;
 
-export const reviewFlagCodes = ['duplicate', 'card_number', 'suspicious_phrase'] as const;
+const reviewFlagCodes = ['duplicate', 'card_number', 'suspicious_phrase'] as const;
 
 /** Something that a moderator should look at. `detail` quotes what was found. */
-export const reviewFlag = z.object({ code: z.enum(reviewFlagCodes), detail: z.string() });
+const reviewFlag = z.object({ code: z.enum(reviewFlagCodes), detail: z.string() });
 export type ReviewFlag = z.infer<typeof reviewFlag>;
 
-export const queuedSubmission = submission.extend({
+const queuedSubmission = submission.extend({
   submitter: z.object({ id, displayName: z.string() }),
   flags: z.array(reviewFlag),
 });

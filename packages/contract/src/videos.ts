@@ -39,7 +39,7 @@ export const video = videoSummary.extend({
 });
 export type Video = z.infer<typeof video>;
 
-export const videoFilters = searchableQuery.extend({ categoryId: categoryId.optional() });
+const videoFilters = searchableQuery.extend({ categoryId: categoryId.optional() });
 export type VideoFilters = z.infer<typeof videoFilters>;
 
 export const videoRoutes = {

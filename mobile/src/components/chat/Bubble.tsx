@@ -1,8 +1,9 @@
+import { nameOrUnnamed } from '@pargar/contract';
 import { formatTime } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { useMediaUrl } from '../../hooks/useServices';
-import { chatStrings, nameOrUnnamed } from '../../strings/chat';
+import { chatStrings } from '../../strings/chat';
 import { radius } from '../../theme';
 import { Column, Icon, Picture, Row, Tap, Text } from '../common';
 import { hueOf } from './conversationLooks';

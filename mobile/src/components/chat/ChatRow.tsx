@@ -1,9 +1,9 @@
-import type { Conversation } from '@pargar/contract';
+import { type Conversation, nameOrUnnamed } from '@pargar/contract';
 import { formatRelative } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useMediaUrl } from '../../hooks/useServices';
 import { useAppSelector, useUser } from '../../hooks/useStore';
-import { chatStrings, excerptOf, nameOrUnnamed } from '../../strings/chat';
+import { chatStrings, excerptOf } from '../../strings/chat';
 import { Avatar, Card, Column, CountBubble, IconTile, Row, Tag, Text } from '../common';
 import { hueOf, isBetweenTwo, nameOf, subjects } from './conversationLooks';
 

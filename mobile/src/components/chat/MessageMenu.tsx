@@ -1,10 +1,11 @@
+import { nameOrUnnamed } from '@pargar/contract';
 import { formatDateTime } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../device';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
 import { messageLeftOutbox, messageQueued } from '../../store/slices/outbox';
-import { chatStrings, nameOrUnnamed } from '../../strings/chat';
+import { chatStrings } from '../../strings/chat';
 import { describeFailure, describeReason } from '../../strings/errors';
 import { reportStrings } from '../../strings/reports';
 import { profileStrings } from '../../strings/social';

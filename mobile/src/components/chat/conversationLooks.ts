@@ -1,5 +1,5 @@
-import type { Conversation, ConversationKind } from '@pargar/contract';
-import { chatStrings, nameOrUnnamed } from '../../strings/chat';
+import { type Conversation, type ConversationKind, nameOrUnnamed } from '@pargar/contract';
+import { chatStrings } from '../../strings/chat';
 import type { Hue } from '../../theme';
 import type { IconName } from '../common';
 

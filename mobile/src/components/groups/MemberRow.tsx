@@ -1,8 +1,7 @@
-import { type Group, groupRoutes, type UserSummary } from '@pargar/contract';
+import { type Group, groupRoutes, nameOrUnnamed, type UserSummary } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { useUser } from '../../hooks/useStore';
 import { useWrite } from '../../hooks/useWrite';
-import { nameOrUnnamed } from '../../strings/chat';
 import { groupStrings as words } from '../../strings/groups';
 import { IconButton, useConfirm } from '../common';
 import { PersonRow } from '../social/PersonRow';

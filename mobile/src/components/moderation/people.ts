@@ -1,6 +1,5 @@
-import type { Decision } from '@pargar/contract';
+import { type Decision, nameOrUnnamed } from '@pargar/contract';
 import { formatDateTime } from '@pargar/persian';
-import { nameOrUnnamed } from '../../strings/chat';
 import { moderationStrings as words } from '../../strings/moderation';
 import { joinFacts } from '../common';
 

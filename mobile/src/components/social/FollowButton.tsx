@@ -1,9 +1,8 @@
-import { peopleRoutes, type PersonSummary } from '@pargar/contract';
+import { nameOrUnnamed, peopleRoutes, type PersonSummary } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useWrite } from '../../hooks/useWrite';
 import { patchItems, patchReplies } from '../../services/cachePatches';
-import { nameOrUnnamed } from '../../strings/chat';
 import { peopleStrings as words } from '../../strings/social';
 import { Button } from '../common';
 

@@ -1,7 +1,6 @@
-import type { UserSummary } from '@pargar/contract';
+import { nameOrUnnamed, type UserSummary } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { useUser } from '../../hooks/useStore';
-import { nameOrUnnamed } from '../../strings/chat';
 import { ItemMenu } from './ItemMenu';
 import { useBlocking } from './useBlocking';
 

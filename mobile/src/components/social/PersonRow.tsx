@@ -1,7 +1,6 @@
-import type { UserSummary } from '@pargar/contract';
+import { nameOrUnnamed, type UserSummary } from '@pargar/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
-import { nameOrUnnamed } from '../../strings/chat';
 import type { Tone } from '../../theme';
 import { Card, Column, Row, Tap, Text } from '../common';
 import { PersonAvatar } from './PersonAvatar';

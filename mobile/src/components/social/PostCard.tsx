@@ -1,10 +1,9 @@
-import { type Post, postRoutes } from '@pargar/contract';
+import { nameOrUnnamed, type Post, postRoutes } from '@pargar/contract';
 import { formatBytes, formatDateTime, formatRelative } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useUser } from '../../hooks/useStore';
 import { useWrite } from '../../hooks/useWrite';
 import { useAppNavigation } from '../../navigation/routes';
-import { nameOrUnnamed } from '../../strings/chat';
 import { postStrings as words } from '../../strings/social';
 import { Card, joinFacts, Tap, Text, useConfirm } from '../common';
 import { VideoPlayer } from '../video/VideoPlayer';

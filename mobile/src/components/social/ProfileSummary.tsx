@@ -1,9 +1,8 @@
-import { followSides, type Profile } from '@pargar/contract';
+import { followSides, nameOrUnnamed, type Profile } from '@pargar/contract';
 import { formatDate, formatNumber } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { useUser } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
-import { nameOrUnnamed } from '../../strings/chat';
 import { postStrings, profileStrings as words } from '../../strings/social';
 import type { Tone } from '../../theme';
 import { WriteToButton } from '../chat/WriteToButton';

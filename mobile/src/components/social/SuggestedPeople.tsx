@@ -1,9 +1,8 @@
-import { peopleRoutes } from '@pargar/contract';
+import { nameOrUnnamed, peopleRoutes } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useList } from '../../hooks/useList';
 import { useAppNavigation } from '../../navigation/routes';
-import { nameOrUnnamed } from '../../strings/chat';
 import { feedStrings } from '../../strings/social';
 import { Card, Column, Rail, SectionTitle, Tap, Text } from '../common';
 import { FollowButton } from './FollowButton';

@@ -1,6 +1,5 @@
-import type { UserSummary } from '@pargar/contract';
+import { nameOrUnnamed, type UserSummary } from '@pargar/contract';
 import type { ReactElement } from 'react';
-import { nameOrUnnamed } from '../../strings/chat';
 import { blockStrings } from '../../strings/social';
 import { Button } from '../common';
 import { useBlocking } from './useBlocking';

@@ -1,6 +1,5 @@
-import { peopleRoutes, type UserSummary } from '@pargar/contract';
+import { nameOrUnnamed, peopleRoutes, type UserSummary } from '@pargar/contract';
 import { useWrite } from '../../hooks/useWrite';
-import { nameOrUnnamed } from '../../strings/chat';
 import { blockStrings as words } from '../../strings/social';
 import { type Action, useConfirm } from '../common';
 

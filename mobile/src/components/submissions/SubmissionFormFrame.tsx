@@ -14,7 +14,7 @@ export const draftName = (kind: SubmissionKind, item?: Submitted): string =>
 type OwnList = 'MySubmissions' | 'MyJobs';
 
 /** Call once the server has a submission: it says what happens next, and shows the list that holds it. */
-export function useShowSent(list: OwnList = 'MySubmissions'): () => void {
+function useShowSent(list: OwnList = 'MySubmissions'): () => void {
   const [navigation, confirm] = [useAppNavigation(), useConfirm()];
   return () => {
     navigation.popTo(list);

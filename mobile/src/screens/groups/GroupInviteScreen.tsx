@@ -1,4 +1,4 @@
-import { groupRoutes, peopleRoutes, type PersonSummary } from '@pargar/contract';
+import { groupRoutes, nameOrUnnamed, peopleRoutes, type PersonSummary } from '@pargar/contract';
 import { type ReactElement, useState } from 'react';
 import { Button, Column, Notice, PagedList, Screen, SectionTitle, Tag } from '../../components/common';
 import { SearchBar } from '../../components/search/SearchBar';
@@ -10,7 +10,6 @@ import { useAppDispatch, useUser } from '../../hooks/useStore';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/routes';
 import { patchReplies } from '../../services/cachePatches';
-import { nameOrUnnamed } from '../../strings/chat';
 import { groupStrings as words } from '../../strings/groups';
 import { peopleStrings } from '../../strings/social';
 

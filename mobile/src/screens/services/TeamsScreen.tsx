@@ -1,4 +1,4 @@
-import { type Team, teamRoutes, type UserSummary } from '@pargar/contract';
+import { nameOrUnnamed, type Team, teamRoutes, type UserSummary } from '@pargar/contract';
 import { type ReactElement, useState } from 'react';
 import {
   ActionSheet,
@@ -26,7 +26,7 @@ type OpenSheet = { name: 'name'; team?: Team } | { name: 'menu' | 'member'; team
 function MemberRow({ team, member }: { team: Team; member: UserSummary }): ReactElement {
   const confirm = useConfirm();
   const { send } = useWrite(teamRoutes.removeMember);
-  const name = member.displayName || words.unnamed;
+  const name = nameOrUnnamed(member.displayName);
   async function remove(): Promise<void> {
     if (await confirm({ ...words.removeMember, destructive: true }))
       await send({ params: { id: team.id, userId: member.id } });

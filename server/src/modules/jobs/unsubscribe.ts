@@ -1,11 +1,10 @@
-import { timingSafeEqual } from 'node:crypto';
 import { id, pathOf } from '@pargar/contract';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { html, type Html, htmlPage, sendPage } from '../../http/html';
 import { type ServedRoute, serveRaw } from '../../http/serve';
-import { keyedHash } from '../../keyedHash';
+import { keyedHash, sameSignature } from '../../keyedHash';
 
 const link = {
   path: '/job-alerts/unsubscribe/:id/:signature',
@@ -32,9 +31,7 @@ function serveSigned(
   answer: (ctx: Context, userId: string, reply: FastifyReply) => Promise<unknown>,
 ): ServedRoute {
   return serveRaw({ ...link, method }, async (ctx, { params }, _request, reply) => {
-    const [given, expected] = [Buffer.from(params.signature), Buffer.from(sign(ctx, params.id))];
-    if (given.length === expected.length && timingSafeEqual(given, expected))
-      return answer(ctx, params.id, reply);
+    if (sameSignature(params.signature, sign(ctx, params.id))) return answer(ctx, params.id, reply);
     const advice = html`<p>پیوند را کامل از ایمیل باز کنید، یا ایمیل روزانه را در برنامه خاموش کنید.</p>`;
     return sendNotice(reply.code(404), 'این پیوند درست نیست', advice);
   });

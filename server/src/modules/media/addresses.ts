@@ -1,9 +1,8 @@
-import { timingSafeEqual } from 'node:crypto';
 import type { MediaFile, Readable } from '@pargar/contract';
 import type { Context } from '../../context';
 import type { ReadableColumns } from '../../db/tables/library';
 import type { MediaRow } from '../../db/tables/media';
-import { keyedHash } from '../../keyedHash';
+import { keyedHash, sameSignature } from '../../keyedHash';
 
 /** `view` shows a file in place, and `download` saves it under its name. */
 export type Use = 'view' | 'download' | 'thumb' | 'preview';
@@ -26,8 +25,7 @@ function sign(ctx: Context, id: string, expiresSec: number): string {
 
 export function isSignatureValid(ctx: Context, id: string, signature: string): boolean {
   const expiresSec = Number.parseInt(signature, 10);
-  const [given, expected] = [Buffer.from(signature), Buffer.from(sign(ctx, id, expiresSec))];
-  return expiresSec > nowSec(ctx) && given.length === expected.length && timingSafeEqual(given, expected);
+  return expiresSec > nowSec(ctx) && sameSignature(signature, sign(ctx, id, expiresSec));
 }
 
 export function mediaUrl(id: string, use: Use = 'view'): string {

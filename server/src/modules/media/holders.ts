@@ -11,7 +11,7 @@ export interface HolderRules {
   outlivesUploader?: boolean;
 }
 
-export type Visibility = 'public' | 'private';
+type Visibility = 'public' | 'private';
 
 export interface MediaHolder {
   /** Makes `mediaIds` all that this item holds. A file that nothing holds is closed at once, and swept later. */

@@ -8,6 +8,6 @@ export {
   toMediaFile,
   toReadable,
 } from './addresses';
-export { defineMediaHolder, type HolderRules, type MediaHolder } from './holders';
+export { defineMediaHolder, type HolderRules } from './holders';
 export { eraseFilesOf } from './tasks';
 export { loadMedia, ownImageId, ownUpload, ownUploadIds } from './uploads';

@@ -2,7 +2,7 @@ import { access, constants, mkdir, opendir, rename, rm, stat } from 'node:fs/pro
 import { dirname, join, resolve } from 'node:path';
 import { SetupError } from '../../settings';
 
-export const VARIANTS = ['original', 'thumb', 'preview'] as const;
+const VARIANTS = ['original', 'thumb', 'preview'] as const;
 export type Variant = (typeof VARIANTS)[number];
 
 /** Where a finished file lives. The first two characters of its id keep folders small. */

@@ -1,7 +1,6 @@
+import { nameOrUnnamed } from '@pargar/contract';
 import type { ItemKind } from '../../itemKind';
 import { updateProfile } from '../accounts/service';
-
-export const nameOrUnnamed = (displayName: string): string => displayName || 'کاربر پرگار';
 
 /** A block hides nothing here, so that it cannot be used to escape a report. */
 export const personItem: ItemKind = {

@@ -1,6 +1,6 @@
+import { nameOrUnnamed } from '@pargar/contract';
 import { formatDate } from '@pargar/persian';
 import type { ItemKind } from '../../itemKind';
-import { nameOrUnnamed } from '../people/service';
 import { visiblePosts } from './reading';
 import { deletePost } from './writing';
 

@@ -16,7 +16,7 @@ const SUBMISSIONS: RateLimit = { name: 'submissions and edits', max: 300, perMs:
 
 export type Viewer = Pick<SignedInUser, 'id' | 'role'> | null;
 
-export interface SubmissionFiles {
+interface SubmissionFiles {
   /** Public while the item is published. */
   shown?: (string | null)[];
   /** Never public: open to the owner and to moderators, and to whoever another holder entitles. */

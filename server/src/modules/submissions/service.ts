@@ -1,4 +1,3 @@
-export type { SubmissionHooks, UnpublishCause } from './kinds';
 export {
   defineSubmissionKind,
   eraseSubmissionsOf,
