@@ -53,6 +53,26 @@ it('a form keeps its text and its key through a time-out, a restart and a 401', 
   expect(screen.getByLabelText('پیشنهاد شما')).toHaveDisplayValue('');
 });
 
+it('closes a form when another account signs in over it', async () => {
+  await open('pargar://suggestions', {
+    [`POST ${suggestionRoutes.create.path}`]: reply(401, { code: 'unauthorized', message: '' }),
+    'GET /config': { sms: true, payment: false, trustSeal: false },
+    'POST /auth/otp/request': { expiresInSec: 300, resendInSec: 60 },
+    'POST /auth/otp/verify': { token: 'other', user: { ...user, id: user.id.replace(/1$/, '2') } },
+  });
+  type('پیشنهاد شما', 'متن خصوصی');
+  await press('ارسال پیشنهاد');
+  await pass(100);
+  type('شمارهٔ همراه', '09120000002');
+  await press('دریافت کد ورود');
+  type('کد ورود', '048213');
+  await pass(1000);
+  expect(screen.queryByDisplayValue('متن خصوصی', { includeHiddenElements: true })).toBeNull();
+
+  await press('پیشنهادها');
+  expect(screen.getByLabelText('پیشنهاد شما')).toHaveDisplayValue('');
+});
+
 it.each([
   ['', '/home'],
   ['library/materials', '/materials'],

@@ -35,11 +35,19 @@ export function RootNavigator(): ReactElement {
   useEffect(() => {
     if (!ready) return;
     const openSignIn = (): void => navigation.navigate('SignIn');
+    // When someone else signs in after a 401, the screens underneath still hold what the last user typed.
+    function closeLastUsersScreens(): void {
+      const state = navigation.getRootState();
+      if (!state) return;
+      const routes = state.routes.filter(({ name }) => name === 'Tabs' || name === 'SignIn');
+      if (routes.length > 1) navigation.reset({ ...state, routes, index: routes.length - 1 });
+    }
     if (session.isPrompting()) openSignIn();
     void device.links.initial().then(openLink);
     void device.notifications.initialTap().then(openLink);
     const listeners = [
       session.onPrompt(openSignIn),
+      session.onAccountCleared(closeLastUsersScreens),
       device.links.subscribe(openLink),
       device.notifications.onTap(openLink),
     ];

@@ -18,7 +18,7 @@ export async function refreshSavedJobs(core: Needs): Promise<void> {
   const before = store.getState();
   const fetched: KeptJob[] = [];
   for (const saved of (await http.call(savedJobRoutes.list, {})).items) {
-    fetched.push({ ...saved, copy: await currentCopy(core, before.savedJobs, saved) });
+    fetched.push({ ...saved, copy: await currentCopy(core, before.savedJobs, saved), checkedAt: Date.now() });
   }
   const now = store.getState();
   if (selectUser(now)?.id !== selectUser(before)?.id) return;

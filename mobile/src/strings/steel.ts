@@ -2,7 +2,7 @@ import { formatNumber, formatPercent, ltr } from '@pargar/persian';
 
 export const steelStrings = {
   title: 'جدول اشتال',
-  search: 'جست‌وجو: تیرآهن ۱۸، هاش ۲۰، ipe180',
+  search: 'مثلاً هاش ۲۰ یا IPE180',
   familyLine: (title: string, european?: string) => (european ? `${title}، همان ${ltr(european)}` : title),
   found: (count: number) => `${formatNumber(count)} مقطع`,
   noMatch: 'مقطعی با این نام در جدول نیست',

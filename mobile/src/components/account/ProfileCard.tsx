@@ -15,7 +15,7 @@ export function ProfileCard({ user, onPress }: { user: Me; onPress?: () => void 
           <Text variant="header" numberOfLines={2}>
             {user.displayName || accountStrings.unnamed}
           </Text>
-          <Text variant="secondary" tone="muted" ltr>
+          <Text variant="secondary" tone="muted" ltr numberOfLines={2}>
             {user.phone ? formatPhone(user.phone) : user.email}
           </Text>
           {user.role !== 'member' && (

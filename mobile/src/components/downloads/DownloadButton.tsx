@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Downloadable } from '../../services/downloads/downloads';
 import { isActive, selectDownload } from '../../store/slices/downloads';
 import { downloadStrings as text } from '../../strings/downloads';
-import { Button, type ButtonProps, Column, IconButton, Row, Text } from '../common';
+import { Button, type ButtonProps, Column, IconButton, Row, Text, useCramped } from '../common';
 import { DownloadProgress } from './DownloadProgress';
 import { ProgressRing } from './ProgressRing';
 import { useDownloadActions } from './useDownloadActions';
@@ -13,7 +13,7 @@ interface Props extends Pick<ButtonProps, 'variant' | 'flex'> {
   item: Downloadable;
   /** A round button for a card, which should itself show the size. */
   compact?: boolean;
-  /** Leaves the size out of the label, on a screen that shows it. */
+  /** For half a row: it has no icon and, where a line holds few words, leaves the size to the screen. */
   brief?: boolean;
 }
 
@@ -21,6 +21,7 @@ interface Props extends Pick<ButtonProps, 'variant' | 'flex'> {
 export function DownloadButton({ item, compact, brief, variant = 'tinted', flex }: Props): ReactElement {
   const download = useAppSelector((state) => selectDownload(state, mediaIdOf(item.fileUrl)));
   const actions = useDownloadActions();
+  const cramped = useCramped();
   const { title, fileBytes } = item;
 
   if (download?.state === 'done') {
@@ -74,8 +75,8 @@ export function DownloadButton({ item, compact, brief, variant = 'tinted', flex 
       )}
       <Button
         variant={variant}
-        icon="download-outline"
-        label={brief ? text.download : text.downloadSized(fileBytes)}
+        icon={brief ? undefined : 'download-outline'}
+        label={brief && cramped ? text.download : text.downloadSized(fileBytes)}
         spokenLabel={label}
         onPress={start}
       />

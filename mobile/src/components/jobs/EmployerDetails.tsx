@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useDevice } from '../../device';
 import { useMediaUrl } from '../../hooks/useServices';
 import { employerStrings as words } from '../../strings/hiring';
-import { Column, joinFacts, Picture, Row, SettingsRow, Text } from '../common';
+import { Card, Column, joinFacts, Picture, Row, SettingsRow, Text } from '../common';
 
 export function EmployerDetails({ employer }: { employer: Employer }): ReactElement {
   const { links } = useDevice();
@@ -12,20 +12,22 @@ export function EmployerDetails({ employer }: { employer: Employer }): ReactElem
   const facts = joinFacts([placeCode !== null && placeByCode(placeCode)?.name, size && words.sizes[size]]);
   return (
     <Column gap={12}>
-      <Row gap={14}>
-        <Picture uri={useMediaUrl(employer.logoUrl)} icon="business-outline" width={72} />
-        <Column flex>
-          <Text role="heading" variant="header">
-            {employer.title}
-          </Text>
-          {facts ? (
-            <Text variant="secondary" tone="muted">
-              {facts}
+      <Card hue="blue" gap={12}>
+        <Row gap={14}>
+          <Picture uri={useMediaUrl(employer.logoUrl)} icon="business-outline" width={72} />
+          <Column flex>
+            <Text role="heading" variant="header">
+              {employer.title}
             </Text>
-          ) : null}
-        </Column>
-      </Row>
-      <Text selectable>{employer.description}</Text>
+            {facts ? (
+              <Text variant="label" tone="blue">
+                {facts}
+              </Text>
+            ) : null}
+          </Column>
+        </Row>
+        <Text selectable>{employer.description}</Text>
+      </Card>
       {website && (
         <SettingsRow
           icon="globe-outline"

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button, Column, Logo, Row, Screen, Text } from '../../components/common';
+import { styled } from 'styled-components/native';
+import { Button, Gradient, Logo, Row, Screen, Text } from '../../components/common';
 import { OwnFieldForm, useOwnFieldDraft } from '../../components/home/OwnFieldForm';
 import { useAppDispatch } from '../../hooks/useStore';
 import { preferencesChanged } from '../../store/slices/preferences';
 import { welcomeStrings as words } from '../../strings/home';
+import { radius } from '../../theme';
 
 /** The one question of a first launch. It needs no account and no network. */
 export function WelcomeScreen(): ReactElement {
@@ -23,18 +25,24 @@ export function WelcomeScreen(): ReactElement {
         </Row>
       }
     >
-      <Row gap={14} padY={8}>
-        <Logo size={64} />
-        <Column flex>
-          <Text role="heading" variant="title">
+      <Greeting name="signIn">
+        <Row gap={12}>
+          <Logo size={48} />
+          <Text role="heading" variant="title" tone="onFill" flex>
             {words.title}
           </Text>
-          <Text variant="secondary" tone="muted">
-            {words.intro}
-          </Text>
-        </Column>
-      </Row>
+        </Row>
+        <Text variant="secondary" tone="onFill">
+          {words.intro}
+        </Text>
+      </Greeting>
       <OwnFieldForm {...form} />
     </Screen>
   );
 }
+
+const Greeting = styled(Gradient)`
+  gap: 8px;
+  padding: 16px;
+  border-radius: ${radius.panel}px;
+`;

@@ -1,4 +1,4 @@
-import { type JobPage, jobRoutes } from '@pargar/contract';
+import { type Job, type JobPage, jobRoutes } from '@pargar/contract';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, Loaded, Row, Screen, SectionTitle } from '../../components/common';
 import { ContactButton } from '../../components/jobs/ContactButton';
@@ -55,9 +55,7 @@ function Actions({ job }: { job: JobPage }): ReactElement {
   );
 }
 
-function useSavedCopy(id: string): JobPage | undefined {
-  const copy = useAppSelector((state) => state.savedJobs.find((each) => each.id === id)?.copy);
-  if (!copy) return undefined;
+function pageOfCopy(copy: Job): JobPage {
   return {
     ...copy,
     state: daysLeftOf(copy) < 0 ? 'expired' : copy.state,
@@ -70,8 +68,9 @@ function useSavedCopy(id: string): JobPage | undefined {
 export function JobScreen({ route: { params } }: ScreenProps<'Job'>): ReactElement {
   const openJobs = useOpenJobs();
   const query = useRead(jobRoutes.get, { params });
-  const copy = useSavedCopy(params.id);
-  const data = query.data ?? copy;
+  const kept = useAppSelector((state) => state.savedJobs.find(({ id }) => id === params.id));
+  const data = query.data ?? (kept?.copy ? pageOfCopy(kept.copy) : undefined);
+  const savedAt = query.savedAt ?? kept?.checkedAt;
   const isOpen = data?.state === 'published';
 
   if (query.failure && isGone(query.failure)) {
@@ -105,7 +104,7 @@ export function JobScreen({ route: { params } }: ScreenProps<'Job'>): ReactEleme
       }
       footer={data && <Actions job={data} />}
     >
-      <Loaded query={{ ...query, data, error: data && query.offline ? undefined : query.error }}>
+      <Loaded query={{ ...query, data, savedAt, error: data && query.offline ? undefined : query.error }}>
         {(job) => (
           <>
             <JobStateNotice job={job} />

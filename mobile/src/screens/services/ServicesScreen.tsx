@@ -1,6 +1,13 @@
 import { type ServiceKind, serviceKinds, serviceOrderRoutes } from '@pargar/contract';
 import type { ReactElement } from 'react';
-import { localList, PagedList, Screen, SectionTitle, SettingsRow, Text } from '../../components/common';
+import {
+  FeatureBanner,
+  localList,
+  PagedList,
+  Screen,
+  SectionTitle,
+  SettingsRow,
+} from '../../components/common';
 import { ServiceCard, serviceLooks } from '../../components/services/ServiceCard';
 import { SignInInvitation } from '../../components/shell/SignInInvitation';
 import { useList } from '../../hooks/useList';
@@ -25,6 +32,7 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>): ReactEl
         list={user ? list : localList(list.items)}
         header={
           <>
+            <FeatureBanner {...words.banner} />
             {serviceKinds.map((kind) => (
               <SettingsRow
                 key={kind}
@@ -33,9 +41,6 @@ export function ServicesScreen({ navigation }: ScreenProps<'Services'>): ReactEl
                 onPress={() => order(kind)}
               />
             ))}
-            <Text variant="caption" tone="muted">
-              {words.howItWorks}
-            </Text>
             {list.items.length > 0 && <SectionTitle title={words.mine} />}
           </>
         }

@@ -1,20 +1,18 @@
-import { findTool, MAX_TEXT_LENGTH } from '@pargar/calculators';
+import { findTool } from '@pargar/calculators';
 import { matchesQuery } from '@pargar/persian';
 import { useState, type ReactElement } from 'react';
 import {
   ActionSheet,
-  Button,
   IconButton,
   localList,
   PagedList,
   Screen,
   SearchField,
-  Sheet,
-  TextField,
   useConfirm,
   useToast,
 } from '../../components/common';
 import { CalculationCard } from '../../components/tools/CalculationCard';
+import { RenameSheet } from '../../components/tools/RenameSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   calculationRemoved,
@@ -39,7 +37,6 @@ export function ToolHistoryScreen(): ReactElement {
   const [chosen, setChosen] = useState<Calculation>();
   const [renamed, setRenamed] = useState<Calculation>();
   const searching = query.trim() !== '';
-  const nameTooLong = (renamed?.name.length ?? 0) > MAX_TEXT_LENGTH;
 
   async function clear(): Promise<void> {
     const question = {
@@ -57,12 +54,6 @@ export function ToolHistoryScreen(): ReactElement {
       kind: 'info',
       action: { label: toolStrings.form.undo, onPress: () => dispatch(calculationSaved(chosen)) },
     });
-  }
-
-  function rename(): void {
-    if (!renamed || nameTooLong) return;
-    dispatch(calculationSaved({ ...renamed, name: renamed.name.trim() }));
-    setRenamed(undefined);
   }
 
   return (
@@ -99,22 +90,7 @@ export function ToolHistoryScreen(): ReactElement {
           { label: strings.remove, icon: 'trash-outline', destructive: true, onPress: remove },
         ]}
       />
-      <Sheet
-        open={renamed !== undefined}
-        onClose={() => setRenamed(undefined)}
-        title={strings.rename}
-        footer={<Button label={strings.keepName} onPress={rename} />}
-      >
-        <TextField
-          label={strings.name}
-          placeholder={strings.namePlaceholder}
-          maxLength={MAX_TEXT_LENGTH}
-          error={nameTooLong ? strings.longName : undefined}
-          value={renamed?.name}
-          onChange={(name) => setRenamed(renamed && { ...renamed, name })}
-          onSubmitEditing={rename}
-        />
-      </Sheet>
+      {renamed && <RenameSheet calculation={renamed} onClose={() => setRenamed(undefined)} />}
     </Screen>
   );
 }

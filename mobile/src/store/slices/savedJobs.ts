@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { accountCleared } from '../actions';
 
 /** An ad that is no longer public has no copy. */
-const keptJob = savedJob.extend({ copy: job.nullable() });
+const keptJob = savedJob.extend({ copy: job.nullable(), checkedAt: z.number() });
 export type KeptJob = z.infer<typeof keptJob>;
 export const savedJobsState = z.array(keptJob);
 
@@ -16,9 +16,12 @@ export const savedJobsSlice = createSlice({
   name: 'savedJobs',
   initialState,
   reducers: {
-    jobSaved(state, { payload: copy }: PayloadAction<Job>) {
-      const { id, title, employer, version } = copy;
-      return [{ id, title, employer, version, paused: false, copy }, ...without(state, id)];
+    jobSaved: {
+      prepare(copy: Job) {
+        const { id, title, employer, version } = copy;
+        return { payload: { id, title, employer, version, paused: false, copy, checkedAt: Date.now() } };
+      },
+      reducer: (state, { payload }: PayloadAction<KeptJob>) => [payload, ...without(state, payload.id)],
     },
     jobUnsaved: (state, { payload: id }: PayloadAction<string>) => without(state, id),
     savedJobsFetched: (_, { payload }: PayloadAction<KeptJob[]>) => payload,

@@ -4,6 +4,7 @@ import { styled } from 'styled-components/native';
 import type { Hue } from '../../../theme';
 import { IconTile, type IconName } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
+import { unbroken, withLastNumber } from '../base/lineBreaks';
 import { Text } from '../base/Text';
 import { useCramped } from '../frame/useCramped';
 import { Tag, type BadgeProps } from './Badge';
@@ -14,13 +15,10 @@ type Absent = null | undefined | false;
 
 /**
  * Joins the facts that are present with a bar, since a dot would be read as a Persian zero. The direction mark
- * keeps Latin facts in order, and a number stays on one line with its unit.
+ * keeps Latin facts in order.
  */
 export function joinFacts(facts: readonly (string | Absent)[]): string {
-  return facts
-    .filter(Boolean)
-    .join('\u200f  |  ')
-    .replace(/([۰-۹]) /g, '$1\u00a0');
+  return facts.flatMap((fact) => (fact ? [unbroken(fact)] : [])).join('\u200f  |  ');
 }
 
 export interface ListCardProps {
@@ -36,7 +34,7 @@ export interface ListCardProps {
   tags?: readonly (string | BadgeProps | Absent)[];
   /** Blue, on the last line: a price or pay. */
   highlight?: string;
-  /** Grey, at the end of the last line: usually a time. */
+  /** Grey, on the last line: usually a time. */
   note?: string;
   /** An IconButton, kept outside the card's own touch area. */
   action?: ReactNode;
@@ -58,6 +56,11 @@ export function ListCard(props: ListCardProps): ReactElement {
     );
   // Beside the tile, an amount would break in two.
   const detailsBelow = useCramped() && Boolean(highlight);
+  const noteText = note ? (
+    <Text variant="caption" tone="muted">
+      {note}
+    </Text>
+  ) : null;
   const details = (
     <>
       {tags.length > 0 && (
@@ -68,16 +71,16 @@ export function ListCard(props: ListCardProps): ReactElement {
         </Row>
       )}
       {children}
-      {highlight || note ? (
+      {highlight ? (
         <Row gap={8}>
           <Text variant="label" weight="bold" tone="blue" flex>
             {highlight}
           </Text>
-          <Text variant="caption" tone="muted">
-            {note}
-          </Text>
+          {noteText}
         </Row>
-      ) : null}
+      ) : (
+        noteText
+      )}
     </>
   );
   return (
@@ -88,7 +91,7 @@ export function ListCard(props: ListCardProps): ReactElement {
           <Lines flex gap={6} justify="center">
             <Heading $besideAction={Boolean(action)}>
               <Text variant="strong" numberOfLines={2}>
-                {title}
+                {withLastNumber(title)}
               </Text>
               {facts ? (
                 <Text variant="caption" tone="muted" numberOfLines={2}>

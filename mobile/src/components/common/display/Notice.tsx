@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
 import { Text } from '../base/Text';
 import { Button, LINK_PADDING, type Action } from '../controls/Button';
+import { useCramped } from '../frame/useCramped';
 
 const icons: Partial<Record<Hue, IconName>> = {
   amber: 'warning-outline',
@@ -31,35 +32,45 @@ export function Notice({
   action,
   banner = false,
 }: NoticeProps): ReactElement {
+  // Beside a long message, a button would squeeze it into a narrow column.
+  const actionBelow = message.length > (useCramped() ? 40 : 66);
+  const button = action && (
+    <Column style={{ marginInline: -LINK_PADDING }}>
+      <Button {...action} variant="link" hue={hue} />
+    </Column>
+  );
   return (
-    <Box gap={8} padX={banner ? layout.gutter : 12} $hue={hue} $banner={banner}>
-      <Icon name={icon ?? icons[hue] ?? 'information-circle-outline'} size={18} tone={hue} />
-      <Column
-        accessible
-        role={hue === 'red' ? 'alert' : 'status'}
-        aria-live="polite"
-        flex
-        padY={banner ? 6 : 10}
-      >
-        {title ? (
-          <Text variant="label" weight="bold" tone={hue}>
-            {title}
+    <Box padX={banner ? layout.gutter : 12} $hue={hue} $banner={banner}>
+      <Row gap={8}>
+        <Icon name={icon ?? icons[hue] ?? 'information-circle-outline'} size={18} tone={hue} />
+        <Column
+          accessible
+          role={hue === 'red' ? 'alert' : 'status'}
+          aria-live="polite"
+          flex
+          padY={banner ? 6 : 10}
+        >
+          {title ? (
+            <Text variant="label" weight="bold" tone={hue}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" tone={hue}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="secondary" tone={hue}>
-          {message}
-        </Text>
-      </Column>
-      {action && (
-        <Column style={{ marginInline: -LINK_PADDING }}>
-          <Button {...action} variant="link" hue={hue} />
         </Column>
-      )}
+        {!actionBelow && button}
+      </Row>
+      {actionBelow && button && <Below justify="end">{button}</Below>}
     </Box>
   );
 }
 
-const Box = styled(Row)<{ $hue: Hue; $banner: boolean }>`
+const Below = styled(Row)`
+  margin-top: -12px;
+`;
+
+const Box = styled(Column)<{ $hue: Hue; $banner: boolean }>`
   background-color: ${({ theme, $hue }) => theme.hues[$hue].tint};
   border-color: ${({ theme, $hue }) => theme.hues[$hue].border};
   ${({ $banner }) => ($banner ? 'border-bottom-width: 1px;' : `border-width: 1px; border-radius: ${radius.tile}px;`)}

@@ -5,6 +5,7 @@ import type { Hue } from '../../../theme';
 import type { IconName } from '../base/Icon';
 import { Column } from '../base/Layout';
 import { Tap } from '../base/Tap';
+import { withLastNumber } from '../base/lineBreaks';
 import { Text } from '../base/Text';
 import { Tag, type BadgeProps } from './Badge';
 import { cardSurface } from './Card';
@@ -48,7 +49,7 @@ export function PictureCard(props: PictureCardProps): ReactElement {
         <Picture uri={picture} icon={icon} hue={hue} ratio={ratio} radius={0} />
         <Column pad={10} gap={2}>
           <Text variant="label" numberOfLines={2}>
-            {title}
+            {withLastNumber(title)}
           </Text>
           {subtitle ? (
             <Text variant="caption" tone="muted" numberOfLines={1}>

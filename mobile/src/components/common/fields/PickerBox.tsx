@@ -39,7 +39,7 @@ export function PickerBox({
     >
       <Row flex gap={8} padX={8}>
         {icon && <Icon name={icon} size={18} tone="muted" />}
-        <Text variant="row" weight="regular" tone={text ? 'text' : 'muted'} numberOfLines={1} flex>
+        <Text variant="row" weight="regular" tone={text ? 'text' : 'muted'} numberOfLines={2} flex>
           {text ?? placeholder}
         </Text>
         <Icon name="chevron-down" size={16} tone="muted" />

@@ -51,9 +51,11 @@ export function TextField(props: TextFieldProps): ReactElement {
   const box = useRef<InputHandle>(null);
   const [focused, setFocused] = useState(false);
   const text = value ?? '';
-  const counter = maxLength !== undefined && text.length >= maxLength * COUNT_FROM_SHARE && (
-    <Text variant="caption" tone={text.length > maxLength ? 'red' : 'muted'}>
-      {kitStrings.countOf(text.length, maxLength)}
+  // In code points, as the rules count.
+  const { length } = [...text];
+  const counter = maxLength !== undefined && length >= maxLength * COUNT_FROM_SHARE && (
+    <Text variant="caption" tone={length > maxLength ? 'red' : 'muted'}>
+      {kitStrings.countOf(length, maxLength)}
     </Text>
   );
   return (

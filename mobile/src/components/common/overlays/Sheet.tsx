@@ -190,6 +190,7 @@ const TitleLine = styled(Row)`
 
 const Subtitle = styled(Text)`
   margin-top: -8px;
+  margin-bottom: 4px;
   pointer-events: none;
 `;
 

@@ -11,7 +11,7 @@ export interface EmptyStateProps {
   icon?: IconName;
   hue?: Hue;
   title: string;
-  /** What to do next. */
+  /** What to do next. A second sentence starts its own line. */
   hint?: string;
   action?: Action;
   children?: ReactNode;
@@ -34,7 +34,7 @@ export function EmptyState({
         </Text>
         {hint ? (
           <Text variant="secondary" tone="muted" align="center">
-            {hint}
+            {hint.replace('. ', '.\n')}
           </Text>
         ) : null}
       </Words>
