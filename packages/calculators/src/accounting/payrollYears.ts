@@ -92,7 +92,7 @@ export const PAYROLL_YEARS: readonly [PayrollFigures, ...PayrollFigures[]] = [
   YEAR_1403,
 ];
 
-/** The figures of a Solar Hijri year, or of the nearest year that has any: compare `year` to tell. */
+/** The figures of a Solar Hijri year, or of the nearest year that has figures: compare `year` to tell. */
 export function payrollFigures(year: number): PayrollFigures {
   return PAYROLL_YEARS.reduce((best, next) =>
     Math.abs(next.year - year) < Math.abs(best.year - year) ? next : best,

@@ -31,7 +31,7 @@ export interface Query {
 }
 
 export interface QueryOptions {
-  /** For short lists that narrow at each key: any word may be unfinished, however short or well known. */
+  /** For short lists that narrow at each key: every word may be unfinished, however short or well known. */
   eager?: boolean;
 }
 
