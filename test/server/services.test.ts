@@ -249,3 +249,27 @@ test("joining a team opens its orders, chats and a colleague's files, and leavin
   expect((await scene.team.call(accountRoutes.me)).role).toBe('member');
   expect(await whoOpens(order.deliverableUrls[0]!, [owner])).toEqual([true]);
 });
+
+test('someone in two teams pages through the orders of both, in either direction', async () => {
+  const scene = await newScene();
+  const teams = [
+    await createTeam(scene.moderator, scene.team),
+    await createTeam(scene.moderator, scene.team),
+  ];
+  const ids: string[] = [];
+  for (const team of [0, 0, 0, 0, 1, 0]) {
+    const params = await scene.owner.call(routes.create, {
+      body: await translationBody(server, scene.owner),
+    });
+    await scene.moderator.call(routes.assign, { params, body: { teamId: teams[team]!.id } });
+    ids.push(params.id);
+  }
+  async function walk(stage?: 'waiting', cursor?: string): Promise<string[]> {
+    const { items, nextCursor } = await scene.team.call(routes.teamQueue, {
+      query: { stage, cursor, limit: 2 },
+    });
+    return [...items.map(({ id }) => id), ...(nextCursor ? await walk(stage, nextCursor) : [])];
+  }
+  expect(await walk('waiting')).toEqual(ids);
+  expect(await walk()).toEqual(ids.toReversed());
+});

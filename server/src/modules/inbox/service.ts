@@ -79,15 +79,8 @@ export async function markRead(
   id: string,
   reach: '=' | '<=',
 ): Promise<void> {
-  // The offset makes it walk back from the newest item, and stop at the one that it wants.
-  const newestFirst = db
-    .selectFrom('inboxItems')
-    .select(['seq', 'id'])
-    .where('userId', '=', userId)
-    .orderBy('seq', 'desc')
-    .offset(0);
-  const item = db.selectFrom(newestFirst.as('items')).select('seq').where('id', '=', id).limit(1);
-  const { seq } = found(await item.executeTakeFirst(), 'inbox item');
+  const item = db.selectFrom('inboxItems').select('seq').where('userId', '=', userId).where('id', '=', id);
+  const { seq } = found(await item.orderBy('seq', 'desc').limit(1).executeTakeFirst(), 'inbox item');
   await db
     .updateTable('inboxItems')
     .set({ read: true })
