@@ -99,7 +99,7 @@ test('without SMS a member signs in by e-mail, after an outage and with a second
   await field(page, 'ایمیل').fill(` ${email!.toUpperCase()}`);
   await expect(button(page, 'ورود با شمارهٔ همراه')).toBeHidden();
   await tap(page, 'دریافت کد ورود');
-  await expect(text(page, /ارسال دوباره تا/)).toBeVisible();
+  await expect(text(page, /ارسال دوباره پس از/)).toBeVisible();
 
   const sentSoFar = standIns.messages.length;
   server.clock.advance(61_000);
