@@ -229,7 +229,7 @@ test('in the sample store a guest browses, the seller ships and restocks, the bu
   await expect(guest.frameLocator('iframe').getByRole('img')).not.toHaveJSProperty('naturalWidth', 0);
   await inspect(guest, 'trust-seal');
   await tap(guest, 'بازگشت');
-  await guest.getByRole('searchbox', { name: 'جست‌وجو در فروشگاه' }).fill('مولتي متر');
+  await guest.getByRole('searchbox', { name: 'جست‌وجوی کالا' }).fill('مولتي متر');
   await expect(button(guest, /^کولیس/)).toBeHidden();
   await tap(guest, /^مولتی‌متر/);
   await expect(text(guest, '۶ عدد موجود')).toBeVisible();

@@ -1,7 +1,7 @@
 import { formatNumber, formatToman } from '@pargar/persian';
 
 export const storeStrings = {
-  search: 'جست‌وجو در فروشگاه',
+  search: 'جست‌وجوی کالا',
   visit: 'رفتن به فروشگاه',
   emptyTitle: 'هنوز کالایی در فروشگاه نیست',
   emptyHint: 'کتاب، نقشه یا ابزاری برای فروش دارید؟ آن را ثبت کنید.',

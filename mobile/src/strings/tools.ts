@@ -3,7 +3,7 @@ import { formatNumber } from '@pargar/persian';
 export const toolStrings = {
   title: 'ابزارها',
   subtitle: 'همه بدون اینترنت کار می‌کنند',
-  search: 'جست‌وجوی ابزار، واحد یا مقطع',
+  search: 'جست‌وجوی ابزار یا مقطع',
   favourites: 'برگزیده‌ها',
   recent: 'ابزارهای اخیر',
   groups: 'گروه‌ها',

@@ -28,11 +28,12 @@ export { SectionTitle } from './display/SectionTitle';
 export { SettingsRow } from './display/SettingsRow';
 export { Timeline, type TimelineStep } from './display/Timeline';
 
+export { FooterBar } from './frame/Footer';
 export { Header, LargeHeader, TabHeader } from './frame/Headers';
 export { useKeyboardOpen } from './frame/keyboard';
-export { FooterBar, Screen, ScreenBanner } from './frame/Screen';
+export { Screen, ScreenBanner } from './frame/Screen';
 export { TabBar, type TabItem } from './frame/TabBar';
-export { useCramped } from './frame/useCramped';
+export { ROOM_FOR_PAIRS, useCramped, useRoom } from './frame/room';
 export { useMeasured } from './frame/useMeasured';
 export { useScreenFocused } from './frame/useScreenFocused';
 

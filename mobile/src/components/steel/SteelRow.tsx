@@ -3,18 +3,21 @@ import { formatNumber } from '@pargar/persian';
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { radius } from '../../theme';
-import { Card, Column, Icon, Row, Text } from '../common';
+import { Card, Column, Icon, Row, Text, useCramped } from '../common';
 import { SectionShape } from './SectionShape';
 
 const SHAPE_HEIGHT = 26;
 
 export function SteelRow({ section, onPress }: { section: SteelSection; onPress: () => void }): ReactElement {
+  const cramped = useCramped();
   return (
     <Card pad={10} onPress={onPress}>
       <Row gap={10}>
-        <Tile align="center" justify="center">
-          <SectionShape section={section} scale={SHAPE_HEIGHT / section.h} />
-        </Tile>
+        {!cramped && (
+          <Tile align="center" justify="center">
+            <SectionShape section={section} scale={SHAPE_HEIGHT / section.h} />
+          </Tile>
+        )}
         <Column flex>
           <Text variant="row" ltr>
             {section.name}

@@ -105,7 +105,7 @@ function noNumbers(): never {
 
 const skippedNote = (lines: Line[]): string[] =>
   lines.length > 0
-    ? [`سطر ${lines.map(({ number }) => num(number)).join('، ')} عنوان، جمع یا توضیح بود و کنار گذاشته شد.`]
+    ? [`سطرهای عنوان، جمع یا توضیح کنار گذاشته شد: سطر ${lines.map(({ number }) => num(number)).join('، ')}.`]
     : [];
 
 /** Without headings, words that follow the figures may have been meant to qualify them. */

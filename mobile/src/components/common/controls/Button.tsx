@@ -15,6 +15,7 @@ import { Icon, Spinner, type IconName } from '../base/Icon';
 import { Column } from '../base/Layout';
 import { Tap } from '../base/Tap';
 import { Text } from '../base/Text';
+import { useCramped } from '../frame/room';
 
 /** A labelled thing to do, as notices, toasts and section titles offer. */
 export interface Action {
@@ -67,8 +68,10 @@ function paintOf({ colors, hues }: AppTheme, variant: ButtonVariant, hue: Hue): 
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, icon, variant = 'primary', hue = 'blue', gradient, loading = false, disabledReason } = props;
+  const { label, variant = 'primary', hue = 'blue', gradient, loading = false, disabledReason } = props;
   const paint = paintOf(useTheme(), variant, hue);
+  // A button that shares a narrow row gives its icon's room to its words.
+  const icon = useCramped() && props.flex ? undefined : props.icon;
   const link = variant === 'link';
   const small = props.small ?? link;
   return (

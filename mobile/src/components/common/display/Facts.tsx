@@ -4,7 +4,7 @@ import type { Hue, Tone } from '../../../theme';
 import { IconTile, type IconName } from '../base/Icon';
 import { Column, Divider, Grid, inRows, Row } from '../base/Layout';
 import { Text } from '../base/Text';
-import { useCramped } from '../frame/useCramped';
+import { useCramped } from '../frame/room';
 import { Card } from './Card';
 
 export interface Fact {

@@ -6,7 +6,7 @@ import { IconTile, type IconName } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
 import { unbroken, withLastNumber } from '../base/lineBreaks';
 import { Text } from '../base/Text';
-import { useCramped } from '../frame/useCramped';
+import { useCramped } from '../frame/room';
 import { Tag, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Picture } from './Picture';

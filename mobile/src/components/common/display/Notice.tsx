@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
 import { Text } from '../base/Text';
 import { Button, LINK_PADDING, type Action } from '../controls/Button';
-import { useCramped } from '../frame/useCramped';
+import { useCramped } from '../frame/room';
 
 const icons: Partial<Record<Hue, IconName>> = {
   amber: 'warning-outline',

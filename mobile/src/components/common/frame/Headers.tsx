@@ -12,7 +12,7 @@ import type { Action } from '../controls/Button';
 import { Chip } from '../controls/Chip';
 import { Dot, IconButton } from '../controls/IconButton';
 import { Avatar, type AvatarProps } from '../display/Picture';
-import { useCramped } from './useCramped';
+import { useCramped } from './room';
 import { useMeasured } from './useMeasured';
 
 export interface HeaderProps {
@@ -64,7 +64,7 @@ export function Header({
 
 export function LargeHeader({ title, subtitle, actions }: HeaderProps): ReactElement {
   return (
-    <Row gap={8} padX={layout.gutter} style={{ paddingTop: 12 }}>
+    <Row gap={8} padX={layout.gutter} style={{ paddingTop: 12, paddingBottom: 4 }}>
       <Column flex>
         <Text role="heading" variant="title">
           {title}

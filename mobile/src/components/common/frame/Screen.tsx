@@ -6,6 +6,7 @@ import { styled } from 'styled-components/native';
 import { layout, useTheme, type GradientName, type Space } from '../../../theme';
 import { Gradient } from '../base/Gradient';
 import { Column } from '../base/Layout';
+import { Footer } from './Footer';
 import { Header, type HeaderProps } from './Headers';
 import { useKeyboardOpen } from './keyboard';
 import { PullToRefresh } from './PullToRefresh';
@@ -81,11 +82,7 @@ export function Screen(props: ScreenProps): ReactElement {
               {children}
             </Column>
           )}
-          {footer ? (
-            <FooterBar gap={8} padX={layout.gutter} padY={12}>
-              {footer}
-            </FooterBar>
-          ) : null}
+          {footer ? <Footer>{footer}</Footer> : null}
         </Column>
       </AboveKeyboard>
     </Page>
@@ -99,9 +96,4 @@ const Page = styled(View)`
 
 const AboveKeyboard = styled(KeyboardAvoidingView)`
   flex: 1;
-`;
-
-export const FooterBar = styled(Column)`
-  border-top-width: 1px;
-  border-color: ${({ theme }) => theme.colors.border};
 `;

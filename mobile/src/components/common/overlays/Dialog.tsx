@@ -8,7 +8,7 @@ import { IconTile, type IconName } from '../base/Icon';
 import { Column, Row } from '../base/Layout';
 import { Text } from '../base/Text';
 import { Button } from '../controls/Button';
-import { useCramped } from '../frame/useCramped';
+import { useCramped } from '../frame/room';
 import { Overlay } from './layers';
 import { Scrim, usePresence } from './Scrim';
 

@@ -7,6 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { OnFooterHeight } from '../frame/Footer';
 import { Dialog, type Question } from './Dialog';
 import { LayerHost } from './layers';
 import { Toast, type ToastOptions } from './Toast';
@@ -29,6 +30,7 @@ let lastId = 0;
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<{ id: number; message: string; options?: ToastOptions }>();
   const [asked, setAsked] = useState<Asked[]>([]);
+  const [footerHeight, setFooterHeight] = useState(0);
   const hideToast = useCallback(() => setToast(undefined), []);
   const overlays = useMemo<Overlays>(
     () => ({
@@ -50,7 +52,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <OverlaysContext value={overlays}>
       <LayerHost>
-        {children}
+        <OnFooterHeight value={setFooterHeight}>{children}</OnFooterHeight>
         {asked.map((entry) => (
           <Dialog
             key={entry.id}
@@ -61,7 +63,15 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           />
         ))}
       </LayerHost>
-      {toast && <Toast key={toast.id} {...toast.options} message={toast.message} onDone={hideToast} />}
+      {toast && (
+        <Toast
+          key={toast.id}
+          {...toast.options}
+          message={toast.message}
+          footerHeight={footerHeight}
+          onDone={hideToast}
+        />
+      )}
     </OverlaysContext>
   );
 }

@@ -18,8 +18,8 @@ const looks = {
 } satisfies Record<string, { hue: Hue; icon: IconName; ms: number }>;
 
 const WITH_ACTION_MS = 6000;
-/** Clears the tab bar or a screen's footer. */
-const LIFT = 88;
+/** The tab bar, or a footer with one button. */
+const BAR_HEIGHT = 72;
 
 export interface ToastOptions {
   kind?: keyof typeof looks;
@@ -30,11 +30,13 @@ export function Toast({
   message,
   kind = 'success',
   action,
+  footerHeight,
   onDone,
-}: ToastOptions & { message: string; onDone: () => void }): ReactElement {
+}: ToastOptions & { message: string; footerHeight: number; onDone: () => void }): ReactElement {
   const { hue, icon, ms } = looks[kind];
   const insets = useSafeAreaInsets();
-  const place = useKeyboardOpen() ? { top: insets.top + layout.gutter } : { bottom: insets.bottom + LIFT };
+  const lift = Math.max(BAR_HEIGHT, footerHeight) + layout.gutter;
+  const place = useKeyboardOpen() ? { top: insets.top + layout.gutter } : { bottom: insets.bottom + lift };
   const presence = usePresence();
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: 16 * (1 - presence.get()) }] }));
 

@@ -1,8 +1,9 @@
 import { coefficientKey, type CoefficientsField } from '@pargar/calculators';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Column, NumberField, Row, SignKey, Text, useDigits } from '../../common';
-import { useRoom } from './useRoom';
+import { styled } from 'styled-components/native';
+import { radius } from '../../../theme';
+import { Column, NumberField, Row, SignKey, Text, useDigits, useRoom } from '../../common';
 
 /** With less of the window than this for each box, the ± key moves above it to leave room for digits. */
 const ROOM_FOR_A_KEY = 115;
@@ -21,12 +22,12 @@ function Coefficient({
   return (
     <Column flex>
       {narrow && (
-        <Row ltr justify="between">
+        <Cap ltr justify="between">
           <Text ltr variant="label">
             {symbol}
           </Text>
           <SignKey {...binding} />
-        </Row>
+        </Cap>
       )}
       <NumberField
         {...binding}
@@ -44,7 +45,7 @@ function Coefficient({
 export function CoefficientsInput({ spec, path }: { spec: CoefficientsField; path: string }): ReactElement {
   const room = useRoom();
   return (
-    <Column role="group" aria-label={spec.label} gap={4}>
+    <Column role="group" aria-label={spec.label} gap={8}>
       <Text ltr variant="header" align="center">
         {spec.formula}
       </Text>
@@ -68,3 +69,12 @@ export function CoefficientsInput({ spec, path }: { spec: CoefficientsField; pat
     </Column>
   );
 }
+
+/** Joined to the box under it, since bare symbols and keys in a row would read as the formula a ± b ± c. */
+const Cap = styled(Row)`
+  margin-bottom: -${2 * radius.control}px;
+  padding-bottom: ${2 * radius.control}px;
+  padding-inline-end: 6px;
+  border-radius: ${radius.control}px;
+  background-color: ${({ theme }) => theme.hues.blue.tint};
+`;

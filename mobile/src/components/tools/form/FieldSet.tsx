@@ -10,11 +10,10 @@ import {
 } from '@pargar/calculators';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Column, Form, Row } from '../../common';
+import { Column, Form, Row, ROOM_FOR_PAIRS, useRoom } from '../../common';
 import { ChoiceInput, isSmallChoice } from './ChoiceInput';
 import { CoefficientsInput } from './CoefficientsInput';
 import { NumericInput } from './NumericInput';
-import { ROOM_FOR_PAIRS, useRoom } from './useRoom';
 
 export type NamedField = [name: string, spec: Field];
 

@@ -4,10 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { styled } from 'styled-components/native';
 import { toolStrings } from '../../../strings/tools';
 import { layout } from '../../../theme';
-import { Card, Column, Divider, Icon, IconButton, Row, Tap, Text } from '../../common';
+import { Card, Column, Divider, Icon, IconButton, Row, Tap, Text, useCramped } from '../../common';
 import { FieldSet, useShownFields } from './FieldSet';
 import { NumericInput } from './NumericInput';
-import { ROOM_FOR_PAIRS, useRoom } from './useRoom';
 
 const TITLE_WIDTH = 56;
 
@@ -24,7 +23,7 @@ function RemoveButton({ title, onRemove }: Pick<RowProps, 'title' | 'onRemove'>)
 }
 
 export function GridHeadings({ columns }: { columns: Columns }): ReactElement {
-  const Line = useRoom() < ROOM_FOR_PAIRS ? Row : Headings;
+  const Line = useCramped() ? Row : Headings;
   return (
     <Line gap={6} aria-hidden>
       {Object.values(columns).map(({ label }) => (
@@ -38,7 +37,7 @@ export function GridHeadings({ columns }: { columns: Columns }): ReactElement {
 
 /** One or two numbers on a line. Where room is short, two get a line of their own under the title. */
 export function GridRow({ columns, path, title, onRemove }: RowProps): ReactElement {
-  const stacked = useRoom() < ROOM_FOR_PAIRS && Object.keys(columns).length > 1;
+  const stacked = useCramped() && Object.keys(columns).length > 1;
   const cells = (
     <Row flex={!stacked} gap={6} align="start">
       {Object.entries(columns).map(([name, spec]) => (
