@@ -53,7 +53,7 @@ test('several parts come in one reply, to those who may open the file', async ()
 });
 
 test.each([
-  ['nothing', ''],
+  ['nothing', ','],
   ['an open end', '5-'],
   ['an end before the start', '9-8'],
   ['bytes past the file', `0-${pdf.length}`],

@@ -3,7 +3,16 @@ import pino from 'pino';
 import type { Settings } from '../settings';
 
 // Lines go out in batches, not with a system call each. Pino writes what is left when the process exits.
-const standardOutput = pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+// If the log's reader stalls, lines past `maxLength` are dropped, so that memory stays bounded.
+const batches = pino.destination({ sync: false, minLength: 8192, maxLength: 16_000_000, periodicFlush: 100 });
+
+const standardOutput = {
+  write(line: string): void {
+    batches.write(line);
+    // An error may be the last thing that a process says.
+    if (line.startsWith('{"level":50')) batches.flush();
+  },
+};
 
 export function loggerOptions({ logLevel }: Settings): FastifyServerOptions['logger'] {
   return {

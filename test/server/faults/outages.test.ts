@@ -93,7 +93,9 @@ test('they are slow: more people wait than there are connections, nobody else do
   // No single step of SMTP times out, but together they take longer than the app waits.
   toMail.become(4000);
   toSmsAndBank.become('silent');
-  const crowd = (ask: () => Promise<object>) => Promise.all(Array.from({ length: CONNECTIONS + 1 }, ask));
+  let answered = 0;
+  const crowd = (ask: () => Promise<object>) =>
+    Promise.all(Array.from({ length: CONNECTIONS + 1 }, () => ask().finally(() => answered++)));
   const waiting = Promise.all([
     crowd(() => guest.refusal(accountRoutes.requestEmailCode, { body: { email: newEmail() } })),
     crowd(() => guest.refusal(accountRoutes.requestPhoneCode, { body: { phone: newPhone() } })),
@@ -103,6 +105,8 @@ test('they are slow: more people wait than there are connections, nobody else do
   await eventually(() =>
     expect(toMail.calls() + toSmsAndBank.calls()).toBeGreaterThan(3 * (CONNECTIONS + 1)),
   );
+  // Had one gateway held connections, its last caller could only have got through after another gave up.
+  expect(answered).toBe(0);
   expect(await Promise.race([expectTheRestToWork().then(() => 'the rest'), waiting])).toBe('the rest');
 
   const [mails, texts, payments, page] = await waiting;
