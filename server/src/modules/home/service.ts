@@ -41,22 +41,9 @@ async function fieldJobsFor(ctx: Context, { field, standing, placeCode }: HomeQu
   return found.slice(0, FIELD_ROWS);
 }
 
-export async function getHome(ctx: Context, userId: string | undefined, query: HomeQuery): Promise<Home> {
-  // In three rounds, so that one request never takes every connection.
-  const [freshJobs, fieldJobs, fieldMaterials, jobs] = await Promise.all([
-    freshJobsFor(ctx, query),
-    fieldJobsFor(ctx, query),
-    query.field
-      ? listMaterials(ctx, { field: query.field, limit: FIELD_ROWS }).then(({ items }) => items)
-      : [],
-    newestJobs(ctx, {}, FIELD_ROWS + NEWEST_ROWS),
-  ]);
-  const [materials, videos, magazines, products] = await Promise.all([
-    listMaterials(ctx, { limit: FIELD_ROWS + NEWEST_ROWS }),
-    listVideos(ctx, { limit: NEWEST_ROWS }),
-    listMagazines(ctx, { limit: RAIL_CARDS }),
-    listProducts(ctx, { limit: RAIL_CARDS }),
-  ]);
+type Ongoing = Pick<Home, 'movedApplication' | 'unpaidOrder' | 'waitingQuote'>;
+
+async function ongoingFor(ctx: Context, userId: string | undefined): Promise<Ongoing> {
   const [movedApplication, unpaidOrder, waitingQuote] = userId
     ? await Promise.all([
         latestMovedApplication(ctx, userId),
@@ -64,6 +51,23 @@ export async function getHome(ctx: Context, userId: string | undefined, query: H
         waitingQuoteOf(ctx, userId),
       ])
     : [null, null, null];
+  return { movedApplication, unpaidOrder, waitingQuote };
+}
+
+export async function getHome(ctx: Context, userId: string | undefined, query: HomeQuery): Promise<Home> {
+  const { field } = query;
+  const [freshJobs, fieldJobs, fieldMaterials, jobs, materials, videos, magazines, products, ongoing] =
+    await Promise.all([
+      freshJobsFor(ctx, query),
+      fieldJobsFor(ctx, query),
+      field ? listMaterials(ctx, { field, limit: FIELD_ROWS }).then(({ items }) => items) : [],
+      newestJobs(ctx, {}, FIELD_ROWS + NEWEST_ROWS),
+      listMaterials(ctx, { limit: FIELD_ROWS + NEWEST_ROWS }),
+      listVideos(ctx, { limit: NEWEST_ROWS }),
+      listMagazines(ctx, { limit: RAIL_CARDS }),
+      listProducts(ctx, { limit: RAIL_CARDS }),
+      ongoingFor(ctx, userId),
+    ]);
 
   return {
     freshJobs,
@@ -74,8 +78,6 @@ export async function getHome(ctx: Context, userId: string | undefined, query: H
     videos: videos.items,
     magazines: magazines.items,
     products: products.items,
-    movedApplication,
-    unpaidOrder,
-    waitingQuote,
+    ...ongoing,
   };
 }
