@@ -121,7 +121,7 @@ test('a long thread pages back, and holds its place when a message comes', async
   await sara.call(chatRoutes.markRead, { params: { id }, body: { seq: 44 } });
   const page = await openApp({
     as: sara,
-    link: 'pargar://social/chats',
+    link: 'pargar://chats',
     phone: { permissions: { photos: 'denied' } },
   });
   await expect(page.getByRole('img', { name: '۶ پیام نخوانده' })).toBeVisible();

@@ -33,6 +33,7 @@ ${materials}
 ${searchable('materials', 'material')}
 create index on materials (seq) where status = 'published';
 create index on materials (category_id, seq) where status = 'published';
+create index on materials (type, seq) where status = 'published';
 
 ${videos}
 ${searchable('videos', 'video')}
