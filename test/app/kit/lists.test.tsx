@@ -38,6 +38,15 @@ describe('PagedList', () => {
     expect(screen.getByText('خالی است')).toBeOnTheScreen();
   });
 
+  it('survives a row that reports its size after the list has shrunk', () => {
+    renderKit(list({}));
+    let row = screen.getByText('سیالات');
+    while (!row.props.onLayout) row = row.parent!;
+    const { onLayout } = row.props;
+    screen.rerender(list({ items: items.slice(0, 1) }));
+    expect(() => onLayout({ nativeEvent: { layout: { width: 328, height: 80 } } })).not.toThrow();
+  });
+
   it('keeps its rows when a refresh fails, and says how old they are offline', async () => {
     renderKit(list({ error: 'پاسخی نرسید' }, 2));
     expect(screen.getByText('سیالات')).toBeOnTheScreen();

@@ -1,5 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, isValidElement, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  Fragment,
+  isValidElement,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { kitStrings } from '../../../strings/kit';
 import { layout, type Space } from '../../../theme';
@@ -9,6 +17,7 @@ import { Notice } from '../display/Notice';
 import { PullToRefresh } from '../frame/PullToRefresh';
 import { EmptyState, ErrorState, type EmptyStateProps } from './EmptyState';
 import { Freshness, mayBeStale } from './Freshness';
+import { ListCell, ListOfCell } from './ListCell';
 import type { ListState } from './remoteState';
 import { Skeleton } from './Skeleton';
 
@@ -49,6 +58,7 @@ export function PagedList<T>(props: PagedListProps<T>): ReactElement {
   } = props;
   const rows = useMemo(() => inRows(list.items, columns), [list.items, columns]);
   const hasRows = rows.length > 0;
+  const flashList = useRef<FlashListRef<T[]>>(null);
 
   // An error belongs at the end of the list if the last request was for the page after these rows.
   const [pagedAt, setPagedAt] = useState<number>();
@@ -87,40 +97,46 @@ export function PagedList<T>(props: PagedListProps<T>): ReactElement {
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row, index) => row.map((item) => keyOf(item, index)).join()}
-      renderItem={({ item: row, index }) => {
-        const cells = row.map((item, column) => (
-          <Fragment key={column}>{renderItem(item, index * columns + column)}</Fragment>
-        ));
-        return (
-          <View style={{ paddingBottom: gap }}>{columns === 1 ? cells : <Grid gap={gap}>{cells}</Grid>}</View>
-        );
-      }}
-      ListHeaderComponent={
-        <Column gap={8} style={{ paddingTop: 12, paddingBottom: header || stale ? 10 : 0 }}>
-          {header}
-          {stale && <Freshness {...freshness} />}
-        </Column>
-      }
-      ListEmptyComponent={placeholder()}
-      ListFooterComponent={
-        <View style={{ paddingBottom: layout.gutter + bottomSpace }}>{hasRows && ending()}</View>
-      }
-      onEndReached={() => {
-        if (hasRows && list.hasMore && !list.loadingMore && !list.offline && !pageError) loadMore();
-      }}
-      onEndReachedThreshold={1}
-      refreshControl={
-        list.refresh === nothingToFetch ? undefined : (
-          <PullToRefresh refreshing={list.refreshing} onRefresh={refresh} />
-        )
-      }
-      maintainVisibleContentPosition={SHOW_NEW_ROWS}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: layout.gutter }}
-    />
+    <ListOfCell value={flashList}>
+      <FlashList
+        ref={flashList}
+        CellRendererComponent={ListCell}
+        data={rows}
+        keyExtractor={(row, index) => row.map((item) => keyOf(item, index)).join()}
+        renderItem={({ item: row, index }) => {
+          const cells = row.map((item, column) => (
+            <Fragment key={column}>{renderItem(item, index * columns + column)}</Fragment>
+          ));
+          return (
+            <View style={{ paddingBottom: gap }}>
+              {columns === 1 ? cells : <Grid gap={gap}>{cells}</Grid>}
+            </View>
+          );
+        }}
+        ListHeaderComponent={
+          <Column gap={8} style={{ paddingTop: 12, paddingBottom: header || stale ? 10 : 0 }}>
+            {header}
+            {stale && <Freshness {...freshness} />}
+          </Column>
+        }
+        ListEmptyComponent={placeholder()}
+        ListFooterComponent={
+          <View style={{ paddingBottom: layout.gutter + bottomSpace }}>{hasRows && ending()}</View>
+        }
+        onEndReached={() => {
+          if (hasRows && list.hasMore && !list.loadingMore && !list.offline && !pageError) loadMore();
+        }}
+        onEndReachedThreshold={1}
+        refreshControl={
+          list.refresh === nothingToFetch ? undefined : (
+            <PullToRefresh refreshing={list.refreshing} onRefresh={refresh} />
+          )
+        }
+        maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: layout.gutter }}
+      />
+    </ListOfCell>
   );
 }
 
