@@ -22,16 +22,20 @@ function runDev(env: Record<string, string>) {
   return run;
 }
 
-async function firstOfTwoFreePorts(): Promise<number> {
-  const port = await tryPort(0);
-  return tryPort(port + 1).then(() => port, firstOfTwoFreePorts);
+// Below the range that the system hands out, where another test's connection could take one meanwhile.
+function firstOfThreeFreePorts(port = 20_000): Promise<number> {
+  return Promise.all([port, port + 1, port + 2].map(tryPort)).then(
+    () => port,
+    () => firstOfThreeFreePorts(port + 3),
+  );
 }
 
 test('the dev command serves the app with no warning, names what is in its way, and stops whole', async ({
   page,
 }) => {
   const database = await createThrowawayDatabase();
-  const [port, metroPort] = [await firstOfTwoFreePorts(), await tryPort(0)];
+  const port = await firstOfThreeFreePorts();
+  const metroPort = port + 2;
   const env = { DATABASE_URL: database.url, PORT: String(port), RCT_METRO_PORT: String(metroPort) };
 
   const unreachable = runDev({ ...env, DATABASE_URL: `postgres://127.0.0.1:${metroPort}/pargar_dev` });
